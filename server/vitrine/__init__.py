@@ -1,0 +1,1 @@
+"""The Vitrine server: HTTP API, scheduled jobs and operator commands."""

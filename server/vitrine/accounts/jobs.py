@@ -1,0 +1,5 @@
+"""Scheduled jobs of accounts."""
+
+from vitrine.context import ScheduledJob
+
+JOBS: list[ScheduledJob] = []

@@ -1,0 +1,1 @@
+"""Consoles, games, barcodes and search."""

@@ -1,0 +1,1 @@
+"""The copies that a user owns, and their value."""

@@ -1,0 +1,5 @@
+"""HTTP routes of collection."""
+
+from fastapi import APIRouter
+
+router = APIRouter(tags=["collection"])

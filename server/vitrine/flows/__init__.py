@@ -1,0 +1,1 @@
+"""Operations that write to several domains or call a gateway."""

@@ -1,0 +1,1 @@
+"""Copies offered for sale."""

@@ -1,0 +1,5 @@
+"""HTTP routes of listings."""
+
+from fastapi import APIRouter
+
+router = APIRouter(tags=["listings"])

@@ -1,0 +1,1 @@
+"""Threads between buyers and sellers."""

@@ -1,0 +1,5 @@
+"""Scheduled jobs of messages."""
+
+from vitrine.context import ScheduledJob
+
+JOBS: list[ScheduledJob] = []

@@ -1,0 +1,5 @@
+"""HTTP routes of messages."""
+
+from fastapi import APIRouter
+
+router = APIRouter(tags=["messages"])

@@ -1,0 +1,15 @@
+"""Alembic environment."""
+
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+from vitrine.core.database import get_engine_url
+from vitrine.core.settings import DatabaseSettings
+from vitrine.models.base import Base
+
+database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+
+with create_engine(get_engine_url(database_url), poolclass=NullPool).connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

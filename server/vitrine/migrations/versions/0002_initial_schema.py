@@ -1,0 +1,508 @@
+"""Initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "consoles",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("short_name", sa.Text(), nullable=False),
+        sa.Column("aliases", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("consoles_pkey")),
+    )
+    op.create_table(
+        "job_claims",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("next_run_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("run_count", sa.Integer(), server_default="0", nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("job_claims_pkey")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("rate_limit_counters_pkey")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("email_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("fr", "en", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "muted_mail_categories",
+            postgresql.ARRAY(sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column(
+            "role",
+            sa.Enum("user", "moderator", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("users_pkey")),
+        sa.UniqueConstraint("email", name=op.f("users_email_key")),
+    )
+    op.create_table(
+        "collection_snapshots",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("total_value", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["users.id"],
+            name=op.f("collection_snapshots_owner_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("owner_id", "date", name=op.f("collection_snapshots_pkey")),
+    )
+    op.create_table(
+        "games",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("console_id", sa.Text(), nullable=False),
+        sa.Column(
+            "region",
+            sa.Enum("PAL", "NTSC", "JAP", name="region", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("release_year", sa.Integer(), nullable=True),
+        sa.Column("work_id", sa.Uuid(), nullable=False),
+        sa.Column("series_name", sa.Text(), nullable=True),
+        sa.Column("cover_url", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "approved", "pending", "rejected", name="gamestatus", native_enum=False, length=40
+            ),
+            server_default="approved",
+            nullable=False,
+        ),
+        sa.Column("creator_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "updated_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["console_id"], ["consoles.id"], name=op.f("games_console_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"], ["users.id"], name=op.f("games_creator_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("games_pkey")),
+    )
+    op.create_index(op.f("games_work_id_index"), "games", ["work_id"], unique=False)
+    op.create_table(
+        "logins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("logins_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("logins_pkey")),
+    )
+    op.create_index(op.f("logins_user_id_index"), "logins", ["user_id"], unique=False)
+    op.create_table(
+        "media_files",
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("media_files_owner_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("url", name=op.f("media_files_pkey")),
+    )
+    op.create_index(
+        op.f("media_files_deleted_at_index"), "media_files", ["deleted_at"], unique=False
+    )
+    op.create_index(op.f("media_files_owner_id_index"), "media_files", ["owner_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "orders",
+                "messages",
+                "wishlist",
+                "moderation",
+                "account",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title_fr", sa.Text(), nullable=False),
+        sa.Column("title_en", sa.Text(), nullable=False),
+        sa.Column("body_fr", sa.Text(), nullable=False),
+        sa.Column("body_en", sa.Text(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "order",
+                "listing",
+                "thread",
+                "game",
+                name="notificationtargettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("notifications_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("notifications_pkey")),
+    )
+    op.create_index(
+        "notifications_unread_index",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("notifications_user_id_created_at_id_index"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "payout_accounts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("none", "pending", "active", name="payoutstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("payout_accounts_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("payout_accounts_pkey")),
+    )
+    op.create_table(
+        "queued_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("fr", "en", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("action_label", sa.Text(), nullable=True),
+        sa.Column("action_path", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("queued_mails_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("queued_mails_pkey")),
+    )
+    op.create_index(
+        op.f("queued_mails_next_attempt_at_index"),
+        "queued_mails",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(op.f("queued_mails_user_id_index"), "queued_mails", ["user_id"], unique=False)
+    op.create_table(
+        "user_blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"],
+            ["users.id"],
+            name=op.f("user_blocks_blocked_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"],
+            ["users.id"],
+            name=op.f("user_blocks_blocker_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("user_blocks_pkey")),
+    )
+    op.create_index(
+        op.f("user_blocks_blocked_id_index"), "user_blocks", ["blocked_id"], unique=False
+    )
+    op.create_table(
+        "barcodes",
+        sa.Column("gtin", sa.Text(), nullable=False),
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_id"], ["games.id"], name=op.f("barcodes_game_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("gtin", "game_id", name=op.f("barcodes_pkey")),
+    )
+    op.create_index(op.f("barcodes_game_id_index"), "barcodes", ["game_id"], unique=False)
+    op.create_table(
+        "copies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("purchase_price", sa.Integer(), nullable=True),
+        sa.Column("purchase_date", sa.Date(), nullable=True),
+        sa.Column("own_estimate", sa.Integer(), nullable=True),
+        sa.Column("note", sa.Text(), server_default="", nullable=False),
+        sa.Column("listed", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "condition",
+            sa.Enum("loose", "cib", "new", name="condition", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("has_box", sa.Boolean(), nullable=False),
+        sa.Column("has_manual", sa.Boolean(), nullable=False),
+        sa.Column("has_media", sa.Boolean(), nullable=False),
+        sa.Column(
+            "region",
+            sa.Enum("PAL", "NTSC", "JAP", name="region", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "wear_grade",
+            sa.Enum(
+                "mint",
+                "very_good",
+                "good",
+                "fair",
+                "poor",
+                name="weargrade",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("edition", sa.Text(), nullable=True),
+        sa.Column("photo_urls", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.ForeignKeyConstraint(["game_id"], ["games.id"], name=op.f("copies_game_id_fkey")),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("copies_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("copies_pkey")),
+    )
+    op.create_index(op.f("copies_game_id_index"), "copies", ["game_id"], unique=False)
+    op.create_index(op.f("copies_owner_id_index"), "copies", ["owner_id"], unique=False)
+    op.create_table(
+        "price_estimates",
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("loose", sa.Integer(), nullable=True),
+        sa.Column("cib", sa.Integer(), nullable=True),
+        sa.Column("new", sa.Integer(), nullable=True),
+        sa.Column(
+            "cib_without_manual",
+            sa.Integer(),
+            sa.Computed("round(loose + 0.6 * (cib - loose))", persisted=True),
+            nullable=True,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_id"], ["games.id"], name=op.f("price_estimates_game_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("game_id", name=op.f("price_estimates_pkey")),
+    )
+    op.create_table(
+        "price_points",
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("loose", sa.Integer(), nullable=True),
+        sa.Column("cib", sa.Integer(), nullable=True),
+        sa.Column("new", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["game_id"], ["games.id"], name=op.f("price_points_game_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("game_id", "date", name=op.f("price_points_pkey")),
+    )
+    op.create_table(
+        "listings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("copy_id", sa.Uuid(), nullable=False),
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("price", sa.Integer(), nullable=False),
+        sa.Column("shipping_cost", sa.Integer(), nullable=False),
+        sa.Column("description", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "reserved",
+                "sold",
+                "withdrawn",
+                "hidden",
+                name="listingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "condition",
+            sa.Enum("loose", "cib", "new", name="condition", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("has_box", sa.Boolean(), nullable=False),
+        sa.Column("has_manual", sa.Boolean(), nullable=False),
+        sa.Column("has_media", sa.Boolean(), nullable=False),
+        sa.Column(
+            "region",
+            sa.Enum("PAL", "NTSC", "JAP", name="region", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "wear_grade",
+            sa.Enum(
+                "mint",
+                "very_good",
+                "good",
+                "fair",
+                "poor",
+                name="weargrade",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("edition", sa.Text(), nullable=True),
+        sa.Column("photo_urls", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["copy_id"], ["copies.id"], name=op.f("listings_copy_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["game_id"], ["games.id"], name=op.f("listings_game_id_fkey")),
+        sa.ForeignKeyConstraint(
+            ["seller_id"], ["users.id"], name=op.f("listings_seller_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("listings_pkey")),
+    )
+    op.create_index(op.f("listings_copy_id_index"), "listings", ["copy_id"], unique=False)
+    op.create_index(op.f("listings_game_id_index"), "listings", ["game_id"], unique=False)
+    op.create_index(op.f("listings_seller_id_index"), "listings", ["seller_id"], unique=False)
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=True),
+        sa.Column("buyer_id", sa.Uuid(), nullable=True),
+        sa.Column("seller_id", sa.Uuid(), nullable=True),
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("shipping_cost", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "paid",
+                "shipped",
+                "completed",
+                "disputed",
+                "cancelled",
+                "refunded",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("excluded_from_valuation", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "condition",
+            sa.Enum("loose", "cib", "new", name="condition", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("has_box", sa.Boolean(), nullable=False),
+        sa.Column("has_manual", sa.Boolean(), nullable=False),
+        sa.Column("has_media", sa.Boolean(), nullable=False),
+        sa.Column(
+            "region",
+            sa.Enum("PAL", "NTSC", "JAP", name="region", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "wear_grade",
+            sa.Enum(
+                "mint",
+                "very_good",
+                "good",
+                "fair",
+                "poor",
+                name="weargrade",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("edition", sa.Text(), nullable=True),
+        sa.Column("photo_urls", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"], ["users.id"], name=op.f("orders_buyer_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["game_id"], ["games.id"], name=op.f("orders_game_id_fkey")),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("orders_listing_id_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["seller_id"], ["users.id"], name=op.f("orders_seller_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("orders_pkey")),
+    )
+    op.create_index(op.f("orders_game_id_index"), "orders", ["game_id"], unique=False)
+    op.create_table(
+        "ratings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("rater_id", sa.Uuid(), nullable=True),
+        sa.Column("ratee_id", sa.Uuid(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("ratings_order_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["ratee_id"], ["users.id"], name=op.f("ratings_ratee_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["rater_id"], ["users.id"], name=op.f("ratings_rater_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("ratings_pkey")),
+    )
+    op.create_index(op.f("ratings_ratee_id_index"), "ratings", ["ratee_id"], unique=False)

@@ -1,0 +1,1 @@
+"""Collection imports and their rows."""

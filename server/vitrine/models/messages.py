@@ -1,0 +1,1 @@
+"""Threads between a buyer and a seller, and their messages."""

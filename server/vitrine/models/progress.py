@@ -1,0 +1,1 @@
+"""The XP ledger, badges and sets."""

@@ -1,0 +1,1 @@
+"""Scan jobs and the reference images of box recognition."""

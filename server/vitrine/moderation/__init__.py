@@ -1,0 +1,1 @@
+"""Reports, disputes and catalog contributions."""

@@ -1,0 +1,5 @@
+"""HTTP routes of moderation."""
+
+from fastapi import APIRouter
+
+router = APIRouter(tags=["moderation"])

@@ -1,0 +1,1 @@
+"""In-app notifications, outgoing mail and live events."""

@@ -1,0 +1,1 @@
+"""Orders, payments, payouts and ratings."""

@@ -1,0 +1,5 @@
+"""Scheduled jobs of orders."""
+
+from vitrine.context import ScheduledJob
+
+JOBS: list[ScheduledJob] = []

@@ -1,0 +1,1 @@
+"""Barcode scans and box recognition."""

@@ -1,0 +1,5 @@
+"""Scheduled jobs of scans."""
+
+from vitrine.context import ScheduledJob
+
+JOBS: list[ScheduledJob] = []

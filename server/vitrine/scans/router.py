@@ -1,0 +1,5 @@
+"""HTTP routes of scans."""
+
+from fastapi import APIRouter
+
+router = APIRouter(tags=["scans"])

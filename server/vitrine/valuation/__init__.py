@@ -1,0 +1,1 @@
+"""Price estimates and their history."""

@@ -1,0 +1,5 @@
+"""HTTP routes of valuation."""
+
+from fastapi import APIRouter
+
+router = APIRouter(tags=["valuation"])

@@ -1,0 +1,5 @@
+"""HTTP routes of wishlist."""
+
+from fastapi import APIRouter
+
+router = APIRouter(tags=["wishlist"])
