@@ -2,13 +2,15 @@
 
 import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy import BigInteger, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vitrine.models.base import Base, MediaUrls, UuidPrimaryKey
 from vitrine.models.catalog import Region
+from vitrine.models.change_tracking import ChangeId
 from vitrine.models.valuation import Condition
 
 
@@ -35,18 +37,28 @@ class ItemDescription:
 
 class Copy(ItemDescription, Base):
     __tablename__ = "copies"
+    __table_args__ = (
+        Index(None, "owner_id", "id"),
+        Index(None, "owner_id", "change_id"),
+        Index(None, "game_id", "owner_id"),
+    )
 
     id: Mapped[UuidPrimaryKey]
-    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
-    game_id: Mapped[UUID] = mapped_column(ForeignKey("games.id"), index=True)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    game_id: Mapped[UUID] = mapped_column(ForeignKey("games.id"))
     purchase_price: Mapped[int | None]
     purchase_date: Mapped[datetime.date | None]
     own_estimate: Mapped[int | None]
     note: Mapped[str] = mapped_column(server_default="")
     listed: Mapped[bool] = mapped_column(server_default="false")
     created_at: Mapped[datetime.datetime]
+    # The last edit by the owner; null while the copy is as it was added.
+    edited_at: Mapped[datetime.datetime | None]
     # Set once the copy is sold or deleted. A copy is in the collection while this is null.
+    # The row stays, so that other devices learn of the removal and a replayed add is ignored.
     removed_at: Mapped[datetime.datetime | None]
+    is_sold: Mapped[bool] = mapped_column(server_default="false")
+    change_id: Mapped[ChangeId]
 
 
 class CollectionSnapshot(Base):
@@ -55,5 +67,17 @@ class CollectionSnapshot(Base):
     owner_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
-    date: Mapped[datetime.date] = mapped_column(primary_key=True)
+    date: Mapped[datetime.date] = mapped_column(primary_key=True, index=True)
     total_value: Mapped[int] = mapped_column(BigInteger)
+
+
+class CachedSummary(Base):
+    """The last computed summary of a collection, valid until a copy, a price or the day changes."""
+
+    __tablename__ = "cached_summaries"
+
+    owner_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    checkpoint: Mapped[dict[str, Any]]
+    summary: Mapped[dict[str, Any]]

@@ -61,6 +61,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("users_email_key")),
     )
     op.create_table(
+        "cached_summaries",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("checkpoint", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("summary", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["users.id"],
+            name=op.f("cached_summaries_owner_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("owner_id", name=op.f("cached_summaries_pkey")),
+    )
+    op.create_table(
         "collection_snapshots",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
@@ -72,6 +85,9 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("owner_id", "date", name=op.f("collection_snapshots_pkey")),
+    )
+    op.create_index(
+        op.f("collection_snapshots_date_index"), "collection_snapshots", ["date"], unique=False
     )
     op.create_table(
         "games",
@@ -277,7 +293,15 @@ def upgrade() -> None:
         sa.Column("note", sa.Text(), server_default="", nullable=False),
         sa.Column("listed", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_sold", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column(
+            "change_id",
+            sa.BigInteger(),
+            server_default=sa.text("((pg_current_xact_id())::text)::bigint"),
+            nullable=False,
+        ),
         sa.Column(
             "condition",
             sa.Enum("loose", "cib", "new", name="condition", native_enum=False, length=40),
@@ -313,8 +337,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("copies_pkey")),
     )
-    op.create_index(op.f("copies_game_id_index"), "copies", ["game_id"], unique=False)
-    op.create_index(op.f("copies_owner_id_index"), "copies", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("copies_game_id_owner_id_index"), "copies", ["game_id", "owner_id"], unique=False
+    )
+    op.create_index(
+        op.f("copies_owner_id_change_id_index"), "copies", ["owner_id", "change_id"], unique=False
+    )
+    op.create_index(op.f("copies_owner_id_id_index"), "copies", ["owner_id", "id"], unique=False)
     op.create_table(
         "price_estimates",
         sa.Column("game_id", sa.Uuid(), nullable=False),
