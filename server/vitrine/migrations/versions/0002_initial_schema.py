@@ -380,6 +380,7 @@ def upgrade() -> None:
         sa.Column("seller_id", sa.Uuid(), nullable=False),
         sa.Column("copy_id", sa.Uuid(), nullable=False),
         sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("console_id", sa.Text(), nullable=False),
         sa.Column("price", sa.Integer(), nullable=False),
         sa.Column("shipping_cost", sa.Integer(), nullable=False),
         sa.Column("description", sa.Text(), server_default="", nullable=False),
@@ -397,6 +398,8 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("revision", sa.Integer(), server_default="1", nullable=False),
+        sa.Column("reserved_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
@@ -429,6 +432,9 @@ def upgrade() -> None:
         sa.Column("edition", sa.Text(), nullable=True),
         sa.Column("photo_urls", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
         sa.ForeignKeyConstraint(
+            ["console_id"], ["consoles.id"], name=op.f("listings_console_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
             ["copy_id"], ["copies.id"], name=op.f("listings_copy_id_fkey"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(["game_id"], ["games.id"], name=op.f("listings_game_id_fkey")),
@@ -437,9 +443,48 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("listings_pkey")),
     )
+    op.create_index(
+        op.f("listings_console_id_created_at_id_index"),
+        "listings",
+        ["console_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("listings_console_id_price_id_index"),
+        "listings",
+        ["console_id", "price", "id"],
+        unique=False,
+        postgresql_where=sa.text("listings.status = 'active'"),
+    )
     op.create_index(op.f("listings_copy_id_index"), "listings", ["copy_id"], unique=False)
+    op.create_index(
+        op.f("listings_created_at_id_index"),
+        "listings",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("listings.status = 'active'"),
+    )
     op.create_index(op.f("listings_game_id_index"), "listings", ["game_id"], unique=False)
-    op.create_index(op.f("listings_seller_id_index"), "listings", ["seller_id"], unique=False)
+    op.create_index(
+        "listings_one_per_copy_index",
+        "listings",
+        ["copy_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'withdrawn'"),
+    )
+    op.create_index(
+        op.f("listings_price_id_index"),
+        "listings",
+        ["price", "id"],
+        unique=False,
+        postgresql_where=sa.text("listings.status = 'active'"),
+    )
+    op.create_index(
+        op.f("listings_seller_id_created_at_id_index"),
+        "listings",
+        ["seller_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -515,6 +560,43 @@ def upgrade() -> None:
     )
     op.create_index(op.f("orders_game_id_index"), "orders", ["game_id"], unique=False)
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"], ["users.id"], name=op.f("threads_buyer_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("threads_listing_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("threads_pkey")),
+        sa.UniqueConstraint("listing_id", "buyer_id", name=op.f("threads_listing_id_buyer_id_key")),
+    )
+    op.create_index(op.f("threads_buyer_id_index"), "threads", ["buyer_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("messages_sender_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("messages_thread_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("messages_pkey")),
+        sa.UniqueConstraint("thread_id", "sequence", name=op.f("messages_thread_id_sequence_key")),
+    )
+    op.create_index(op.f("messages_sender_id_index"), "messages", ["sender_id"], unique=False)
+    op.create_table(
         "ratings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -535,3 +617,41 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("ratings_pkey")),
     )
     op.create_index(op.f("ratings_ratee_id_index"), "ratings", ["ratee_id"], unique=False)
+    op.create_table(
+        "thread_members",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("peer_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unread_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("reminder_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["peer_id"], ["users.id"], name=op.f("thread_members_peer_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("thread_members_thread_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("thread_members_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("thread_members_pkey")),
+    )
+    op.create_index(
+        op.f("thread_members_peer_id_index"), "thread_members", ["peer_id"], unique=False
+    )
+    op.create_index(
+        op.f("thread_members_reminder_due_at_index"),
+        "thread_members",
+        ["reminder_due_at"],
+        unique=False,
+        postgresql_where=sa.text("reminder_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("thread_members_user_id_last_message_at_thread_id_index"),
+        "thread_members",
+        ["user_id", "last_message_at", "thread_id"],
+        unique=False,
+    )
