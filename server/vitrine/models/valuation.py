@@ -4,10 +4,13 @@ import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey
+from sqlalchemy import Computed, ForeignKey, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vitrine.models.base import Base
+
+# A median needs this many sales; with fewer, the previous price stays, with low confidence.
+MIN_SAMPLE_COUNT = 3
 
 
 class Condition(StrEnum):
@@ -21,28 +24,68 @@ class PriceSource(StrEnum):
     REFERENCE = "reference"
 
 
-class PriceEstimate(Base):
+def _format_without_manual_sql(loose: str, cib: str) -> str:
+    # `0.6` is a numeric literal, so the arithmetic is exact and `round` rounds half up.
+    return f"round({loose} + 0.6 * ({cib} - {loose}))"
+
+
+class ConditionPrices:
+    """A price per condition and its source: on an estimate and on each point of its history."""
+
+    loose: Mapped[int | None]
+    cib: Mapped[int | None]
+    new: Mapped[int | None]
+    cib_without_manual: Mapped[int | None] = mapped_column(
+        Computed(_format_without_manual_sql("loose", "cib"), persisted=True)
+    )
+    # A source has no meaning while its price is null.
+    loose_source: Mapped[PriceSource] = mapped_column(server_default=PriceSource.MARKETPLACE.value)
+    cib_source: Mapped[PriceSource] = mapped_column(server_default=PriceSource.MARKETPLACE.value)
+    new_source: Mapped[PriceSource] = mapped_column(server_default=PriceSource.MARKETPLACE.value)
+    # The publisher of the prices whose source is `reference`.
+    reference_name: Mapped[str | None]
+
+
+class PriceEstimate(ConditionPrices, Base):
     __tablename__ = "price_estimates"
 
     game_id: Mapped[UUID] = mapped_column(
         ForeignKey("games.id", ondelete="CASCADE"), primary_key=True
     )
-    loose: Mapped[int | None]
-    cib: Mapped[int | None]
-    new: Mapped[int | None]
-    cib_without_manual: Mapped[int | None] = mapped_column(
-        Computed("round(loose + 0.6 * (cib - loose))", persisted=True)
+    reference_date: Mapped[datetime.date | None]
+
+    # Eligible sales of the last 90 days.
+    loose_sample_count: Mapped[int] = mapped_column(server_default="0")
+    cib_sample_count: Mapped[int] = mapped_column(server_default="0")
+    new_sample_count: Mapped[int] = mapped_column(server_default="0")
+
+    # Market movement of the last 30 days: a first price or a change of source is left out.
+    loose_market_change: Mapped[int] = mapped_column(server_default="0")
+    cib_market_change: Mapped[int] = mapped_column(server_default="0")
+    new_market_change: Mapped[int] = mapped_column(server_default="0")
+    cib_without_manual_market_change: Mapped[int | None] = mapped_column(
+        Computed(
+            _format_without_manual_sql("loose", "cib")
+            + " - "
+            + _format_without_manual_sql(
+                "(loose - loose_market_change)", "(cib - cib_market_change)"
+            ),
+            persisted=True,
+        )
     )
-    updated_at: Mapped[datetime.datetime]
+
+    # When a price was last computed or imported.
+    priced_at: Mapped[datetime.datetime] = mapped_column(server_default=func.now())
+    # When any other column last changed. Delta sync reads it.
+    updated_at: Mapped[datetime.datetime] = mapped_column(index=True)
 
 
-class PricePoint(Base):
+class PricePoint(ConditionPrices, Base):
+    """The prices at the end of a Europe/Paris day on which they changed."""
+
     __tablename__ = "price_points"
 
     game_id: Mapped[UUID] = mapped_column(
         ForeignKey("games.id", ondelete="CASCADE"), primary_key=True
     )
-    date: Mapped[datetime.date] = mapped_column(primary_key=True)
-    loose: Mapped[int | None]
-    cib: Mapped[int | None]
-    new: Mapped[int | None]
+    date: Mapped[datetime.date] = mapped_column(primary_key=True, index=True)

@@ -347,6 +347,26 @@ def upgrade() -> None:
     op.create_table(
         "price_estimates",
         sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("reference_date", sa.Date(), nullable=True),
+        sa.Column("loose_sample_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("cib_sample_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("new_sample_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("loose_market_change", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("cib_market_change", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("new_market_change", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "cib_without_manual_market_change",
+            sa.Integer(),
+            sa.Computed(
+                "round(loose + 0.6 * (cib - loose)) - round((loose - loose_market_change) + 0.6 * ((cib - cib_market_change) - (loose - loose_market_change)))",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "priced_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("loose", sa.Integer(), nullable=True),
         sa.Column("cib", sa.Integer(), nullable=True),
         sa.Column("new", sa.Integer(), nullable=True),
@@ -356,11 +376,32 @@ def upgrade() -> None:
             sa.Computed("round(loose + 0.6 * (cib - loose))", persisted=True),
             nullable=True,
         ),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "loose_source",
+            sa.Enum("marketplace", "reference", name="pricesource", native_enum=False, length=40),
+            server_default="marketplace",
+            nullable=False,
+        ),
+        sa.Column(
+            "cib_source",
+            sa.Enum("marketplace", "reference", name="pricesource", native_enum=False, length=40),
+            server_default="marketplace",
+            nullable=False,
+        ),
+        sa.Column(
+            "new_source",
+            sa.Enum("marketplace", "reference", name="pricesource", native_enum=False, length=40),
+            server_default="marketplace",
+            nullable=False,
+        ),
+        sa.Column("reference_name", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["game_id"], ["games.id"], name=op.f("price_estimates_game_id_fkey"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("game_id", name=op.f("price_estimates_pkey")),
+    )
+    op.create_index(
+        op.f("price_estimates_updated_at_index"), "price_estimates", ["updated_at"], unique=False
     )
     op.create_table(
         "price_points",
@@ -369,11 +410,37 @@ def upgrade() -> None:
         sa.Column("loose", sa.Integer(), nullable=True),
         sa.Column("cib", sa.Integer(), nullable=True),
         sa.Column("new", sa.Integer(), nullable=True),
+        sa.Column(
+            "cib_without_manual",
+            sa.Integer(),
+            sa.Computed("round(loose + 0.6 * (cib - loose))", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "loose_source",
+            sa.Enum("marketplace", "reference", name="pricesource", native_enum=False, length=40),
+            server_default="marketplace",
+            nullable=False,
+        ),
+        sa.Column(
+            "cib_source",
+            sa.Enum("marketplace", "reference", name="pricesource", native_enum=False, length=40),
+            server_default="marketplace",
+            nullable=False,
+        ),
+        sa.Column(
+            "new_source",
+            sa.Enum("marketplace", "reference", name="pricesource", native_enum=False, length=40),
+            server_default="marketplace",
+            nullable=False,
+        ),
+        sa.Column("reference_name", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["game_id"], ["games.id"], name=op.f("price_points_game_id_fkey"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("game_id", "date", name=op.f("price_points_pkey")),
     )
+    op.create_index(op.f("price_points_date_index"), "price_points", ["date"], unique=False)
     op.create_table(
         "listings",
         sa.Column("id", sa.Uuid(), nullable=False),
