@@ -1,0 +1,64 @@
+"""The record that every catalog source produces and the shared merge consumes."""
+
+from collections import defaultdict
+from collections.abc import Callable, Iterable
+from dataclasses import dataclass
+
+from vitrine.models.catalog import Region
+
+MAX_TITLE_LENGTH = 200
+MIN_RELEASE_YEAR = 1970
+MAX_RELEASE_YEAR = 2100
+
+
+@dataclass(frozen=True, slots=True)
+class Release:
+    title: str
+    console_id: str
+    region: Region | None
+    release_year: int | None = None
+    barcodes: tuple[str, ...] = ()
+    serials: tuple[str, ...] = ()
+    aliases: tuple[str, ...] = ()
+    series_name: str | None = None
+    # The No-Intro or Redump name with its tags; cover files are named after it.
+    release_name: str | None = None
+    # Releases of one console with equal keys are variants of one work.
+    work_key: str | None = None
+    # Within one named list, different titles are different games even if they share a serial.
+    list_name: str | None = None
+    # Phonetic romanization of a Japanese title, the last resort for matching.
+    reading: str | None = None
+    is_download_only: bool = False
+    is_sold_in_france: bool = False
+    # A supplement adds its facts to the game that it matches and never creates one.
+    is_supplement: bool = False
+
+
+@dataclass(frozen=True)
+class ReleaseBatch:
+    """The releases of one console in a source, read on demand to bound memory."""
+
+    console_id: str
+    read_releases: Callable[[], list[Release]]
+
+
+class CatalogSourceError(Exception):
+    """The path does not hold the expected source, or the source is malformed."""
+
+
+def parse_release_year(text: str | None) -> int | None:
+    """Return the year that starts `text`, or None for a partial one such as "198?"."""
+    digits = (text or "")[:4]
+    is_year = digits.isdecimal() and MIN_RELEASE_YEAR <= int(digits) <= MAX_RELEASE_YEAR
+    return int(digits) if is_year else None
+
+
+def group_into_batches(releases: Iterable[Release]) -> list[ReleaseBatch]:
+    releases_by_console = defaultdict(list)
+    for release in releases:
+        releases_by_console[release.console_id].append(release)
+    return [
+        ReleaseBatch(console_id, console_releases.copy)
+        for console_id, console_releases in releases_by_console.items()
+    ]

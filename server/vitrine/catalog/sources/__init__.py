@@ -1,0 +1,1 @@
+"""One reader per catalog source. Each exposes `list_batches(path)` and touches no database."""
