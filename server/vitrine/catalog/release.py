@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 
+from vitrine.core.errors import InvalidInputError
 from vitrine.models.catalog import Region
 
 MAX_TITLE_LENGTH = 200
@@ -43,8 +44,11 @@ class ReleaseBatch:
     read_releases: Callable[[], list[Release]]
 
 
-class CatalogSourceError(Exception):
+class CatalogSourceError(InvalidInputError):
     """The path does not hold the expected source, or the source is malformed."""
+
+    def __init__(self, detail: str) -> None:
+        super().__init__("invalid_catalog_source", detail)
 
 
 def parse_release_year(text: str | None) -> int | None:
