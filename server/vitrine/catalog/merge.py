@@ -85,7 +85,8 @@ class ConsoleMerge:
             candidates = [
                 game
                 for game in self._list_games(release, kind, values)
-                if game.region == release.region and not self._is_other_row(release, title_key, game)
+                if game.region == release.region
+                and not self._is_other_row(release, title_key, game)
             ]
             if confirmed := [game for game in candidates if game in same_title]:
                 return confirmed[0]

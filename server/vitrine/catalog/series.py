@@ -10,7 +10,12 @@ from importlib.resources import files
 from vitrine.catalog.text import split_title_words
 
 # Unrelated games whose titles start like a series.
-_EXCLUDED_PREFIXES = ("^ sonic wings ", "^ sonic blast man ", "^ sonic blastman ", "^ doom troopers ")
+_EXCLUDED_PREFIXES = (
+    "^ sonic wings ",
+    "^ sonic blast man ",
+    "^ sonic blastman ",
+    "^ doom troopers ",
+)
 
 
 def _build_phrase(text: str) -> str:

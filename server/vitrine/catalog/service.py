@@ -1,30 +1,54 @@
-"""Reads games as the API returns them."""
+"""Reads games and consoles as the API returns them."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, Uuid, any_, func, literal, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.prices import build_game_prices
-from vitrine.catalog.schemas import GameResponse
+from vitrine.catalog.schemas import ConsoleResponse, GameDetailResponse, GameResponse
+from vitrine.core.errors import NotFoundError
 from vitrine.media.service import get_thumbnail_url
-from vitrine.models.catalog import Console, Game
+from vitrine.models.accounts import Role, User
+from vitrine.models.catalog import Barcode, Console, Game, GameRedirect, GameStatus
 from vitrine.models.valuation import PriceEstimate
+
+MAX_OTHER_RELEASES = 20
+
+
+def is_visible_to(user_id: UUID) -> ColumnElement[bool]:
+    """Return the condition that a game is public or is the user's own private game."""
+    return or_(Game.status == GameStatus.APPROVED, Game.creator_id == user_id)
+
+
+def _bind_ids(ids: Collection[UUID]) -> ColumnElement[UUID]:
+    """Bind `ids` as one array, since a statement takes at most 65,535 parameters."""
+    return any_(literal(list(ids), ARRAY(Uuid)))
 
 
 async def get_games(session: AsyncSession, game_ids: Collection[UUID]) -> dict[UUID, GameResponse]:
     """Return the games of `game_ids` in one statement, whoever may see them."""
+    barcodes = select(func.array_agg(Barcode.gtin)).where(Barcode.game_id == Game.id)
     rows = await session.execute(
-        select(Game, Console, PriceEstimate)
-        .join(Console)
-        .outerjoin(PriceEstimate)
-        .where(Game.id.in_(game_ids))
+        select(Game, Console, PriceEstimate, barcodes.scalar_subquery())
+        .join(Console, Console.id == Game.console_id)
+        .outerjoin(PriceEstimate, PriceEstimate.game_id == Game.id)
+        .where(Game.id == _bind_ids(game_ids))
     )
-    return {game.id: _build_response(game, console, estimate) for game, console, estimate in rows}
+    return {row.Game.id: _build_response(*row) for row in rows}
 
 
-def _build_response(game: Game, console: Console, estimate: PriceEstimate | None) -> GameResponse:
+async def list_games(session: AsyncSession, game_ids: Sequence[UUID]) -> list[GameResponse]:
+    """Return the games of `game_ids` in that order."""
+    games = await get_games(session, game_ids) if game_ids else {}
+    return [games[game_id] for game_id in game_ids if game_id in games]
+
+
+def _build_response(
+    game: Game, console: Console, estimate: PriceEstimate | None, barcodes: Sequence[str] | None
+) -> GameResponse:
     cover_url = game.cover_url or f"/generated-covers/{game.id}.jpg"
     return GameResponse(
         id=game.id,
@@ -36,7 +60,49 @@ def _build_response(game: Game, console: Console, estimate: PriceEstimate | None
         release_year=game.release_year,
         work_id=game.work_id,
         status=game.status,
+        is_download_only=game.is_download_only,
         cover_url=cover_url,
         thumbnail_url=get_thumbnail_url(cover_url),
+        barcodes=sorted(barcodes or ()),
+        search_keys=game.search_keys,
         prices=build_game_prices(estimate),
     )
+
+
+async def resolve_game_ids(session: AsyncSession, game_ids: Collection[UUID]) -> dict[UUID, UUID]:
+    """Map each of `game_ids` to its current id, which differs for a game that was merged."""
+    redirects = await session.execute(
+        select(GameRedirect.merged_id, GameRedirect.game_id).where(
+            GameRedirect.merged_id == _bind_ids(game_ids)
+        )
+    )
+    return {game_id: game_id for game_id in game_ids} | dict(redirects.tuples().all())
+
+
+async def get_visible_game(session: AsyncSession, user: User, game_id: UUID) -> Game:
+    """Return the game that `game_id` resolves to. A moderator also sees private games."""
+    redirect = select(GameRedirect.game_id).where(GameRedirect.merged_id == game_id)
+    statement = select(Game).where(Game.id == func.coalesce(redirect.scalar_subquery(), game_id))
+    if user.role != Role.MODERATOR:
+        statement = statement.where(is_visible_to(user.id))
+    game = await session.scalar(statement)
+    if game is None:
+        raise NotFoundError("game_not_found", f"no game has the id {game_id}")
+    return game
+
+
+async def get_game_detail(session: AsyncSession, user: User, game_id: UUID) -> GameDetailResponse:
+    game = await get_visible_game(session, user, game_id)
+    other_ids = await session.scalars(
+        select(Game.id)
+        .where(Game.work_id == game.work_id, Game.id != game.id, is_visible_to(user.id))
+        .order_by(Game.region == game.region, Game.popularity.desc(), Game.title)
+        .limit(MAX_OTHER_RELEASES)
+    )
+    response, *other_releases = await list_games(session, [game.id, *other_ids])
+    return GameDetailResponse(**dict(response), other_releases=other_releases)
+
+
+async def list_consoles(session: AsyncSession) -> list[ConsoleResponse]:
+    consoles = await session.scalars(select(Console).order_by(Console.sort_index))
+    return [ConsoleResponse.model_validate(console) for console in consoles]

@@ -10,11 +10,35 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "catalog_words",
+        sa.Column("word", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("word", name=op.f("catalog_words_pkey")),
+    )
+    op.create_index(
+        op.f("catalog_words_word_index"),
+        "catalog_words",
+        ["word"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"word": "gin_trgm_ops"},
+    )
+    op.create_table(
         "consoles",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("short_name", sa.Text(), nullable=False),
         sa.Column("aliases", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("manufacturer", sa.Text(), server_default="", nullable=False),
+        sa.Column("release_year", sa.Integer(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "console", "mixed", "computer", name="consolekind", native_enum=False, length=40
+            ),
+            server_default="console",
+            nullable=False,
+        ),
+        sa.Column("sort_index", sa.Integer(), server_default="0", nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("consoles_pkey")),
     )
     op.create_table(
@@ -93,6 +117,9 @@ def upgrade() -> None:
         "games",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("title_key", sa.Text(), server_default="", nullable=False),
+        sa.Column("aliases", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("search_keys", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
         sa.Column("console_id", sa.Text(), nullable=False),
         sa.Column(
             "region",
@@ -102,6 +129,14 @@ def upgrade() -> None:
         sa.Column("release_year", sa.Integer(), nullable=True),
         sa.Column("work_id", sa.Uuid(), nullable=False),
         sa.Column("series_name", sa.Text(), nullable=True),
+        sa.Column("serials", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column(
+            "release_names", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.Column("is_download_only", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("is_sold_in_france", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("source_row_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("popularity", sa.Integer(), server_default="0", nullable=False),
         sa.Column("cover_url", sa.Text(), nullable=True),
         sa.Column(
             "status",
@@ -125,6 +160,35 @@ def upgrade() -> None:
             ["creator_id"], ["users.id"], name=op.f("games_creator_id_fkey"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("games_pkey")),
+    )
+    op.create_index(
+        op.f("games_console_id_popularity_id_index"),
+        "games",
+        ["console_id", "popularity", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("games_creator_id_index"),
+        "games",
+        ["creator_id"],
+        unique=False,
+        postgresql_where=sa.text("creator_id IS NOT NULL"),
+    )
+    op.create_index(op.f("games_popularity_id_index"), "games", ["popularity", "id"], unique=False)
+    op.create_index(
+        "games_search_index",
+        "games",
+        [sa.literal_column("array_to_tsvector(search_keys)")],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(op.f("games_title_key_index"), "games", ["title_key"], unique=False)
+    op.create_index(
+        op.f("games_updated_at_id_index"),
+        "games",
+        ["updated_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(op.f("games_work_id_index"), "games", ["work_id"], unique=False)
     op.create_table(
@@ -273,6 +337,32 @@ def upgrade() -> None:
         op.f("user_blocks_blocked_id_index"), "user_blocks", ["blocked_id"], unique=False
     )
     op.create_table(
+        "barcode_claims",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("gtin", sa.Text(), nullable=False),
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_id"], ["games.id"], name=op.f("barcode_claims_game_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("barcode_claims_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "gtin", "game_id", name=op.f("barcode_claims_pkey")),
+    )
+    op.create_index(
+        op.f("barcode_claims_created_at_gtin_game_id_index"),
+        "barcode_claims",
+        ["created_at", "gtin", "game_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("barcode_claims_game_id_index"), "barcode_claims", ["game_id"], unique=False
+    )
+    op.create_index(
+        op.f("barcode_claims_user_id_index"), "barcode_claims", ["user_id"], unique=False
+    )
+    op.create_table(
         "barcodes",
         sa.Column("gtin", sa.Text(), nullable=False),
         sa.Column("game_id", sa.Uuid(), nullable=False),
@@ -344,6 +434,18 @@ def upgrade() -> None:
         op.f("copies_owner_id_change_id_index"), "copies", ["owner_id", "change_id"], unique=False
     )
     op.create_index(op.f("copies_owner_id_id_index"), "copies", ["owner_id", "id"], unique=False)
+    op.create_table(
+        "game_redirects",
+        sa.Column("merged_id", sa.Uuid(), nullable=False),
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_id"], ["games.id"], name=op.f("game_redirects_game_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("merged_id", name=op.f("game_redirects_pkey")),
+    )
+    op.create_index(
+        op.f("game_redirects_game_id_index"), "game_redirects", ["game_id"], unique=False
+    )
     op.create_table(
         "price_estimates",
         sa.Column("game_id", sa.Uuid(), nullable=False),

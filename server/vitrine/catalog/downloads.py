@@ -1,0 +1,60 @@
+"""Serves one console's games in pages, for the app's offline catalog."""
+
+from collections import defaultdict
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vitrine.catalog.schemas import ConsoleDownloadResponse, GameResponse
+from vitrine.catalog.service import is_visible_to, list_games
+from vitrine.core.pagination import PageRequest, fetch_page
+from vitrine.core.schemas import CursorPage
+from vitrine.models.catalog import BarcodeClaim, Console, Game
+
+DOWNLOAD_PAGE_SIZE = 500
+# The mean over the imported open sources.
+AVERAGE_GAME_BYTES = 800
+
+
+async def list_downloads(session: AsyncSession, user_id: UUID) -> list[ConsoleDownloadResponse]:
+    rows = await session.execute(
+        select(Console.id, Console.name, func.count())
+        .join(Game)
+        .where(is_visible_to(user_id))
+        .group_by(Console.id)
+        .order_by(Console.sort_index)
+    )
+    return [
+        ConsoleDownloadResponse(
+            console_id=console_id,
+            name=name,
+            game_count=game_count,
+            estimated_bytes=game_count * AVERAGE_GAME_BYTES,
+        )
+        for console_id, name, game_count in rows
+    ]
+
+
+async def list_console_games(
+    session: AsyncSession, user_id: UUID, console_id: str, cursor: str | None
+) -> CursorPage[GameResponse]:
+    """Return a page of games, the best known first, with the user's own barcodes included."""
+    rows, next_cursor = await fetch_page(
+        session,
+        select(Game.id).where(Game.console_id == console_id, is_visible_to(user_id)),
+        [Game.popularity, Game.id],
+        PageRequest(cursor, DOWNLOAD_PAGE_SIZE),
+    )
+    game_ids = [row[0] for row in rows]
+    own_barcodes = defaultdict(list)
+    for game_id, gtin in await session.execute(
+        select(BarcodeClaim.game_id, BarcodeClaim.gtin).where(
+            BarcodeClaim.user_id == user_id, BarcodeClaim.game_id.in_(game_ids)
+        )
+    ):
+        own_barcodes[game_id].append(gtin)
+    games = await list_games(session, game_ids)
+    for game in games:
+        game.barcodes.extend(own_barcodes[game.id])
+    return CursorPage(items=games, next_cursor=next_cursor)
