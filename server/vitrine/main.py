@@ -9,6 +9,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from vitrine.accounts import router as accounts
 from vitrine.catalog import router as catalog
+from vitrine.catalog.cover_art import router as cover_art
 from vitrine.collection import router as collection
 from vitrine.context import open_context
 from vitrine.core.logs import configure_logging
@@ -36,6 +37,7 @@ ROUTERS: list[APIRouter] = [
     accounts.router,
     catalog.router,
     collection.router,
+    cover_art.router,
     imports.router,
     listings.router,
     media.router,

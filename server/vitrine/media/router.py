@@ -4,7 +4,7 @@ import asyncio
 from datetime import timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Response, UploadFile
+from fastapi import APIRouter, Path, UploadFile
 
 from vitrine.accounts.dependencies import CurrentUser
 from vitrine.core.errors import NotFoundError
@@ -12,14 +12,11 @@ from vitrine.media import service
 from vitrine.media.schemas import MediaResponse
 from vitrine.web.dependencies import Context, Now, Session
 from vitrine.web.rate_limits import RateLimit, enforce_rate_limit
+from vitrine.web.responses import JpegResponse
 
 router = APIRouter(tags=["media"])
 
 FileName = Annotated[str, Path(pattern=r"^[0-9a-f]{32}(\.thumbnail)?\.jpg$")]
-
-
-class JpegResponse(Response):
-    media_type = "image/jpeg"
 
 
 @router.post("/media", status_code=201)

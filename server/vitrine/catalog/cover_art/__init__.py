@@ -1,0 +1,1 @@
+"""Generated box art for games that have no cover."""

@@ -1,0 +1,7 @@
+"""Response classes that are not JSON."""
+
+from fastapi import Response
+
+
+class JpegResponse(Response):
+    media_type = "image/jpeg"
