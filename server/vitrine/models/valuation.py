@@ -1,6 +1,7 @@
 """Current price estimates and their history, in cents of EUR. An unknown price is null."""
 
 import datetime
+from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
@@ -8,9 +9,12 @@ from sqlalchemy import Computed, ForeignKey, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vitrine.models.base import Base
+from vitrine.models.change_tracking import ChangeId
 
 # A median needs this many sales; with fewer, the previous price stays, with low confidence.
 MIN_SAMPLE_COUNT = 3
+# The share of the gap between loose and CIB that a copy keeps without its manual.
+WITHOUT_MANUAL_RATIO = Decimal("0.6")
 
 
 class Condition(StrEnum):
@@ -24,11 +28,6 @@ class PriceSource(StrEnum):
     REFERENCE = "reference"
 
 
-def _format_without_manual_sql(loose: str, cib: str) -> str:
-    # `0.6` is a numeric literal, so the arithmetic is exact and `round` rounds half up.
-    return f"round({loose} + 0.6 * ({cib} - {loose}))"
-
-
 class ConditionPrices:
     """A price per condition and its source: on an estimate and on each point of its history."""
 
@@ -36,7 +35,7 @@ class ConditionPrices:
     cib: Mapped[int | None]
     new: Mapped[int | None]
     cib_without_manual: Mapped[int | None] = mapped_column(
-        Computed(_format_without_manual_sql("loose", "cib"), persisted=True)
+        Computed(f"round(loose + {WITHOUT_MANUAL_RATIO} * (cib - loose))", persisted=True)
     )
     # A source has no meaning while its price is null.
     loose_source: Mapped[PriceSource] = mapped_column(server_default=PriceSource.MARKETPLACE.value)
@@ -63,21 +62,12 @@ class PriceEstimate(ConditionPrices, Base):
     loose_market_change: Mapped[int] = mapped_column(server_default="0")
     cib_market_change: Mapped[int] = mapped_column(server_default="0")
     new_market_change: Mapped[int] = mapped_column(server_default="0")
-    cib_without_manual_market_change: Mapped[int | None] = mapped_column(
-        Computed(
-            _format_without_manual_sql("loose", "cib")
-            + " - "
-            + _format_without_manual_sql(
-                "(loose - loose_market_change)", "(cib - cib_market_change)"
-            ),
-            persisted=True,
-        )
-    )
 
     # When a price was last computed or imported.
     priced_at: Mapped[datetime.datetime] = mapped_column(server_default=func.now())
-    # When any other column last changed. Delta sync reads it.
+    # When any other column last changed.
     updated_at: Mapped[datetime.datetime] = mapped_column(index=True)
+    change_id: Mapped[ChangeId] = mapped_column(index=True)
 
 
 class PricePoint(ConditionPrices, Base):

@@ -4,12 +4,24 @@ The statement selects from `Copy` and outer-joins `PriceEstimate` on the game id
 `COPY_HAS_LOW_CONFIDENCE` also needs `Game`.
 """
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, false, func, null, or_
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    SQLColumnExpression,
+    and_,
+    case,
+    cast,
+    false,
+    func,
+    null,
+    or_,
+)
 
 from vitrine.models.catalog import Game
 from vitrine.models.collection import Copy, ItemDescription
 from vitrine.models.valuation import (
     MIN_SAMPLE_COUNT,
+    WITHOUT_MANUAL_RATIO,
     Condition,
     ConditionPrices,
     PriceEstimate,
@@ -61,12 +73,18 @@ COPY_VALUE: ColumnElement[int | None] = case(
 
 _USES_CATALOG_VALUE = and_(~COPY_USES_OWN_ESTIMATE, _CATALOG_VALUE.is_not(None))
 
+_PREVIOUS_LOOSE = PriceEstimate.loose - PriceEstimate.loose_market_change
+_PREVIOUS_CIB = PriceEstimate.cib - PriceEstimate.cib_market_change
+_PREVIOUS_WITHOUT_MANUAL = cast(
+    _PREVIOUS_LOOSE + (_PREVIOUS_CIB - _PREVIOUS_LOOSE) * WITHOUT_MANUAL_RATIO, Integer
+)
+
 _MARKET_CHANGE = _choose_by_parts(
     Copy,
     loose=PriceEstimate.loose_market_change,
     cib=PriceEstimate.cib_market_change,
     new=PriceEstimate.new_market_change,
-    cib_without_manual=PriceEstimate.cib_without_manual_market_change,
+    cib_without_manual=PriceEstimate.cib_without_manual - _PREVIOUS_WITHOUT_MANUAL,
 )
 
 # Cents of market movement over the last 30 days, however long the copy has been owned.

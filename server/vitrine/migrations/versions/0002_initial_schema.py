@@ -457,18 +457,15 @@ def upgrade() -> None:
         sa.Column("cib_market_change", sa.Integer(), server_default="0", nullable=False),
         sa.Column("new_market_change", sa.Integer(), server_default="0", nullable=False),
         sa.Column(
-            "cib_without_manual_market_change",
-            sa.Integer(),
-            sa.Computed(
-                "round(loose + 0.6 * (cib - loose)) - round((loose - loose_market_change) + 0.6 * ((cib - cib_market_change) - (loose - loose_market_change)))",
-                persisted=True,
-            ),
-            nullable=True,
-        ),
-        sa.Column(
             "priced_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
         ),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "change_id",
+            sa.BigInteger(),
+            server_default=sa.text("((pg_current_xact_id())::text)::bigint"),
+            nullable=False,
+        ),
         sa.Column("loose", sa.Integer(), nullable=True),
         sa.Column("cib", sa.Integer(), nullable=True),
         sa.Column("new", sa.Integer(), nullable=True),
@@ -501,6 +498,9 @@ def upgrade() -> None:
             ["game_id"], ["games.id"], name=op.f("price_estimates_game_id_fkey"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("game_id", name=op.f("price_estimates_pkey")),
+    )
+    op.create_index(
+        op.f("price_estimates_change_id_index"), "price_estimates", ["change_id"], unique=False
     )
     op.create_index(
         op.f("price_estimates_updated_at_index"), "price_estimates", ["updated_at"], unique=False
