@@ -1,12 +1,9 @@
 """The payment provider."""
 
-from typing import Protocol
-
 from vitrine.core.settings import ServerSettings
+from vitrine.gateways.payment.interface import PaymentGateway
 
-
-class PaymentGateway(Protocol):
-    pass
+__all__ = ["PaymentGateway", "create_payment_gateway"]
 
 
 def create_payment_gateway(settings: ServerSettings) -> PaymentGateway | None:

@@ -85,6 +85,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("users_email_key")),
     )
     op.create_table(
+        "webhook_events",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("webhook_events_pkey")),
+    )
+    op.create_index(
+        op.f("webhook_events_received_at_index"), "webhook_events", ["received_at"], unique=False
+    )
+    op.create_table(
         "cached_summaries",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("checkpoint", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -281,10 +290,21 @@ def upgrade() -> None:
             sa.Enum("none", "pending", "active", name="payoutstatus", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("holder_name", sa.Text(), nullable=False),
+        sa.Column("encrypted_iban", sa.Text(), nullable=False),
+        sa.Column("iban_last4", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("payout_accounts_user_id_fkey"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("payout_accounts_pkey")),
+    )
+    op.create_index(
+        op.f("payout_accounts_updated_at_index"),
+        "payout_accounts",
+        ["updated_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
         "queued_mails",
@@ -661,8 +681,29 @@ def upgrade() -> None:
         sa.Column("buyer_id", sa.Uuid(), nullable=True),
         sa.Column("seller_id", sa.Uuid(), nullable=True),
         sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), server_default="", nullable=False),
         sa.Column("amount", sa.Integer(), nullable=False),
         sa.Column("shipping_cost", sa.Integer(), nullable=False),
+        sa.Column("processing_cost", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("payment_ref", sa.Text(), nullable=True),
+        sa.Column(
+            "carrier",
+            sa.Enum(
+                "colissimo",
+                "mondial_relay",
+                "lettre_suivie",
+                "chronopost",
+                "other",
+                name="carrier",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("tracking_number", sa.Text(), nullable=True),
         sa.Column(
             "status",
             sa.Enum(
@@ -679,10 +720,31 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "cancellation_reason",
+            sa.Enum(
+                "payment_timeout",
+                "buyer_cancelled",
+                "listing_unavailable",
+                "seller_cancelled",
+                "shipping_timeout",
+                "account_suspended",
+                name="cancellationreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminder_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("excluded_from_valuation", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("shipped_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("copy_claimed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "condition",
             sa.Enum("loose", "cib", "new", name="condition", native_enum=False, length=40),
@@ -727,7 +789,47 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("orders_pkey")),
     )
-    op.create_index(op.f("orders_game_id_index"), "orders", ["game_id"], unique=False)
+    op.create_index(
+        op.f("orders_buyer_id_created_at_id_index"),
+        "orders",
+        ["buyer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("orders_completed_at_index"), "orders", ["completed_at"], unique=False)
+    op.create_index(
+        op.f("orders_deadline_at_index"),
+        "orders",
+        ["deadline_at"],
+        unique=False,
+        postgresql_where=sa.text("deadline_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("orders_game_id_completed_at_index"),
+        "orders",
+        ["game_id", "completed_at"],
+        unique=False,
+    )
+    op.create_index(op.f("orders_listing_id_index"), "orders", ["listing_id"], unique=False)
+    op.create_index(
+        "orders_live_listing_index",
+        "orders",
+        ["listing_id"],
+        unique=True,
+        postgresql_where=sa.text("status NOT IN ('cancelled', 'refunded')"),
+    )
+    op.create_index(
+        op.f("orders_reminder_at_index"),
+        "orders",
+        ["reminder_at"],
+        unique=False,
+        postgresql_where=sa.text("reminder_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("orders_seller_id_created_at_id_index"),
+        "orders",
+        ["seller_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "threads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -748,6 +850,56 @@ def upgrade() -> None:
     )
     op.create_index(op.f("threads_buyer_id_index"), "threads", ["buyer_id"], unique=False)
     op.create_table(
+        "disputes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "not_received",
+                "not_as_described",
+                "damaged",
+                "counterfeit",
+                "other",
+                "chargeback",
+                name="disputereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), server_default="", nullable=False),
+        sa.Column("photo_urls", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum("completed", "refunded", name="disputeoutcome", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("is_game_returned", sa.Boolean(), nullable=True),
+        sa.Column("explanation", sa.Text(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("disputes_order_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("disputes_pkey")),
+    )
+    op.create_index(
+        op.f("disputes_created_at_id_index"),
+        "disputes",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(
+        "disputes_open_order_index",
+        "disputes",
+        ["order_id"],
+        unique=True,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(op.f("disputes_order_id_index"), "disputes", ["order_id"], unique=False)
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
@@ -766,6 +918,46 @@ def upgrade() -> None:
     )
     op.create_index(op.f("messages_sender_id_index"), "messages", ["sender_id"], unique=False)
     op.create_table(
+        "payments",
+        sa.Column("ref", sa.Text(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "refused",
+                "cancelled",
+                name="paymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("page_url", sa.Text(), nullable=True),
+        sa.Column("captured_amount", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "chargeback_status",
+            sa.Enum("open", "won", "lost", name="chargebackstatus", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("payments_order_id_fkey")),
+        sa.PrimaryKeyConstraint("ref", name=op.f("payments_pkey")),
+        sa.UniqueConstraint(
+            "order_id", "attempt_number", name=op.f("payments_order_id_attempt_number_key")
+        ),
+    )
+    op.create_index(
+        op.f("payments_next_check_at_index"),
+        "payments",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.create_table(
         "ratings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -774,6 +966,7 @@ def upgrade() -> None:
         sa.Column("stars", sa.Integer(), nullable=False),
         sa.Column("comment", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ratings_stars_check")),
         sa.ForeignKeyConstraint(
             ["order_id"], ["orders.id"], name=op.f("ratings_order_id_fkey"), ondelete="CASCADE"
         ),
@@ -784,8 +977,16 @@ def upgrade() -> None:
             ["rater_id"], ["users.id"], name=op.f("ratings_rater_id_fkey"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("ratings_pkey")),
+        sa.UniqueConstraint("order_id", "ratee_id", name=op.f("ratings_order_id_ratee_id_key")),
     )
-    op.create_index(op.f("ratings_ratee_id_index"), "ratings", ["ratee_id"], unique=False)
+    op.create_index(
+        op.f("ratings_ratee_id_created_at_id_index"),
+        "ratings",
+        ["ratee_id", "created_at", "id"],
+        unique=False,
+        postgresql_include=["stars"],
+    )
+    op.create_index(op.f("ratings_rater_id_index"), "ratings", ["rater_id"], unique=False)
     op.create_table(
         "thread_members",
         sa.Column("thread_id", sa.Uuid(), nullable=False),
@@ -824,3 +1025,55 @@ def upgrade() -> None:
         ["user_id", "last_message_at", "thread_id"],
         unique=False,
     )
+    op.create_table(
+        "transfers",
+        sa.Column("payment_ref", sa.Text(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("refund", "payout", name="transferkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "submitted",
+                "succeeded",
+                "held",
+                "charged_back",
+                name="transferstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("transfers_amount_check")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("transfers_order_id_fkey")),
+        sa.ForeignKeyConstraint(
+            ["payment_ref"], ["payments.ref"], name=op.f("transfers_payment_ref_fkey")
+        ),
+        sa.PrimaryKeyConstraint("payment_ref", name=op.f("transfers_pkey")),
+        sa.UniqueConstraint("idempotency_key", name=op.f("transfers_idempotency_key_key")),
+    )
+    op.create_index(
+        op.f("transfers_created_at_payment_ref_index"),
+        "transfers",
+        ["created_at", "payment_ref"],
+        unique=False,
+        postgresql_where=sa.text("status = 'held'"),
+    )
+    op.create_index(
+        op.f("transfers_next_attempt_at_index"),
+        "transfers",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(op.f("transfers_order_id_index"), "transfers", ["order_id"], unique=False)
