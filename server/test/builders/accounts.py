@@ -2,7 +2,10 @@ from uuid import uuid4
 
 from test.builders import save_row
 from test.fakes.clock import START_TIME
-from vitrine.models.accounts import User
+from vitrine.accounts.passwords import hash_password
+from vitrine.models.accounts import Role, User
+
+PASSWORD = "ocarina of time"
 
 
 async def create_user(session, **overrides):
@@ -14,3 +17,11 @@ async def create_user(session, **overrides):
         "created_at": START_TIME,
     }
     return await save_row(session, User(**defaults | overrides))
+
+
+async def create_password_user(session, **overrides):
+    return await create_user(session, password_hash=await hash_password(PASSWORD, 4), **overrides)
+
+
+async def create_moderator(session):
+    return await create_user(session, display_name="Inès", role=Role.MODERATOR)

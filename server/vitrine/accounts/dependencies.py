@@ -7,6 +7,7 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from vitrine.accounts.access_tokens import decode_login_id, get_login_user
+from vitrine.accounts.logins import require_recent_authentication
 from vitrine.core.errors import ForbiddenError, UnauthorizedError
 from vitrine.models.accounts import Role, User
 from vitrine.web.dependencies import Context, Now, Session
@@ -46,3 +47,13 @@ async def require_moderator(user: ActiveUser) -> User:
 
 
 Moderator = Annotated[User, Depends(require_moderator)]
+
+
+async def check_recent_authentication(
+    _: CurrentUser, login_id: LoginId, session: Session, now: Now
+) -> None:
+    await require_recent_authentication(session, login_id, now)
+
+
+# For a route's `dependencies`: the action needs more proof than an unlocked phone.
+RECENT_AUTHENTICATION = Depends(check_recent_authentication)

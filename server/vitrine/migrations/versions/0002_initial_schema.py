@@ -80,6 +80,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("suspension_reason", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("users_pkey")),
         sa.UniqueConstraint("email", name=op.f("users_email_key")),
@@ -121,6 +122,26 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("collection_snapshots_date_index"), "collection_snapshots", ["date"], unique=False
+    )
+    op.create_table(
+        "federated_identities",
+        sa.Column("issuer", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("federated_identities_user_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("issuer", "subject", name=op.f("federated_identities_pkey")),
+    )
+    op.create_index(
+        op.f("federated_identities_user_id_index"),
+        "federated_identities",
+        ["user_id"],
+        unique=False,
     )
     op.create_table(
         "games",
@@ -204,6 +225,10 @@ def upgrade() -> None:
         "logins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("current_serial", sa.Integer(), nullable=False),
+        sa.Column("previous_serial", sa.Integer(), nullable=True),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reauthenticated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("logins_user_id_fkey"), ondelete="CASCADE"
@@ -211,6 +236,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("logins_pkey")),
     )
     op.create_index(op.f("logins_user_id_index"), "logins", ["user_id"], unique=False)
+    op.create_table(
+        "mail_tokens",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "email_verification",
+                "password_reset",
+                name="mailtokenpurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("mail_tokens_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("mail_tokens_pkey")),
+    )
+    op.create_index(
+        op.f("mail_tokens_expires_at_index"), "mail_tokens", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("mail_tokens_user_id_index"), "mail_tokens", ["user_id"], unique=False)
     op.create_table(
         "media_files",
         sa.Column("url", sa.Text(), nullable=False),
@@ -355,6 +405,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("user_blocks_blocked_id_index"), "user_blocks", ["blocked_id"], unique=False
+    )
+    op.create_index(
+        op.f("user_blocks_blocker_id_created_at_blocked_id_index"),
+        "user_blocks",
+        ["blocker_id", "created_at", "blocked_id"],
+        unique=False,
     )
     op.create_table(
         "barcode_claims",
