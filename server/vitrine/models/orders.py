@@ -5,10 +5,20 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import (
+    CheckConstraint,
+    Float,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    func,
+    select,
+    text,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from vitrine.models.accounts import User
 from vitrine.models.base import Base, MediaUrls, UuidPrimaryKey
 from vitrine.models.collection import ItemDescription
 
@@ -90,6 +100,7 @@ class Order(ItemDescription, Base):
     listing_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("listings.id", ondelete="SET NULL"), index=True
     )
+    listing_revision: Mapped[int] = mapped_column(server_default="1")
     buyer_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     seller_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     game_id: Mapped[UUID] = mapped_column(ForeignKey("games.id"))
@@ -187,3 +198,15 @@ class Rating(Base):
     stars: Mapped[int]
     comment: Mapped[str | None]
     created_at: Mapped[datetime]
+
+
+# Columns for a statement that selects from `users`. Both read only the ratee's index entries.
+USER_RATING_COUNT = (
+    select(func.count()).where(Rating.ratee_id == User.id).correlate(User).scalar_subquery()
+)
+USER_RATING_AVERAGE = (
+    select(func.round(func.avg(Rating.stars), 2).cast(Float))
+    .where(Rating.ratee_id == User.id)
+    .correlate(User)
+    .scalar_subquery()
+)

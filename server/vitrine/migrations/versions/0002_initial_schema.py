@@ -734,6 +734,7 @@ def upgrade() -> None:
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("listing_id", sa.Uuid(), nullable=True),
+        sa.Column("listing_revision", sa.Integer(), server_default="1", nullable=False),
         sa.Column("buyer_id", sa.Uuid(), nullable=True),
         sa.Column("seller_id", sa.Uuid(), nullable=True),
         sa.Column("game_id", sa.Uuid(), nullable=False),
