@@ -46,6 +46,12 @@ async def lock_listing(session: AsyncSession, listing_id: UUID) -> Listing:
     return listings[0]
 
 
+async def lock_copy_listings(session: AsyncSession, copy_ids: Collection[UUID]) -> list[Listing]:
+    """Lock and return the listings of `copy_ids` that are not withdrawn."""
+    is_live = Listing.status != ListingStatus.WITHDRAWN
+    return await _lock_listings(session, Listing.copy_id.in_(copy_ids), is_live)
+
+
 async def reserve_listing(session: AsyncSession, listing: Listing, now: datetime) -> None:
     if listing.status != ListingStatus.ACTIVE:
         raise ConflictError("listing_unavailable", f"listing status is {listing.status}")
@@ -97,16 +103,6 @@ async def withdraw_seller_listings(session: AsyncSession, seller_id: UUID, now: 
     """Withdraw every unsold listing of `seller_id`, reserved ones included."""
     is_open = Listing.status.in_(OPEN_STATUSES)
     for listing in await _lock_listings(session, Listing.seller_id == seller_id, is_open):
-        await withdraw_listing(session, listing, now)
-
-
-async def withdraw_copy_listings(
-    session: AsyncSession, copy_ids: Collection[UUID], now: datetime
-) -> None:
-    """Withdraw the listings of `copy_ids`, unless a buyer has reserved or paid for one."""
-    is_live = Listing.status != ListingStatus.WITHDRAWN
-    for listing in await _lock_listings(session, Listing.copy_id.in_(copy_ids), is_live):
-        require_no_order(listing)
         await withdraw_listing(session, listing, now)
 
 
