@@ -1,6 +1,6 @@
 """Settings for development and tests, where only DATABASE_URL has to be given."""
 
-from pydantic import EmailStr, SecretStr
+from pydantic import EmailStr, HttpUrl, SecretStr
 
 from vitrine.core.settings import ServerSettings
 
@@ -11,3 +11,8 @@ class DevSettings(ServerSettings):
     cors_origins: list[str] = ["*"]  # noqa: RUF012
     smtp_host: str = "localhost"
     mail_sender: EmailStr = "bonjour@vitrine.example.com"
+    terms_url: HttpUrl | None = HttpUrl("https://vitrine.example.com/conditions")
+    privacy_url: HttpUrl | None = HttpUrl("https://vitrine.example.com/confidentialite")
+    # Tests sign up many users from one address.
+    bcrypt_cost: int = 4
+    auth_requests_per_address_per_hour: int = 100_000

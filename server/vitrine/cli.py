@@ -8,9 +8,10 @@ import typer
 import uvicorn
 
 from vitrine.catalog import cli as catalog
+from vitrine.catalog.store import store_consoles
 from vitrine.context import open_context
 from vitrine.core.commands import exit_on_expected_error
-from vitrine.core.database import migrate_database
+from vitrine.core.database import migrate_database, open_database
 from vitrine.core.logs import configure_logging
 from vitrine.core.settings import DatabaseSettings, ServerSettings
 from vitrine.gateways import create_gateways
@@ -74,8 +75,15 @@ async def _run_jobs_until_stopped(settings: ServerSettings) -> None:
 @app.command("migrate")
 def run_migrations() -> None:
     """Bring the database to the current schema."""
-    migrate_database(DatabaseSettings().database_url)
+    settings = DatabaseSettings()
+    migrate_database(settings.database_url)
+    asyncio.run(_update_consoles(settings))
     typer.echo("The database is up to date.")
+
+
+async def _update_consoles(settings: DatabaseSettings) -> None:
+    async with open_database(settings) as sessions, sessions.begin() as session:
+        await store_consoles(session)
 
 
 def main() -> None:

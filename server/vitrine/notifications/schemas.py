@@ -37,6 +37,7 @@ class LiveEventType(StrEnum):
     THREAD = "thread"
     ORDER = "order"
     COLLECTION = "collection"
+    PROGRESS = "progress"
     # The profile or the logins changed. The server checks the socket's login again.
     ACCOUNT = "account"
 
