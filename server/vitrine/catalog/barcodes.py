@@ -1,19 +1,21 @@
 """Looks barcodes up, and lets users attach the ones that the catalog lacks."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, union
+from sqlalchemy import delete, select, union, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.schemas import BarcodeClaimResponse, GameResponse
-from vitrine.catalog.service import get_games, is_visible_to, list_games
+from vitrine.catalog.service import bind_ids, get_games, is_visible_to, list_games
 from vitrine.core.errors import NotFoundError
 from vitrine.core.pagination import PageRequest, fetch_page
 from vitrine.core.schemas import CursorPage
 from vitrine.models.accounts import Role, User
 from vitrine.models.catalog import Barcode, BarcodeClaim, Game, GameStatus
+from vitrine.models.change_tracking import CURRENT_TRANSACTION_ID
 
 CLAIMS_TO_CONFIRM = 2
 MAX_GAMES_PER_BARCODE = 20
@@ -36,13 +38,29 @@ async def find_games_by_barcode(
     return await list_games(session, game_ids.all())
 
 
+async def add_own_barcodes(
+    session: AsyncSession, user_id: UUID, games: Iterable[GameResponse]
+) -> None:
+    """Append the user's unconfirmed barcodes to `games`, so that they resolve offline too."""
+    game_by_id = {game.id: game for game in games}
+    for game_id, gtin in await session.execute(
+        select(BarcodeClaim.game_id, BarcodeClaim.gtin).where(
+            BarcodeClaim.user_id == user_id, BarcodeClaim.game_id == bind_ids(game_by_id)
+        )
+    ):
+        game_by_id[game_id].barcodes.append(gtin)
+
+
 async def attach_barcode(
     session: AsyncSession, user: User, game: Game, gtin: str, now: datetime
 ) -> bool:
     """Make `gtin` resolve to `game` for `user`, and return whether it does for everyone."""
-    # Without the lock, two simultaneous claims would each count only themselves.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"barcode:{gtin}"))))
-    if await session.get(Barcode, {"gtin": gtin, "game_id": game.id}):
+    barcode_key = {"gtin": gtin, "game_id": game.id}
+    if await session.get(Barcode, barcode_key):
+        return True
+    # Without the row lock, two simultaneous claims would each count only themselves.
+    await _mark_game_changed(session, game.id)
+    if await session.get(Barcode, barcode_key):
         return True
     await session.execute(
         insert(BarcodeClaim)
@@ -65,6 +83,7 @@ async def attach_barcode(
 
 async def detach_barcode(session: AsyncSession, user_id: UUID, game_id: UUID, gtin: str) -> None:
     """Withdraw the user's own claim. A confirmed barcode stays."""
+    await _mark_game_changed(session, game_id)
     await session.execute(
         delete(BarcodeClaim).filter_by(gtin=gtin, game_id=game_id, user_id=user_id)
     )
@@ -78,11 +97,19 @@ async def confirm_barcode(session: AsyncSession, game_id: UUID, gtin: str) -> No
 
 
 async def reject_barcode(session: AsyncSession, game_id: UUID, gtin: str) -> None:
+    await _mark_game_changed(session, game_id)
     deleted_claims = await session.scalars(
         delete(BarcodeClaim).filter_by(gtin=gtin, game_id=game_id).returning(BarcodeClaim.user_id)
     )
     if not deleted_claims.all():
         raise NotFoundError("barcode_claim_not_found", f"nobody attached {gtin} to game {game_id}")
+
+
+async def _mark_game_changed(session: AsyncSession, game_id: UUID) -> None:
+    """Lock the game's row, and make the delta sync resend it with its barcodes."""
+    await session.execute(
+        update(Game).where(Game.id == game_id).values(change_id=CURRENT_TRANSACTION_ID)
+    )
 
 
 async def list_barcode_claims(

@@ -1,16 +1,16 @@
 """Serves one console's games in pages, for the app's offline catalog."""
 
-from collections import defaultdict
 from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vitrine.catalog.barcodes import add_own_barcodes
 from vitrine.catalog.schemas import ConsoleDownloadResponse, GameResponse
 from vitrine.catalog.service import is_visible_to, list_games
 from vitrine.core.pagination import PageRequest, fetch_page
 from vitrine.core.schemas import CursorPage
-from vitrine.models.catalog import BarcodeClaim, Console, Game
+from vitrine.models.catalog import Console, Game
 
 DOWNLOAD_PAGE_SIZE = 500
 # The mean over the imported open sources.
@@ -46,15 +46,6 @@ async def list_console_games(
         [Game.popularity, Game.id],
         PageRequest(cursor, DOWNLOAD_PAGE_SIZE),
     )
-    game_ids = [row[0] for row in rows]
-    own_barcodes = defaultdict(list)
-    for game_id, gtin in await session.execute(
-        select(BarcodeClaim.game_id, BarcodeClaim.gtin).where(
-            BarcodeClaim.user_id == user_id, BarcodeClaim.game_id.in_(game_ids)
-        )
-    ):
-        own_barcodes[game_id].append(gtin)
-    games = await list_games(session, game_ids)
-    for game in games:
-        game.barcodes.extend(own_barcodes[game.id])
+    games = await list_games(session, [row[0] for row in rows])
+    await add_own_barcodes(session, user_id, games)
     return CursorPage(items=games, next_cursor=next_cursor)

@@ -7,8 +7,8 @@ from vitrine.models.catalog import Console, ConsoleKind, Game, GameStatus, Regio
 from vitrine.models.collection import Copy
 
 # Points per region, and per natural logarithm of the other counts.
-REGION_WEIGHT = 5
-SOURCE_ROW_WEIGHT = 6
+REGION_WEIGHT = 3
+SOURCE_ROW_WEIGHT = 8
 SERIES_SIZE_WEIGHT = 4
 DOWNLOAD_REISSUE_WEIGHT = 8
 OWNER_WEIGHT = 10
@@ -25,7 +25,7 @@ async def refresh_popularity(session: AsyncSession) -> None:
         select(
             Game.work_id,
             func.count(distinct(Game.region)).label("region_count"),
-            func.max(Game.source_row_count).label("row_count"),
+            func.sum(Game.source_row_count).label("row_count"),
         )
         .where(is_public)
         .group_by(Game.work_id)
@@ -83,6 +83,7 @@ async def refresh_popularity(session: AsyncSession) -> None:
     await session.execute(
         update(Game)
         .where(Game.id == scores.c.id, Game.popularity != scores.c.popularity)
-        .values(popularity=scores.c.popularity)
+        # The app never sees the score, so a new one must not resend the game.
+        .values(popularity=scores.c.popularity, change_id=Game.change_id)
         .execution_options(synchronize_session=False)
     )

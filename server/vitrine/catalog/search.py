@@ -4,7 +4,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, cast, false, func, or_, select, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, cast, func, or_, select, true
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -25,7 +25,7 @@ MAX_PAGE = 100
 MAX_QUERY_LENGTH = 200
 
 # Points added to a game's popularity.
-EXACT_TITLE_BONUS = 25
+EXACT_TITLE_BONUS = 20
 WHOLE_WORDS_BONUS = 15
 OWN_GAME_BONUS = 50
 TITLE_CHARACTER_PENALTY = 0.3
@@ -58,31 +58,31 @@ async def search_game_ids(
     session: AsyncSession, user_id: UUID, search: GameSearch
 ) -> tuple[Sequence[UUID], bool]:
     """Return the ranked ids up to one past `search.page`, and whether typos were corrected."""
-    interpretations = interpret_query(search.text)
-    if game_ids := await _rank_games(session, user_id, search, interpretations, {}):
+    if game_ids := await _rank_games(session, user_id, search, {}):
         return game_ids, False
-    words = set(list_required_words(interpretations[-1].words))
-    if corrections := await find_corrections(session, words):
-        game_ids = await _rank_games(session, user_id, search, interpretations, corrections)
+    if corrections := await find_query_corrections(session, search.text):
+        game_ids = await _rank_games(session, user_id, search, corrections)
     return game_ids, bool(game_ids)
 
 
+async def find_query_corrections(session: AsyncSession, text: str) -> Corrections:
+    title_words = interpret_query(text)[-1].words
+    return await find_corrections(session, set(list_required_words(title_words)))
+
+
+def build_search_filter(text: str, corrections: Corrections) -> ColumnElement[bool]:
+    """Return the condition on `Game` that it matches `text`."""
+    return or_(*(_build_match(item, corrections) for item in interpret_query(text)))
+
+
 async def _rank_games(
-    session: AsyncSession,
-    user_id: UUID,
-    search: GameSearch,
-    interpretations: Sequence[Interpretation],
-    corrections: Corrections,
+    session: AsyncSession, user_id: UUID, search: GameSearch, corrections: Corrections
 ) -> Sequence[UUID]:
-    # A bare console name lists that console's games.
-    if not interpretations[-1].words:
-        interpretations = interpretations[-1:]
-    score = _build_score(user_id, interpretations) if interpretations[0].words else Game.popularity
     game_ids = await session.scalars(
         select(Game.id)
         .where(is_visible_to(user_id), _build_filter(search.console_id, search.region))
-        .where(or_(*(_build_match(item, corrections) for item in interpretations)))
-        .order_by(score.desc(), Game.id.desc())
+        .where(build_search_filter(search.text, corrections))
+        .order_by(_build_score(user_id, search.text, corrections).desc(), Game.id.desc())
         .limit(search.page * PAGE_SIZE + 1)
     )
     return game_ids.all()
@@ -103,11 +103,21 @@ def _build_match(interpretation: Interpretation, corrections: Corrections) -> Co
     return and_(condition, func.array_to_tsvector(Game.search_keys).bool_op("@@")(tsquery))
 
 
-def _build_score(user_id: UUID, interpretations: Sequence[Interpretation]) -> ColumnElement[float]:
-    title_keys = [build_title_key(" ".join(item.words)) for item in interpretations]
+def _build_score(user_id: UUID, text: str, corrections: Corrections) -> SQLColumnExpression[int]:
+    titles = [item.words for item in interpret_query(text) if item.words]
+    if not titles:
+        return Game.popularity
+    spellings = [
+        *titles,
+        *(
+            [correction if word == typo else word for word in titles[-1]]
+            for typo, candidates in corrections.items()
+            for correction in candidates
+        ),
+    ]
+    title_keys = [build_title_key(" ".join(words)) for words in spellings]
     has_whole_words = or_(
-        false(),
-        *(Game.search_keys.contains(list_required_words(item.words)) for item in interpretations),
+        *(Game.search_keys.contains(list_required_words(words)) for words in titles)
     )
     return (
         Game.popularity

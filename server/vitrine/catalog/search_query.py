@@ -24,14 +24,16 @@ def interpret_query(text: str) -> list[Interpretation]:
     """Return the text as a title and, if it names a console or region, as a filtered title.
 
     Both apply, because a console's name can be part of a title: "Wii Sports", "Mario Kart DS".
+    A bare console name lists that console's games.
     """
     words = tuple(split_words(text)[:MAX_QUERY_WORDS])
     region = next((_REGION_BY_WORD[word] for word in words if word in _REGION_BY_WORD), None)
     other_words = tuple(word for word in words if word not in _REGION_BY_WORD)
     console_id, title_words = _extract_console(other_words)
-    if console_id or region:
-        return [Interpretation(words), Interpretation(title_words, console_id, region)]
-    return [Interpretation(words)]
+    if not console_id and not region:
+        return [Interpretation(words)]
+    filtered_title = Interpretation(title_words, console_id, region)
+    return [Interpretation(words), filtered_title] if title_words else [filtered_title]
 
 
 def _extract_console(words: tuple[str, ...]) -> tuple[str | None, tuple[str, ...]]:
@@ -55,8 +57,8 @@ def build_tsquery(words: Sequence[str], corrections: Mapping[str, Sequence[str]]
     required_words = list_required_words(words)
     clauses = []
     for index, word in enumerate(required_words):
-        # A single character prefixes a tenth of the catalog: it only matches as a whole word.
-        is_prefix = len(word) > 1 or not word.isascii()
+        # One letter prefixes too much of the catalog, unless it is being typed after other words.
+        is_prefix = len(word) > 1 or not word.isascii() or 0 < index == len(required_words) - 1
         alternatives = [f"'{word}':*" if is_prefix else f"'{word}'"]
         alternatives += [f"'{correction}'" for correction in corrections.get(word, ())]
         if index > 0:

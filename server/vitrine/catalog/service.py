@@ -23,7 +23,7 @@ def is_visible_to(user_id: UUID) -> ColumnElement[bool]:
     return or_(Game.status == GameStatus.APPROVED, Game.creator_id == user_id)
 
 
-def _bind_ids(ids: Collection[UUID]) -> ColumnElement[UUID]:
+def bind_ids(ids: Collection[UUID]) -> ColumnElement[UUID]:
     """Bind `ids` as one array, since a statement takes at most 65,535 parameters."""
     return any_(literal(list(ids), ARRAY(Uuid)))
 
@@ -35,7 +35,7 @@ async def get_games(session: AsyncSession, game_ids: Collection[UUID]) -> dict[U
         select(Game, Console, PriceEstimate, barcodes.scalar_subquery())
         .join(Console, Console.id == Game.console_id)
         .outerjoin(PriceEstimate, PriceEstimate.game_id == Game.id)
-        .where(Game.id == _bind_ids(game_ids))
+        .where(Game.id == bind_ids(game_ids))
     )
     return {row.Game.id: _build_response(*row) for row in rows}
 
@@ -73,7 +73,7 @@ async def resolve_game_ids(session: AsyncSession, game_ids: Collection[UUID]) ->
     """Map each of `game_ids` to its current id, which differs for a game that was merged."""
     redirects = await session.execute(
         select(GameRedirect.merged_id, GameRedirect.game_id).where(
-            GameRedirect.merged_id == _bind_ids(game_ids)
+            GameRedirect.merged_id == bind_ids(game_ids)
         )
     )
     return {game_id: game_id for game_id in game_ids} | dict(redirects.tuples().all())

@@ -18,6 +18,7 @@ from vitrine.catalog.release import Release
 from vitrine.catalog.text import build_search_keys, build_title_key, split_words
 from vitrine.models.base import Base
 from vitrine.models.catalog import Barcode, CatalogWord, Console, Game, GameStatus
+from vitrine.models.change_tracking import CURRENT_TRANSACTION_ID
 
 _MERGED_COLUMN_NAMES = [item.name for item in fields(MergedGame) if item.name != "barcodes"]
 _ROWS_PER_STATEMENT = 5000
@@ -112,12 +113,12 @@ async def _write_games(
         | {
             "console_id": console_id,
             "title_key": build_title_key(game.title),
-            "search_keys": build_search_keys([game.title, *game.aliases]),
+            "search_keys": build_search_keys([game.title, *game.aliases, game.series_name]),
             "updated_at": now,
         }
         for game in games
     ]
-    await _upsert_rows(session, Game, rows)
+    await _upsert_rows(session, Game, rows, change_id=CURRENT_TRANSACTION_ID)
     if barcodes := [{"gtin": gtin, "game_id": game.id} for game in games for gtin in game.barcodes]:
         await session.execute(_build_insert(Barcode, barcodes).on_conflict_do_nothing())
     await store_words(session, (title for game in games for title in (game.title, *game.aliases)))
@@ -135,8 +136,13 @@ def _build_insert(model: type[Base], rows: Sequence[dict[str, Any]]) -> Insert:
 
 
 async def _upsert_rows(
-    session: AsyncSession, model: type[Base], rows: Sequence[dict[str, Any]]
+    session: AsyncSession,
+    model: type[Base],
+    rows: Sequence[dict[str, Any]],
+    **updated_values: object,
 ) -> None:
     statement = _build_insert(model, rows)
     new_values = {name: statement.excluded[name] for name in rows[0] if name != "id"}
-    await session.execute(statement.on_conflict_do_update(index_elements=["id"], set_=new_values))
+    await session.execute(
+        statement.on_conflict_do_update(index_elements=["id"], set_=new_values | updated_values)
+    )

@@ -14,6 +14,29 @@ _NUMERAL_BY_DIGITS = {digits: numeral for numeral, digits in _DIGITS_BY_NUMERAL.
 # Words that sources and collectors omit freely: "Pokémon Rouge" is "Pokemon - Version Rouge".
 OPTIONAL_WORDS = frozenset({"the", "and", "et", "version"})
 
+_ABBREVIATION_BY_NAME = {
+    "a link to the past": "alttp",
+    "breath of the wild": "botw",
+    "call of duty": "cod",
+    "devil may cry": "dmc",
+    "donkey kong country": "dkc",
+    "dragon ball z": "dbz",
+    "dragon quest": "dq",
+    "final fantasy": "ff",
+    "gran turismo": "gt",
+    "grand theft auto": "gta",
+    "king of fighters": "kof",
+    "kingdom hearts": "kh",
+    "metal gear solid": "mgs",
+    "need for speed": "nfs",
+    "ocarina of time": "oot",
+    "pro evolution soccer": "pes",
+    "resident evil": "re",
+    "street fighter": "sf",
+    "symphony of the night": "sotn",
+}
+_ABBREVIATED_NAME = re.compile(rf"\b({'|'.join(_ABBREVIATION_BY_NAME)})\b")
+
 _SUBSTITUTIONS = str.maketrans({"œ": "oe", "æ": "ae", "ø": "o", "&": " and "})
 _TRADEMARK_SIGNS = re.compile("[™®©]")
 # Latin diacritics only: Japanese voicing marks are combining characters too, and carry meaning.
@@ -48,15 +71,19 @@ def build_title_key(title: str) -> str:
     return "".join(split_title_words(title))
 
 
-def build_search_keys(titles: Iterable[str]) -> list[str]:
-    """Return the words that find `titles`, with both numeral forms and joined neighbours."""
+def build_search_keys(titles: Iterable[str | None]) -> list[str]:
+    """Return the words that find `titles`: both numeral forms, joined pairs, abbreviations."""
     keys: set[str] = set()
-    for title in titles:
+    for title in filter(None, titles):
         words = split_words(title)
-        keys.update(words)
-        keys.update(_DIGITS_BY_NUMERAL[word] for word in words if word in _DIGITS_BY_NUMERAL)
+        abbreviated_title = _ABBREVIATED_NAME.sub(
+            lambda match: _ABBREVIATION_BY_NAME[match[0]], " ".join(words)
+        )
         keys.update(_NUMERAL_BY_DIGITS[word] for word in words if word in _NUMERAL_BY_DIGITS)
-        keys.update(first + second for first, second in pairwise(words))
+        for spelling in (words, abbreviated_title.split()):
+            for variant in (spelling, [_DIGITS_BY_NUMERAL.get(word, word) for word in spelling]):
+                keys.update(variant)
+                keys.update(first + second for first, second in pairwise(variant))
     return sorted(keys)
 
 

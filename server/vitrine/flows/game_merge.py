@@ -19,6 +19,7 @@ from vitrine.catalog.text import build_search_keys, build_title_key
 from vitrine.core.errors import ConflictError, InvalidInputError, NotFoundError
 from vitrine.models.base import Base
 from vitrine.models.catalog import Game, GameRedirect, GameStatus
+from vitrine.models.listings import Listing
 
 
 async def merge_games(
@@ -41,6 +42,9 @@ async def merge_games(
     if target.status != GameStatus.APPROVED:
         raise ConflictError("game_merge_private", f"target game {target_id} is not public")
 
+    await session.execute(
+        update(Listing).where(Listing.game_id == duplicate_id).values(console_id=target.console_id)
+    )
     for column in _list_game_columns():
         await _repoint_column(session, column, duplicate_id, target_id)
     if duplicate.status == GameStatus.APPROVED:
@@ -90,7 +94,7 @@ def _copy_identifiers(duplicate: Game, target: Game) -> None:
     """Let later imports and searches find the target under the duplicate's names and serials."""
     titles = dict.fromkeys([*target.aliases, duplicate.title, *duplicate.aliases])
     target.aliases = [title for title in titles if build_title_key(title) != target.title_key]
-    target.search_keys = build_search_keys([target.title, *target.aliases])
+    target.search_keys = build_search_keys([target.title, *target.aliases, target.series_name])
     target.serials = sorted({*target.serials, *duplicate.serials})
     target.release_names = sorted({*target.release_names, *duplicate.release_names})
     target.release_year = target.release_year or duplicate.release_year

@@ -8,6 +8,7 @@ from sqlalchemy import ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vitrine.models.base import Base, MediaUrl, UuidPrimaryKey
+from vitrine.models.change_tracking import ChangeId
 
 
 class Region(StrEnum):
@@ -78,6 +79,7 @@ class Game(Base):
     status: Mapped[GameStatus] = mapped_column(server_default=GameStatus.APPROVED.value)
     creator_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     updated_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    change_id: Mapped[ChangeId] = mapped_column(index=True)
 
 
 class GameRedirect(Base):

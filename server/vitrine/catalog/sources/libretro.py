@@ -13,6 +13,7 @@ from vitrine.catalog.release import CatalogSourceError, Release, ReleaseBatch, p
 from vitrine.catalog.sources.clrmamepro import read_records
 from vitrine.catalog.sources.release_names import is_retail_name, parse_release_name
 from vitrine.catalog.sources.serials import list_product_codes, split_serials
+from vitrine.catalog.sources.translations import link_translations
 from vitrine.models.catalog import ConsoleKind, Region
 
 # Dump lists are complete for a console and come first. Where a console has one, the other
@@ -72,7 +73,7 @@ def _read_console(
         for record in read_records(game_list.path):
             joined_record = fields_by_crc.get(record.get("crc", ""), {}) | record
             releases.extend(_build_releases(console, game_list, joined_record, is_supplement))
-    return releases
+    return link_translations(releases)
 
 
 def _read_fields_by_crc(directory: Path, console: ConsoleDefinition) -> dict[str, dict[str, str]]:

@@ -37,7 +37,7 @@ _NON_RETAIL_TAG = re.compile(
 _NON_RETAIL_TITLE = re.compile(
     r"\bdemos? ?(dis[ck]|cd|dvd|version|vol|one|pack|\d|$)|\b(sampler|taikenban|kiosk|soundtrack"
     r"|(preview|bonus|update|test|service|coverdisc) (dis[ck]|cd|cart(ridge)?)|(alpha|beta) test"
-    r"|trial (version|edition)|magazine|action replay|gameshark)\b|^zzz",
+    r"|trial (version|edition)|magazine|action replay|gameshark)\b|^(zzz|wide-boy)",
     re.IGNORECASE,
 )
 _REISSUE_TAG = re.compile(
@@ -78,7 +78,7 @@ def parse_release_name(name: str) -> ReleaseName:
 
 def restore_title(title: str) -> str:
     """Undo the file-name conventions: "Smurfs, The - Mission" gives "The Smurfs: Mission"."""
-    title = _VERSION_SUFFIX.sub("", clean_title(title))
+    title = _VERSION_SUFFIX.sub("", clean_title(title)).replace("Pokemon", "Pokémon")
     if match := _TRAILING_ARTICLE.match(title):
         separator = "" if match[2].endswith("'") else " "
         title = f"{match[2]}{separator}{match[1]}{title[match.end() :]}"

@@ -183,6 +183,12 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
+        sa.Column(
+            "change_id",
+            sa.BigInteger(),
+            server_default=sa.text("((pg_current_xact_id())::text)::bigint"),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["console_id"], ["consoles.id"], name=op.f("games_console_id_fkey")
         ),
@@ -191,6 +197,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("games_pkey")),
     )
+    op.create_index(op.f("games_change_id_index"), "games", ["change_id"], unique=False)
     op.create_index(
         op.f("games_console_id_popularity_id_index"),
         "games",
