@@ -1,12 +1,15 @@
 """Settings for development and tests, where only DATABASE_URL has to be given."""
 
-from pydantic import EmailStr, HttpUrl, SecretStr
+from pydantic import EmailStr, Field, HttpUrl, SecretStr
 
 from vitrine.core.settings import ServerSettings
 
 
 class DevSettings(ServerSettings):
-    secret_key: SecretStr = SecretStr("development-only-key-0123456789abcdef")
+    # Production refuses this key, so its validation is skipped here.
+    secret_key: SecretStr = Field(
+        SecretStr("development-only-key-0123456789abcdef"), validate_default=False
+    )
     public_url: str = "http://localhost:8000"
     cors_origins: list[str] = ["*"]  # noqa: RUF012
     smtp_host: str = "localhost"

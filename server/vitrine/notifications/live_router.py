@@ -48,7 +48,7 @@ async def stream_live_events(socket: WebSocket, context: Context) -> None:
 
 
 async def _receive_login_id(socket: WebSocket, context: ServerContext) -> UUID:
-    message = await asyncio.wait_for(socket.receive_text(), AUTHENTICATION_TIMEOUT_SECONDS)
+    message = await asyncio.wait_for(_receive_message(socket), AUTHENTICATION_TIMEOUT_SECONDS)
     access_token = LiveCredentials.model_validate_json(message).access_token
     return decode_login_id(context.settings, access_token, context.gateways.clock.get_now())
 
@@ -56,7 +56,15 @@ async def _receive_login_id(socket: WebSocket, context: ServerContext) -> UUID:
 async def _wait_until_disconnected(socket: WebSocket) -> None:
     """Ignore what the client sends, and raise `WebSocketDisconnect` when it leaves."""
     while True:
-        await socket.receive_text()
+        await _receive_message(socket)
+
+
+async def _receive_message(socket: WebSocket) -> str:
+    """Unlike `receive_text`, accept a binary frame, which reads as an empty message."""
+    message = await socket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect
+    return message.get("text") or ""
 
 
 async def _forward_events(socket: WebSocket, context: ServerContext, login_id: UUID) -> None:

@@ -11,7 +11,7 @@ from vitrine.core.settings.scans import ScanSettings
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
-PLACEHOLDER_WORDS = ("change", "example", "placeholder", "secret")
+PLACEHOLDER_WORDS = ("change", "development", "example", "placeholder", "secret")
 
 
 class DatabaseSettings(BaseSettings):
