@@ -1,7 +1,7 @@
 from test.builders.catalog import create_game
 from test.builders.collection import create_copy
 from test.builders.media import upload_photo
-from vitrine.media.jobs import UNREFERENCED_RETENTION, JOBS
+from vitrine.media.jobs import JOBS, UNREFERENCED_RETENTION
 
 
 async def run_media_jobs(context):
