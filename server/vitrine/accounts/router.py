@@ -2,8 +2,14 @@
 
 from fastapi import APIRouter
 
-from vitrine.accounts import auth_router, profile_router
+from vitrine.accounts import (
+    about_router,
+    auth_router,
+    federation_router,
+    pages_router,
+    profile_router,
+)
 
 router = APIRouter(tags=["accounts"])
-router.include_router(auth_router.router)
-router.include_router(profile_router.router)
+for module in (auth_router, federation_router, profile_router, pages_router, about_router):
+    router.include_router(module.router)

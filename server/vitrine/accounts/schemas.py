@@ -6,7 +6,7 @@ from unicodedata import category
 from uuid import UUID
 
 import pycountry
-from pydantic import AfterValidator, BeforeValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, EmailStr, HttpUrl, StringConstraints
 
 from vitrine.core.language import Language
 from vitrine.core.schemas import ApiModel
@@ -156,13 +156,15 @@ class BlockedUserResponse(ApiModel):
 
 
 class CatalogCredit(ApiModel):
+    """`licence` is null for data that is free to reuse under no named licence."""
+
     name: str
-    licence: str
+    licence: str | None
     url: str
 
 
 class AboutResponse(ApiModel):
-    terms_url: str | None
-    privacy_url: str | None
+    terms_url: HttpUrl | None
+    privacy_url: HttpUrl | None
     contact_email: str
     catalog_credits: list[CatalogCredit]

@@ -18,6 +18,10 @@ from vitrine.models.accounts import FederatedIdentity, MailTokenPurpose, User
 from vitrine.notifications.mail_queue import queue_mail
 
 
+def get_contact_email(settings: ServerSettings) -> str:
+    return settings.contact_email or settings.mail_sender
+
+
 async def get_user(session: AsyncSession, user_id: UUID) -> User:
     user = await session.get(User, user_id)
     if user is None:
