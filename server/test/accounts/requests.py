@@ -1,5 +1,7 @@
 """Requests that the account tests share."""
 
+import httpx2
+
 from test.builders.accounts import PASSWORD
 
 
@@ -18,3 +20,15 @@ async def post_refresh(client, tokens):
 
 async def get_profile(client, tokens):
     return await client.get("/me", headers={"authorization": f"Bearer {tokens['accessToken']}"})
+
+
+async def post_reset_request(client, email):
+    return await client.post("/auth/password-reset", json={"email": email})
+
+
+def extract_link(mail_text):
+    return httpx2.URL(mail_text.split()[-1])
+
+
+async def submit_link_form(client, link, **fields):
+    return await client.post(link.path, data={"token": link.params["token"], **fields})

@@ -1,31 +1,33 @@
-// A real OpenID Connect provider for the server's tests. Prints its issuer URL, then reads one
-// JSON command per line of stdin and acknowledges each with a line. Exits when stdin closes.
-import { createInterface } from 'node:readline';
-import { OAuth2Server } from 'oauth2-mock-server';
+// A real OpenID Connect provider. It prints its issuer URL, then reads one JSON command per line
+// of stdin and acknowledges each with a line. It exits when stdin closes.
+import { createInterface } from "node:readline";
+
+import { OAuth2Server } from "oauth2-mock-server";
 
 const server = new OAuth2Server();
-let signingKey = await server.issuer.keys.generate('RS256');
-let claims = {};
-let isSignatureCorrupted = false;
+let command = {};
+let keyId;
 
-server.service.on('beforeTokenSigning', (token) => Object.assign(token.payload, claims));
-server.service.on('beforeResponse', ({ body }) => {
-  if (isSignatureCorrupted) {
-    body.id_token = body.id_token.replace(/[^.]+$/, (signature) => 'A'.repeat(signature.length));
+server.service.on("beforeTokenSigning", (token) => {
+  keyId = token.header.kid;
+  Object.assign(token.payload, command.claims);
+});
+server.service.on("beforeResponse", ({ body }) => {
+  if (command.corruptSignature) {
+    body.id_token = body.id_token.replace(/[^.]+$/, (signature) => "A".repeat(signature.length));
   }
 });
-await server.start(0, '127.0.0.1');
+await server.issuer.keys.generate("RS256");
+await server.start(0, "127.0.0.1");
 server.issuer.url = `http://127.0.0.1:${server.address().port}`;
-console.log(server.issuer.url);
+console.log(JSON.stringify({ issuer: server.issuer.url }));
 
 for await (const line of createInterface({ input: process.stdin })) {
-  const command = JSON.parse(line);
-  claims = command.claims;
-  isSignatureCorrupted = command.corruptSignature;
-  if (command.rotateKey) {
-    // The provider signs with its keys in turn, so the new key signs from the next request on.
-    signingKey = await server.issuer.keys.generate('RS256');
+  command = JSON.parse(line);
+  if (command.addKey) {
+    // Keys sign in turn: the first signs the access token, and this one the ID token.
+    await server.issuer.keys.generate("RS256");
   }
-  console.log(signingKey.kid);
+  console.log(JSON.stringify({ lastKeyId: keyId }));
 }
 await server.stop();

@@ -14,8 +14,10 @@ from vitrine.accounts.passwords import hash_password
 from vitrine.accounts.schemas import ProfileUpdateRequest, SignUpRequest
 from vitrine.core.errors import ConflictError, NotFoundError
 from vitrine.core.settings import ServerSettings
-from vitrine.models.accounts import FederatedIdentity, MailTokenPurpose, User
+from vitrine.models.accounts import FederatedIdentity, MailTokenPurpose, Role, User
+from vitrine.notifications.live_events import publish_live_event
 from vitrine.notifications.mail_queue import queue_mail
+from vitrine.notifications.schemas import LiveEventType
 
 
 def get_contact_email(settings: ServerSettings) -> str:
@@ -64,6 +66,15 @@ def apply_profile_update(user: User, request: ProfileUpdateRequest) -> None:
         user.muted_mail_categories = sorted(
             category.value for category in request.muted_mail_categories
         )
+
+
+async def set_user_role(session: AsyncSession, email: str, role: Role) -> User:
+    user = await find_user_by_email(session, email)
+    if user is None:
+        raise NotFoundError("user_not_found", f"no account uses the address {email}")
+    user.role = role
+    await publish_live_event(session, user.id, LiveEventType.ACCOUNT)
+    return user
 
 
 async def replace_password(
