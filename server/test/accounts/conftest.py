@@ -4,11 +4,5 @@ from test.builders.accounts import create_password_user
 
 
 @pytest.fixture
-def settings(settings):
-    settings.bcrypt_cost = 4
-    return settings
-
-
-@pytest.fixture
 async def user(session):
     return await create_password_user(session)

@@ -1,11 +1,18 @@
 """Routes that start, renew and end a login, and that manage the password."""
 
+from datetime import timedelta
+
 from fastapi import APIRouter
 
 from vitrine.accounts import logins, service
-from vitrine.accounts.dependencies import Credentials, CurrentUser, LoginId, get_login_id
+from vitrine.accounts.dependencies import (
+    ADDRESS_RATE_LIMIT,
+    Credentials,
+    CurrentUser,
+    LoginId,
+    get_login_id,
+)
 from vitrine.accounts.mail_links import queue_reset_mail, queue_verification_mail
-from vitrine.accounts.rate_limits import ADDRESS_RATE_LIMIT, get_account_mail_limit
 from vitrine.accounts.schemas import (
     PasswordChangeRequest,
     PasswordResetRequest,
@@ -16,9 +23,10 @@ from vitrine.accounts.schemas import (
     TokenPair,
 )
 from vitrine.core.errors import UnauthorizedError
+from vitrine.core.settings import ServerSettings
 from vitrine.flows.password_check import authenticate_user, require_password
 from vitrine.web.dependencies import Context, Now, Session
-from vitrine.web.rate_limits import enforce_rate_limit
+from vitrine.web.rate_limits import RateLimit, enforce_rate_limit
 
 router = APIRouter(prefix="/auth")
 
@@ -114,3 +122,7 @@ async def resend_verification_mail(
     if user.email_verified_at is None:
         await enforce_rate_limit(session, get_account_mail_limit(context.settings), user.id, now)
         queue_verification_mail(session, user, now)
+
+
+def get_account_mail_limit(settings: ServerSettings) -> RateLimit:
+    return RateLimit("account_mails", settings.account_mails_per_hour, timedelta(hours=1))

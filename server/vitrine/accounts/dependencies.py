@@ -1,9 +1,10 @@
 """Request dependencies that identify the caller and check what they may do."""
 
+from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from vitrine.accounts.access_tokens import decode_login_id, get_login_user
@@ -11,6 +12,7 @@ from vitrine.accounts.logins import require_recent_authentication
 from vitrine.core.errors import ForbiddenError, UnauthorizedError
 from vitrine.models.accounts import Role, User
 from vitrine.web.dependencies import Context, Now, Session
+from vitrine.web.rate_limits import RateLimit, enforce_rate_limit
 
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -57,3 +59,12 @@ async def check_recent_authentication(
 
 # For a route's `dependencies`: the action needs more proof than an unlocked phone.
 RECENT_AUTHENTICATION = Depends(check_recent_authentication)
+
+
+async def limit_address(request: Request, context: Context, session: Session, now: Now) -> None:
+    max_count = context.settings.auth_requests_per_address_per_hour
+    limit = RateLimit("auth_requests", max_count, timedelta(hours=1))
+    await enforce_rate_limit(session, limit, request.client.host if request.client else None, now)
+
+
+ADDRESS_RATE_LIMIT = Depends(limit_address)

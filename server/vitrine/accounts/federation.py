@@ -58,7 +58,10 @@ async def find_identity_user(session: AsyncSession, identity: VerifiedIdentity) 
 
 
 async def resolve_identity_user(
-    session: AsyncSession, identity: VerifiedIdentity, request: FederatedSignInRequest, now: datetime
+    session: AsyncSession,
+    identity: VerifiedIdentity,
+    request: FederatedSignInRequest,
+    now: datetime,
 ) -> User:
     """Return the account of `identity`, after linking or creating it on a first sign-in."""
     lock_key = func.hashtext(f"identity:{identity.issuer}:{identity.subject}")

@@ -3,8 +3,7 @@
 from fastapi import APIRouter
 
 from vitrine.accounts import federation, logins
-from vitrine.accounts.dependencies import CurrentUser, LoginId
-from vitrine.accounts.rate_limits import ADDRESS_RATE_LIMIT
+from vitrine.accounts.dependencies import ADDRESS_RATE_LIMIT, CurrentUser, LoginId
 from vitrine.accounts.schemas import (
     AuthorizationGrant,
     FederatedSignInRequest,

@@ -15,9 +15,9 @@ from vitrine.accounts.mail_links import (
     lock_token_user,
     mark_email_verified,
 )
-from vitrine.accounts.rate_limits import get_failed_sign_in_limit
 from vitrine.accounts.schemas import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from vitrine.core.language import Language
+from vitrine.flows.password_check import get_failed_sign_in_limit
 from vitrine.models.accounts import MailTokenPurpose, User
 from vitrine.web.dependencies import Context, Now, Session
 from vitrine.web.pages import PageLanguage, render_page

@@ -1,16 +1,21 @@
 """Checks a password under the limit on failed attempts."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.accounts.passwords import verify_password
-from vitrine.accounts.rate_limits import get_failed_sign_in_limit
 from vitrine.accounts.service import find_user_by_email
 from vitrine.core.errors import ForbiddenError
 from vitrine.core.settings import ServerSettings
 from vitrine.models.accounts import User
-from vitrine.web.rate_limits import enforce_rate_limit, reset_rate_limit
+from vitrine.web.rate_limits import RateLimit, enforce_rate_limit, reset_rate_limit
+
+
+def get_failed_sign_in_limit(settings: ServerSettings) -> RateLimit:
+    """Counted per e-mail address, and reset by a correct password."""
+    max_count = settings.failed_sign_ins_per_quarter_hour
+    return RateLimit("failed_sign_ins", max_count, timedelta(minutes=15))
 
 
 async def authenticate_user(

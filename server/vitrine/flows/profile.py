@@ -1,11 +1,16 @@
 """Assembles the caller's profile from accounts, progress and orders."""
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.accounts.schemas import ProfileResponse
 from vitrine.models.accounts import User
-from vitrine.models.orders import PayoutAccount, PayoutStatus, Rating
+from vitrine.models.orders import (
+    USER_RATING_AVERAGE,
+    USER_RATING_COUNT,
+    PayoutAccount,
+    PayoutStatus,
+)
 
 
 async def build_profile(session: AsyncSession, user: User) -> ProfileResponse:
@@ -13,9 +18,11 @@ async def build_profile(session: AsyncSession, user: User) -> ProfileResponse:
     result = await session.execute(
         select(
             payout_status.scalar_subquery().label("payout_status"),
-            func.coalesce(func.avg(Rating.stars), 0).label("rating_avg"),
-            func.count().label("rating_count"),
-        ).where(Rating.ratee_id == user.id)
+            USER_RATING_AVERAGE.label("rating_avg"),
+            USER_RATING_COUNT.label("rating_count"),
+        )
+        .select_from(User)
+        .where(User.id == user.id)
     )
     standing = result.one()
     return ProfileResponse(
@@ -24,7 +31,7 @@ async def build_profile(session: AsyncSession, user: User) -> ProfileResponse:
         country=user.country,
         level=1,
         xp=0,
-        rating_avg=standing.rating_avg,
+        rating_avg=standing.rating_avg or 0,
         rating_count=standing.rating_count,
         payout_status=standing.payout_status or PayoutStatus.NONE,
         role=user.role,

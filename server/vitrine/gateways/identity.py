@@ -62,7 +62,10 @@ class IdentityProvider:
         }
         try:
             tokens = await self._client.fetch_access_token(
-                redirect_uri, grant_type="authorization_code", code=code, code_verifier=code_verifier
+                redirect_uri,
+                grant_type="authorization_code",
+                code=code,
+                code_verifier=code_verifier,
             )
             claims = await self._client.parse_id_token(
                 tokens, nonce, expected_claims, leeway=CLOCK_SKEW_SECONDS

@@ -982,6 +982,115 @@ def upgrade() -> None:
     )
     op.create_index(op.f("messages_sender_id_index"), "messages", ["sender_id"], unique=False)
     op.create_table(
+        "moderation_decisions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "auto_hide_listing",
+                "hide_listing",
+                "unhide_listing",
+                "dismiss_reports",
+                "reopen_reports",
+                "suspend_user",
+                "lift_suspension",
+                "complete_order",
+                "refund_order",
+                "release_payout",
+                "refund_payout",
+                "exclude_sale",
+                "include_sale",
+                "approve_game",
+                "reject_game",
+                "merge_game",
+                "approve_barcode",
+                "reject_barcode",
+                "approve_photo",
+                "reject_photo",
+                name="decisionaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("explanation", sa.Text(), server_default="", nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("listing_id", sa.Uuid(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("game_id", sa.Uuid(), nullable=True),
+        sa.Column("gtin", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["game_id"],
+            ["games.id"],
+            name=op.f("moderation_decisions_game_id_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("moderation_decisions_listing_id_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"],
+            ["users.id"],
+            name=op.f("moderation_decisions_moderator_id_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"],
+            ["orders.id"],
+            name=op.f("moderation_decisions_order_id_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"],
+            ["users.id"],
+            name=op.f("moderation_decisions_subject_id_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("moderation_decisions_pkey")),
+    )
+    op.create_index(
+        op.f("moderation_decisions_created_at_id_index"),
+        "moderation_decisions",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("moderation_decisions_game_id_index"),
+        "moderation_decisions",
+        ["game_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("moderation_decisions_listing_id_index"),
+        "moderation_decisions",
+        ["listing_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("moderation_decisions_moderator_id_index"),
+        "moderation_decisions",
+        ["moderator_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("moderation_decisions_order_id_index"),
+        "moderation_decisions",
+        ["order_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("moderation_decisions_subject_id_index"),
+        "moderation_decisions",
+        ["subject_id"],
+        unique=False,
+    )
+    op.create_table(
         "payments",
         sa.Column("ref", sa.Text(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -1089,6 +1198,68 @@ def upgrade() -> None:
         ["user_id", "last_message_at", "thread_id"],
         unique=False,
     )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum("listing", "user", name="reporttargettype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "reproduction",
+                "wrong_description",
+                "scam",
+                "abuse",
+                "other",
+                name="reportcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "resolved", name="reportstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("decision_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["decision_id"], ["moderation_decisions.id"], name=op.f("reports_decision_id_fkey")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("reports_reporter_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"], ["users.id"], name=op.f("reports_subject_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("reports_thread_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("reports_pkey")),
+        sa.UniqueConstraint(
+            "target_id", "reporter_id", name=op.f("reports_target_id_reporter_id_key")
+        ),
+    )
+    op.create_index(op.f("reports_decision_id_index"), "reports", ["decision_id"], unique=False)
+    op.create_index(
+        "reports_queue_index",
+        "reports",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(op.f("reports_reporter_id_index"), "reports", ["reporter_id"], unique=False)
+    op.create_index(op.f("reports_subject_id_index"), "reports", ["subject_id"], unique=False)
+    op.create_index(op.f("reports_thread_id_index"), "reports", ["thread_id"], unique=False)
     op.create_table(
         "transfers",
         sa.Column("payment_ref", sa.Text(), nullable=False),
