@@ -52,6 +52,9 @@ def _parse_game(index: int, row: dict[str, str]) -> DemoGame:
         console_id=row["console_id"],
         region=Region(row["region"]),
         release_year=release_year,
+        # The title in the open catalog, where it differs, so that an import merges with this game.
+        aliases=(row["alias"],) if row["alias"] else (),
+        is_sold_in_france=row["region"] == Region.PAL,
         barcodes=(barcode.zfill(GTIN_LENGTH),),
     )
     euros = (int(row["loose_euros"]), cib, round(cib * sealed_factor))
