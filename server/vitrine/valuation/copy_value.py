@@ -60,18 +60,23 @@ def build_catalog_value(
     )
 
 
-_CATALOG_VALUE = build_catalog_value(Copy)
+def _build_uses_own_estimate(prices: type[ConditionPrices]) -> ColumnElement[bool]:
+    has_no_price = build_catalog_value(Copy, prices).is_(None)
+    return and_(Copy.own_estimate.is_not(None), or_(Copy.edition.is_not(None), has_no_price))
 
-COPY_USES_OWN_ESTIMATE = and_(
-    Copy.own_estimate.is_not(None), or_(Copy.edition.is_not(None), _CATALOG_VALUE.is_(None))
-)
 
-# Null when neither the catalog nor the owner has a price.
-COPY_VALUE: ColumnElement[int | None] = case(
-    (COPY_USES_OWN_ESTIMATE, Copy.own_estimate), else_=_CATALOG_VALUE
-)
+def build_copy_value(prices: type[ConditionPrices]) -> ColumnElement[int | None]:
+    """Return the value of a copy at `prices`; null when its owner has no estimate either."""
+    return case(
+        (_build_uses_own_estimate(prices), Copy.own_estimate),
+        else_=build_catalog_value(Copy, prices),
+    )
 
-_USES_CATALOG_VALUE = and_(~COPY_USES_OWN_ESTIMATE, _CATALOG_VALUE.is_not(None))
+
+COPY_VALUE = build_copy_value(PriceEstimate)
+COPY_USES_OWN_ESTIMATE = _build_uses_own_estimate(PriceEstimate)
+
+_USES_CATALOG_VALUE = and_(~COPY_USES_OWN_ESTIMATE, build_catalog_value(Copy).is_not(None))
 
 _PREVIOUS_LOOSE = PriceEstimate.loose - PriceEstimate.loose_market_change
 _PREVIOUS_CIB = PriceEstimate.cib - PriceEstimate.cib_market_change

@@ -95,6 +95,42 @@ def upgrade() -> None:
         op.f("webhook_events_received_at_index"), "webhook_events", ["received_at"], unique=False
     )
     op.create_table(
+        "badges",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "code",
+            sa.Enum(
+                "first_game",
+                "games_10",
+                "games_100",
+                "games_1000",
+                "first_scan",
+                "scans_50",
+                "consoles_5",
+                "all_regions",
+                "japanese_10",
+                "complete_25",
+                "first_sealed",
+                "retro_5",
+                "photos_10",
+                "first_sale",
+                "sales_10",
+                "first_series",
+                "series_5",
+                "full_set",
+                name="badgecode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("earned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("badges_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("owner_id", "code", name=op.f("badges_pkey")),
+    )
+    op.create_table(
         "cached_summaries",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("checkpoint", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -142,6 +178,33 @@ def upgrade() -> None:
         "federated_identities",
         ["user_id"],
         unique=False,
+    )
+    op.create_table(
+        "game_sets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("full_set", "series", name="setkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column("console_id", sa.Text(), nullable=True),
+        sa.Column(
+            "region",
+            sa.Enum("PAL", "NTSC", "JAP", name="region", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("game_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("popularity", sa.BigInteger(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["console_id"], ["consoles.id"], name=op.f("game_sets_console_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("game_sets_pkey")),
+    )
+    op.create_index(op.f("game_sets_console_id_index"), "game_sets", ["console_id"], unique=False)
+    op.create_index(
+        op.f("game_sets_popularity_id_index"), "game_sets", ["popularity", "id"], unique=False
     )
     op.create_table(
         "games",
@@ -420,6 +483,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "user_progress",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("xp", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("highest_level", sa.Integer(), server_default="1", nullable=False),
+        sa.Column(
+            "metrics", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("user_progress_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("user_progress_pkey")),
+    )
+    op.create_table(
         "barcode_claims",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -455,6 +531,54 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("gtin", "game_id", name=op.f("barcodes_pkey")),
     )
     op.create_index(op.f("barcodes_game_id_index"), "barcodes", ["game_id"], unique=False)
+    op.create_table(
+        "celebrations",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("level", "badge", "set", name="celebrationkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("level", sa.Integer(), nullable=True),
+        sa.Column(
+            "badge_code",
+            sa.Enum(
+                "first_game",
+                "games_10",
+                "games_100",
+                "games_1000",
+                "first_scan",
+                "scans_50",
+                "consoles_5",
+                "all_regions",
+                "japanese_10",
+                "complete_25",
+                "first_sealed",
+                "retro_5",
+                "photos_10",
+                "first_sale",
+                "sales_10",
+                "first_series",
+                "series_5",
+                "full_set",
+                name="badgecode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("set_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["set_id"], ["game_sets.id"], name=op.f("celebrations_set_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("celebrations_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("celebrations_pkey")),
+    )
+    op.create_index(op.f("celebrations_set_id_index"), "celebrations", ["set_id"], unique=False)
+    op.create_index(op.f("celebrations_user_id_index"), "celebrations", ["user_id"], unique=False)
     op.create_table(
         "copies",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -626,6 +750,108 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("game_id", "date", name=op.f("price_points_pkey")),
     )
     op.create_index(op.f("price_points_date_index"), "price_points", ["date"], unique=False)
+    op.create_table(
+        "set_members",
+        sa.Column("set_id", sa.Uuid(), nullable=False),
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("work_id", sa.Uuid(), nullable=False),
+        sa.Column("is_primary", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_id"], ["games.id"], name=op.f("set_members_game_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["set_id"], ["game_sets.id"], name=op.f("set_members_set_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("set_id", "game_id", name=op.f("set_members_pkey")),
+    )
+    op.create_index(op.f("set_members_game_id_index"), "set_members", ["game_id"], unique=False)
+    op.create_index(
+        op.f("set_members_set_id_work_id_index"), "set_members", ["set_id", "work_id"], unique=False
+    )
+    op.create_table(
+        "set_progress",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("set_id", sa.Uuid(), nullable=False),
+        sa.Column("owned_count", sa.Integer(), nullable=False),
+        sa.Column("percentage", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["set_id"], ["game_sets.id"], name=op.f("set_progress_set_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("set_progress_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "set_id", name=op.f("set_progress_pkey")),
+    )
+    op.create_index(op.f("set_progress_set_id_index"), "set_progress", ["set_id"], unique=False)
+    op.create_index(
+        op.f("set_progress_user_id_percentage_owned_count_set_id_index"),
+        "set_progress",
+        ["user_id", "percentage", "owned_count", "set_id"],
+        unique=False,
+    )
+    op.create_table(
+        "wishlist_items",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("max_price", sa.Integer(), nullable=True),
+        sa.Column(
+            "condition",
+            sa.Enum("loose", "cib", "new", name="condition", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("notified_copy_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_id"], ["games.id"], name=op.f("wishlist_items_game_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("wishlist_items_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "game_id", name=op.f("wishlist_items_pkey")),
+    )
+    op.create_index(
+        op.f("wishlist_items_game_id_index"), "wishlist_items", ["game_id"], unique=False
+    )
+    op.create_table(
+        "xp_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "cause",
+            sa.Enum("copy", "scan", "sale", "set", name="xpcause", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("cause_key", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("game_id", sa.Uuid(), nullable=True),
+        sa.Column("set_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_id"], ["games.id"], name=op.f("xp_entries_game_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["set_id"], ["game_sets.id"], name=op.f("xp_entries_set_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("xp_entries_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("xp_entries_pkey")),
+        sa.UniqueConstraint(
+            "user_id", "cause", "cause_key", name=op.f("xp_entries_user_id_cause_cause_key_key")
+        ),
+    )
+    op.create_index(op.f("xp_entries_game_id_index"), "xp_entries", ["game_id"], unique=False)
+    op.create_index(
+        op.f("xp_entries_set_id_index"),
+        "xp_entries",
+        ["set_id"],
+        unique=False,
+        postgresql_where=sa.text("set_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("xp_entries_user_id_id_index"), "xp_entries", ["user_id", "id"], unique=False
+    )
     op.create_table(
         "listings",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,43 @@
+"""The listings that a user could buy to fill a set or a wish."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, select
+from sqlalchemy.orm import aliased
+
+from vitrine.models.accounts import UserBlock
+from vitrine.models.listings import LISTING_IS_ACTIVE, Listing
+from vitrine.models.progress import SetMember
+
+
+def build_is_offered_to(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Return the condition that a `Listing` is a playable copy that this user can buy."""
+    user_blocks_seller = exists().where(
+        UserBlock.blocker_id == user_id, UserBlock.blocked_id == Listing.seller_id
+    )
+    seller_blocks_user = exists().where(
+        UserBlock.blocker_id == Listing.seller_id, UserBlock.blocked_id == user_id
+    )
+    return and_(
+        LISTING_IS_ACTIVE,
+        Listing.has_media,
+        Listing.seller_id != user_id,
+        ~user_blocks_seller.correlate_except(UserBlock),
+        ~seller_blocks_user.correlate_except(UserBlock),
+    )
+
+
+def select_slot_listings(user_id: UUID) -> Select[UUID, int]:
+    """Return the game id and price of the offers for any variant of the row's `SetMember`."""
+    variant = aliased(SetMember)
+    return (
+        select(Listing.game_id, Listing.price)
+        .join(variant, variant.game_id == Listing.game_id)
+        .where(variant.set_id == SetMember.set_id, variant.work_id == SetMember.work_id)
+        .where(build_is_offered_to(user_id))
+        .correlate(SetMember)
+    )
+
+
+def build_slot_is_for_sale(user_id: UUID) -> ColumnElement[bool]:
+    return select_slot_listings(user_id).exists()

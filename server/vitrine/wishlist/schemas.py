@@ -1,0 +1,33 @@
+"""Bodies of the wishlist routes, and the hints that feeds and scan results carry."""
+
+from datetime import datetime
+
+from pydantic import Field
+
+from vitrine.catalog.schemas import GameResponse
+from vitrine.core.schemas import ApiModel
+from vitrine.models.valuation import Condition
+from vitrine.progress.schemas import OfferSummary
+
+# The range of listing prices, in cents.
+MIN_PRICE = 100
+MAX_PRICE = 1_000_000
+
+
+class WishCriteria(ApiModel):
+    max_price: int | None = Field(None, ge=MIN_PRICE, le=MAX_PRICE, strict=True)
+    condition: Condition | None = None
+
+
+class WishlistItemResponse(ApiModel):
+    game: GameResponse
+    max_price: int | None
+    condition: Condition | None
+    is_owned: bool
+    offer: OfferSummary | None = Field(description="Only the listings that meet the criteria")
+    created_at: datetime
+
+
+class GameHints(ApiModel):
+    is_wishlisted: bool = False
+    is_missing_from_set: bool = False

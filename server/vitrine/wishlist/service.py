@@ -1,0 +1,121 @@
+"""Keeps each user's wishlist, and notifies them of the listings that match it."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import and_, delete, exists, func, or_, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vitrine.catalog.service import get_games, get_visible_game, resolve_game_ids
+from vitrine.core.errors import InvalidInputError
+from vitrine.core.language import LocalizedText, localize_euros
+from vitrine.models.accounts import User
+from vitrine.models.catalog import Game
+from vitrine.models.collection import Copy
+from vitrine.models.listings import Listing
+from vitrine.models.notifications import NotificationCategory, NotificationTargetType
+from vitrine.models.wishlist import WishlistItem
+from vitrine.notifications.service import Notice, notify_users
+from vitrine.progress.offers import build_is_offered_to
+from vitrine.progress.ownership import COPY_IS_OWNED
+from vitrine.progress.schemas import OfferSummary
+from vitrine.wishlist.schemas import WishCriteria, WishlistItemResponse
+
+MAX_WISHLIST_SIZE = 500
+
+MATCH_TITLE = LocalizedText(fr="Une de vos envies est en vente", en="A game you want is for sale")
+MATCH_BODY = LocalizedText(
+    fr="{title} est proposé à {price}, hors livraison.",
+    en="{title} is listed at {price}, before shipping.",
+)
+
+LISTING_MATCHES_WISH = and_(
+    Listing.game_id == WishlistItem.game_id,
+    or_(WishlistItem.max_price.is_(None), Listing.price <= WishlistItem.max_price),
+    or_(WishlistItem.condition.is_(None), Listing.condition == WishlistItem.condition),
+    build_is_offered_to(WishlistItem.user_id),
+)
+
+
+async def list_wishes(session: AsyncSession, user_id: UUID) -> list[WishlistItemResponse]:
+    is_owned = exists().where(
+        Copy.game_id == WishlistItem.game_id, Copy.owner_id == user_id, COPY_IS_OWNED
+    )
+    result = await session.execute(
+        select(WishlistItem, is_owned, func.min(Listing.price), func.count(Listing.id))
+        .outerjoin(Listing, LISTING_MATCHES_WISH)
+        .where(WishlistItem.user_id == user_id)
+        .group_by(WishlistItem.user_id, WishlistItem.game_id)
+        .order_by(WishlistItem.created_at.desc(), WishlistItem.game_id)
+    )
+    rows = result.all()
+    games = await get_games(session, [row.WishlistItem.game_id for row in rows])
+    return [
+        WishlistItemResponse(
+            game=games[wish.game_id],
+            max_price=wish.max_price,
+            condition=wish.condition,
+            is_owned=owned,
+            offer=OfferSummary(game_id=wish.game_id, lowest_price=price, listing_count=count)
+            if count
+            else None,
+            created_at=wish.created_at,
+        )
+        for wish, owned, price, count in rows
+    ]
+
+
+async def save_wish(
+    session: AsyncSession, user: User, game_id: UUID, criteria: WishCriteria, now: datetime
+) -> None:
+    """Add the game to the wishlist, or replace its criteria."""
+    game = await get_visible_game(session, user, game_id)
+    other_wishes = select(func.count()).where(
+        WishlistItem.user_id == user.id, WishlistItem.game_id != game.id
+    )
+    if (await session.scalars(other_wishes)).one() >= MAX_WISHLIST_SIZE:
+        raise InvalidInputError(
+            "wishlist_full", f"a wishlist holds at most {MAX_WISHLIST_SIZE} games"
+        )
+    await session.execute(
+        insert(WishlistItem)
+        .values(user_id=user.id, game_id=game.id, created_at=now, **criteria.model_dump())
+        .on_conflict_do_update(
+            index_elements=[WishlistItem.user_id, WishlistItem.game_id], set_=criteria.model_dump()
+        )
+    )
+
+
+async def delete_wish(session: AsyncSession, user_id: UUID, game_id: UUID) -> None:
+    current_ids = await resolve_game_ids(session, [game_id])
+    await session.execute(
+        delete(WishlistItem).where(
+            WishlistItem.user_id == user_id, WishlistItem.game_id == current_ids[game_id]
+        )
+    )
+
+
+async def notify_wishlist_matches(session: AsyncSession, listing: Listing, now: datetime) -> None:
+    """Call after a listing is published or edited. A user hears of each copy once."""
+    await session.flush()
+    result = await session.scalars(
+        update(WishlistItem)
+        .where(Listing.id == listing.id, LISTING_MATCHES_WISH)
+        .where(WishlistItem.notified_copy_id.is_distinct_from(listing.copy_id))
+        .values(notified_copy_id=listing.copy_id)
+        .returning(WishlistItem.user_id)
+        .execution_options(synchronize_session=False)
+    )
+    user_ids = result.all()
+    if not user_ids:
+        return
+    game = await session.get_one(Game, listing.game_id)
+    notice = Notice(
+        category=NotificationCategory.WISHLIST,
+        title=MATCH_TITLE,
+        body=MATCH_BODY.fill_placeholders(title=game.title, price=localize_euros(listing.price)),
+        target_type=NotificationTargetType.LISTING,
+        target_id=listing.id,
+    )
+    await notify_users(session, user_ids, notice, now)
