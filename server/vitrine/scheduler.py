@@ -21,6 +21,7 @@ from vitrine.messages import jobs as messages
 from vitrine.models.operations import JobClaim
 from vitrine.notifications import jobs as notifications
 from vitrine.orders import jobs as orders
+from vitrine.progress import jobs as progress
 from vitrine.scans import jobs as scans
 from vitrine.valuation import jobs as valuation
 from vitrine.web import rate_limits
@@ -36,6 +37,7 @@ JOBS = [
     *messages.JOBS,
     *notifications.JOBS,
     *orders.JOBS,
+    *progress.JOBS,
     *scans.JOBS,
     *valuation.JOBS,
     *rate_limits.JOBS,
