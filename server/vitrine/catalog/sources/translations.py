@@ -13,6 +13,8 @@ _COUNTRY_TAG = re.compile(
     r"|Russia|Greece|Scandinavia|Belgium|Austria|Switzerland)[,)]"
 )
 _MIN_SHARED_WORD_LENGTH = 4
+# Each country's disc in these series has its own content.
+_NATIONAL_SERIES = {"singstar"}
 
 
 def link_translations(releases: list[Release]) -> list[Release]:
@@ -36,14 +38,15 @@ def link_translations(releases: list[Release]) -> list[Release]:
 
 
 def _is_translation(release: Release, next_release: Release) -> bool:
-    """Return whether `next_release` is for one other country and has a similar title."""
+    """Return whether `next_release` is for one other country and can have the same title."""
     country, next_country = _get_country(release), _get_country(next_release)
     words, next_words = (set(split_title_words(item.title)) for item in (release, next_release))
-    return (
-        next_country not in (None, country)
-        and any(len(word) >= _MIN_SHARED_WORD_LENGTH for word in words & next_words)
-        and not any(word.isdigit() for word in words ^ next_words)
-    )
+    if next_country in (None, country) or not words.isdisjoint(_NATIONAL_SERIES):
+        return False
+    if any(word.isdigit() for word in words ^ next_words):
+        return False
+    shared_words = filter(str.isalpha, words & next_words)
+    return country is not None or any(len(word) >= _MIN_SHARED_WORD_LENGTH for word in shared_words)
 
 
 def _get_country(release: Release) -> str | None:
