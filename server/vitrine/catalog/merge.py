@@ -2,36 +2,19 @@
 
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass, field
 from uuid import UUID, uuid5
 
 from vitrine.catalog.gtin import normalize_barcode
 from vitrine.catalog.readings import build_sound_key
-from vitrine.catalog.release import MAX_TITLE_LENGTH, Release
+from vitrine.catalog.release import MAX_TITLE_LENGTH, MergedGame, Release
 from vitrine.catalog.series import find_series_name
 from vitrine.catalog.text import build_title_key, clean_title, normalize_serial
+from vitrine.catalog.works import link_works
 from vitrine.models.catalog import Region
 
 _GAME_ID_NAMESPACE = UUID("6f0c2a0e-3b0b-4d53-9a55-1c1f5d7c9e41")
 _MIN_SERIAL_LENGTH = 4
 _MIN_SOUND_KEY_LENGTH = 5
-
-
-@dataclass(slots=True)
-class MergedGame:
-    id: UUID
-    title: str
-    region: Region | None
-    work_id: UUID
-    release_year: int | None = None
-    series_name: str | None = None
-    aliases: list[str] = field(default_factory=list)
-    serials: list[str] = field(default_factory=list)
-    release_names: list[str] = field(default_factory=list)
-    barcodes: list[str] = field(default_factory=list)
-    is_download_only: bool = False
-    is_sold_in_france: bool = False
-    source_row_count: int = 0
 
 
 class ConsoleMerge:
@@ -56,7 +39,12 @@ class ConsoleMerge:
         for game_id, row_count in Counter(filter(None, game_ids)).items():
             game = self.games[game_id]
             game.source_row_count = max(game.source_row_count, row_count)
-        self._link_works(releases, game_ids)
+        work_keys = [
+            (release.work_key, game_id)
+            for release, game_id in zip(releases, game_ids, strict=True)
+            if release.work_key and game_id
+        ]
+        link_works(self.games, work_keys)
         return game_ids
 
     def _merge_release(self, release: Release) -> UUID | None:
@@ -64,7 +52,7 @@ class ConsoleMerge:
         title_key = build_title_key(title)
         if not title_key or len(title) > MAX_TITLE_LENGTH:
             return None
-        game = self._find_game(release, title_key)
+        game = self.find_game(release)
         if game is None:
             if release.is_supplement:
                 return None
@@ -79,7 +67,8 @@ class ConsoleMerge:
         self._add_facts(game, release)
         return game.id
 
-    def _find_game(self, release: Release, title_key: str) -> MergedGame | None:
+    def find_game(self, release: Release) -> MergedGame | None:
+        title_key = build_title_key(release.title)
         same_title = self._list_games(release, "title", [title_key])
         for kind, values in (("serial", _list_serials(release)), ("gtin", _list_gtins(release))):
             candidates = [
@@ -164,30 +153,6 @@ class ConsoleMerge:
         _extend_unique(game.barcodes, _list_gtins(release))
         self._index_game(game, "serial", game.serials)
         self._index_game(game, "gtin", game.barcodes)
-
-    def _link_works(self, releases: Sequence[Release], game_ids: Sequence[UUID | None]) -> None:
-        """Give one work id and series to games that share a title or a source's work key."""
-        links = [(("title", build_title_key(game.title)), game) for game in self.games.values()]
-        links += [
-            (("work", release.work_key), self.games[game_id])
-            for release, game_id in zip(releases, game_ids, strict=True)
-            if release.work_key and game_id
-        ]
-        games_by_work_id = defaultdict(list)
-        for game in self.games.values():
-            games_by_work_id[game.work_id].append(game)
-        first_game_by_key: dict[tuple[str, str], MergedGame] = {}
-        for key, game in links:
-            first_game = first_game_by_key.setdefault(key, game)
-            kept_id, dropped_id = sorted((first_game.work_id, game.work_id))
-            if kept_id != dropped_id:
-                for moved_game in games_by_work_id.pop(dropped_id):
-                    moved_game.work_id = kept_id
-                    games_by_work_id[kept_id].append(moved_game)
-        for games in games_by_work_id.values():
-            series_name = min(filter(None, (game.series_name for game in games)), default=None)
-            for game in games:
-                game.series_name = game.series_name or series_name
 
 
 def _list_serials(release: Release) -> list[str]:

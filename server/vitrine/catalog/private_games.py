@@ -5,16 +5,16 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text, and_, any_, func, literal, select
+from sqlalchemy import Text, any_, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from vitrine.catalog.barcodes import confirm_barcode
 from vitrine.catalog.consoles import CONSOLES
+from vitrine.catalog.release import Release
 from vitrine.catalog.series import find_series_name
 from vitrine.catalog.service import is_visible_to
-from vitrine.catalog.store import lock_catalog, store_words
+from vitrine.catalog.store import load_console_merge, lock_catalog, store_words
 from vitrine.catalog.text import build_search_keys, build_title_key
 from vitrine.core.errors import ConflictError, InvalidInputError, NotFoundError
 from vitrine.models.catalog import BarcodeClaim, Game, GameStatus, Region
@@ -95,21 +95,26 @@ async def reject_game(session: AsyncSession, game_id: UUID, now: datetime) -> Ga
     return game
 
 
-async def find_published_duplicates(session: AsyncSession) -> dict[UUID, UUID]:
-    """Map each private game to the public game with its title, console and region, if any."""
-    public_game = aliased(Game)
-    is_same_release = and_(
-        public_game.title_key == Game.title_key,
-        public_game.console_id == Game.console_id,
-        public_game.region == Game.region,
-        public_game.status == GameStatus.APPROVED,
-    )
+async def find_published_duplicates(session: AsyncSession, console_id: str) -> dict[UUID, UUID]:
+    """Map each private game of a console to the public game with its barcode or title, if any."""
+    gtins = select(BarcodeClaim.gtin).where(BarcodeClaim.game_id == Game.id).scalar_subquery()
     rows = await session.execute(
-        select(Game.id, public_game.id)
-        .join(public_game, is_same_release)
-        .where(Game.status != GameStatus.APPROVED)
+        select(Game.id, Game.title, Game.region, func.array(gtins)).where(
+            Game.console_id == console_id, Game.status != GameStatus.APPROVED
+        )
     )
-    return dict(rows.tuples().all())
+    private_releases = {
+        game_id: Release(title, console_id, region, barcodes=tuple(barcodes))
+        for game_id, title, region, barcodes in rows
+    }
+    if not private_releases:
+        return {}
+    merge = await load_console_merge(session, console_id)
+    return {
+        game_id: public_game.id
+        for game_id, release in private_releases.items()
+        if (public_game := merge.find_game(release))
+    }
 
 
 async def _lock_pending_game(session: AsyncSession, game_id: UUID) -> Game:

@@ -1,8 +1,9 @@
-"""The record that every catalog source produces and the shared merge consumes."""
+"""The releases that every catalog source produces, and the games that they merge into."""
 
 from collections import defaultdict
 from collections.abc import Callable, Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from uuid import UUID
 
 from vitrine.core.errors import InvalidInputError
 from vitrine.models.catalog import Region
@@ -34,6 +35,26 @@ class Release:
     is_sold_in_france: bool = False
     # A supplement adds its facts to the game that it matches and never creates one.
     is_supplement: bool = False
+
+
+@dataclass(slots=True)
+class MergedGame:
+    """The columns of a game that the merge reads and writes, and its barcodes."""
+
+    id: UUID
+    title: str
+    region: Region | None
+    work_id: UUID
+    release_year: int | None = None
+    series_name: str | None = None
+    aliases: list[str] = field(default_factory=list)
+    serials: list[str] = field(default_factory=list)
+    release_names: list[str] = field(default_factory=list)
+    barcodes: list[str] = field(default_factory=list)
+    is_download_only: bool = False
+    is_sold_in_france: bool = False
+    source_row_count: int = 0
+    search_keys: list[str] = field(default_factory=list)
 
 
 @dataclass(frozen=True)

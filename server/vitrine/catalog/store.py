@@ -13,9 +13,9 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSON, Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.consoles import CONSOLES
-from vitrine.catalog.merge import ConsoleMerge, MergedGame
-from vitrine.catalog.release import Release
-from vitrine.catalog.text import build_search_keys, build_title_key, split_words
+from vitrine.catalog.merge import ConsoleMerge
+from vitrine.catalog.release import MergedGame, Release
+from vitrine.catalog.text import build_title_key, split_words
 from vitrine.models.base import Base
 from vitrine.models.catalog import Barcode, CatalogWord, Console, Game, GameStatus
 from vitrine.models.change_tracking import CURRENT_TRANSACTION_ID
@@ -61,7 +61,7 @@ async def store_releases(
         indexes_by_console[release.console_id].append(index)
     result = StoreResult(game_ids=[None] * len(releases))
     for console_id, indexes in indexes_by_console.items():
-        merge = ConsoleMerge(console_id, await _load_games(session, console_id))
+        merge = await load_console_merge(session, console_id)
         previous_states = {game.id: repr(game) for game in merge.games.values()}
         game_ids = merge.merge_releases([releases[index] for index in indexes])
         for index, game_id in zip(indexes, game_ids, strict=True):
@@ -94,7 +94,7 @@ async def store_words(session: AsyncSession, titles: Iterable[str]) -> None:
     await session.execute(insert(CatalogWord).from_select(["word"], rows).on_conflict_do_nothing())
 
 
-async def _load_games(session: AsyncSession, console_id: str) -> list[MergedGame]:
+async def load_console_merge(session: AsyncSession, console_id: str) -> ConsoleMerge:
     barcodes = select(Barcode.gtin).where(Barcode.game_id == Game.id).scalar_subquery()
     rows = await session.execute(
         select(
@@ -102,7 +102,7 @@ async def _load_games(session: AsyncSession, console_id: str) -> list[MergedGame
             func.array(barcodes).label("barcodes"),
         ).where(Game.console_id == console_id, Game.status == GameStatus.APPROVED)
     )
-    return [MergedGame(**row) for row in rows.mappings()]
+    return ConsoleMerge(console_id, (MergedGame(**row) for row in rows.mappings()))
 
 
 async def _write_games(
@@ -113,7 +113,6 @@ async def _write_games(
         | {
             "console_id": console_id,
             "title_key": build_title_key(game.title),
-            "search_keys": build_search_keys([game.title, *game.aliases, game.series_name]),
             "updated_at": now,
         }
         for game in games

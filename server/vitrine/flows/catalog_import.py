@@ -39,6 +39,11 @@ async def import_catalog(
         on_step(CONSOLES[batch.console_id].name)
         async with sessions.begin() as session:
             result = await store_releases(session, batch.read_releases(), now)
+            duplicates = await find_published_duplicates(session, batch.console_id)
+        for private_id, public_id in duplicates.items():
+            async with sessions.begin() as session:
+                await merge_games(session, private_id, public_id, now)
+        summary.merged_private_count += len(duplicates)
         summary.row_count += len(result.game_ids)
         summary.unmatched_count += result.game_ids.count(None)
         summary.created_count += result.created_count
@@ -47,12 +52,6 @@ async def import_catalog(
     on_step("Ranking and sets")
     async with sessions.begin() as session:
         await session.execute(text("ANALYZE games"))
-        duplicates = await find_published_duplicates(session)
-    for private_id, public_id in duplicates.items():
-        async with sessions.begin() as session:
-            await merge_games(session, private_id, public_id, now)
-    summary.merged_private_count = len(duplicates)
-    async with sessions.begin() as session:
         await refresh_popularity(session)
         game_count = select(func.count()).where(Game.status == GameStatus.APPROVED)
         summary.game_count = (await session.execute(game_count)).scalar_one()

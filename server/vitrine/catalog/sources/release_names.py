@@ -23,7 +23,7 @@ _TRAILING_ARTICLE = re.compile(
     r"^(.+?), (The|An?|Les?|La|L'|Une?|Der|Die|Das|Eine?|El|Los|Las|Il|Lo|I|Gli|De|Het|Os?)"
     r"(?=$| - |: | \+ | & )"
 )
-_VERSION_SUFFIX = re.compile(r" (v\d+\.\S+|[Rr]ev ?\d\S*)$")
+_VERSION_SUFFIX = re.compile(r" (v\d+\.\S+|[Rr]ev ?\d\S*|- \d of \d)$")
 _NON_RETAIL_TAG = re.compile(
     r"\b(proto(type)?|beta|alpha|demo|sample|preview|promo|kiosk|debug|trial|taikenban|cheheompan"
     r"|hack(ed)?|pirate|bootleg|unl|unlicensed|aftermarket|homebrew|pd|type-in|cover ?(disk|tape)"
@@ -35,9 +35,11 @@ _NON_RETAIL_TAG = re.compile(
 )
 # "Demo" alone is also a Japanese particle, as in "Doko Demo Issyo".
 _NON_RETAIL_TITLE = re.compile(
-    r"\bdemos? ?(dis[ck]|cd|dvd|version|vol|one|pack|\d|$)|\b(sampler|taikenban|kiosk|soundtrack"
-    r"|(preview|bonus|update|test|service|coverdisc) (dis[ck]|cd|cart(ridge)?)|(alpha|beta) test"
-    r"|trial (version|edition)|magazine|action replay|gameshark)\b|^(zzz|wide-boy)",
+    r"\bdemos? ?(dis[ck]|cd|dvd|version|vol|one|pack|\d|$)|^(zzz|wide-boy|demo\b)"
+    r"|\b(sampler|taikenban|kiosk|soundtrack|magazine?|action replay|gameshark|demonstration"
+    r"|(preview|bonus|update|test|service|cover|dev|boot|system|install(ation)?|experience|transfer"
+    r"|erase|promotion|prototype|playable|movie|kensa(-you)?)[ -](dis[ck]|cd|dvd|cart(ridge)?)"
+    r"|(alpha|beta|public) test|beta \d+|trial (version|edition))\b",
     re.IGNORECASE,
 )
 _REISSUE_TAG = re.compile(
