@@ -16,3 +16,15 @@ async def create_copy(session, owner, game, **overrides):
     }
     copy = Copy(owner_id=owner.id, game_id=game.id, **defaults | overrides)
     return await save_row(session, copy)
+
+
+def build_copy_body(game, **overrides):
+    """Return the JSON body of POST /copies for a complete PAL copy of `game`."""
+    return {
+        "gameId": str(game.id),
+        "condition": "cib",
+        "hasBox": True,
+        "hasManual": True,
+        "hasMedia": True,
+        "region": "PAL",
+    } | overrides

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 
 from pydantic import Field, StringConstraints, model_validator
 
+from vitrine.catalog.schemas import GameResponse, Gtin
 from vitrine.core.schemas import ApiModel
 from vitrine.models.catalog import Region
 from vitrine.models.collection import WearGrade
@@ -41,14 +42,77 @@ class CopyFields(ApiModel):
     purchase_date: PurchaseDate | None = None
     own_estimate: Amount | None = None
     note: Note = ""
-    photo_urls: PhotoUrls = []  # noqa: RUF012
-
-
-class CopyDraft(CopyFields):
-    id: UUID = Field(default_factory=uuid4, description="Sending an id again adds nothing.")
+    photo_urls: PhotoUrls = Field(default_factory=list)
 
     @model_validator(mode="after")
     def complete_new_copy(self) -> Self:
         if self.condition == Condition.NEW:
             self.has_box = self.has_manual = self.has_media = True
         return self
+
+
+class CopyDraft(CopyFields):
+    id: UUID = Field(default_factory=uuid4, description="Sending an id again adds nothing")
+
+
+class CopyCreateRequest(CopyDraft):
+    barcode: Gtin | None = Field(None, description="A scanned barcode to attach to the game")
+
+
+class CopyUpdateRequest(ApiModel):
+    """An absent field keeps its value. Null clears an optional field."""
+
+    game_id: UUID | None = None
+    condition: Condition | None = None
+    has_box: bool | None = None
+    has_manual: bool | None = None
+    has_media: bool | None = None
+    region: Region | None = None
+    wear_grade: WearGrade | None = None
+    edition: Edition | None = None
+    purchase_price: Amount | None = None
+    purchase_date: PurchaseDate | None = None
+    own_estimate: Amount | None = None
+    note: Note | None = None
+    photo_urls: PhotoUrls | None = None
+
+
+class CopyResponse(CopyFields):
+    id: UUID
+    owner_id: UUID
+    game: GameResponse
+    listed: bool
+    created_at: datetime.datetime
+    value: int | None = Field(description="Null when neither the catalog nor the owner has a price")
+    uses_own_estimate: bool
+    is_low_confidence: bool
+    market_change: int = Field(description="Movement of the catalog price over 30 days")
+
+
+class CopyChangesResponse(ApiModel):
+    items: list[CopyResponse]
+    removed_ids: list[UUID]
+    cursor: str = Field(description="Send it with the next request")
+    has_more: bool
+
+
+class ValuePoint(ApiModel):
+    date: datetime.date
+    value: int
+
+
+class SnapshotResponse(ApiModel):
+    date: datetime.date
+    total_value: int
+
+
+class CollectionSummaryResponse(ApiModel):
+    date: datetime.date = Field(description="Today, in Europe/Paris")
+    copy_count: int
+    unvalued_count: int
+    total_value: int
+    own_estimate_value: int = Field(description="The part of totalValue that the owner estimated")
+    total_change: int = Field(description="Over 30 days: marketChange + holdingsChange")
+    market_change: int = Field(description="Price movement of the copies held for all 30 days")
+    holdings_change: int = Field(description="Additions, removals, edits and first prices")
+    market_change_ratio: float | None = Field(description="Null when nothing priced was held")

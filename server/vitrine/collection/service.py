@@ -4,15 +4,43 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, func, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from pydantic import ValidationError
+from sqlalchemy import func, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vitrine.collection.schemas import CopyDraft
-from vitrine.core.errors import InvalidInputError, NotFoundError
+from vitrine.catalog.barcodes import attach_barcode
+from vitrine.catalog.service import bind_ids, get_visible_game
+from vitrine.collection.queries import build_not_found_error, is_in_collection
+from vitrine.collection.releases import choose_game_ids
+from vitrine.collection.schemas import CopyCreateRequest, CopyDraft, CopyFields, CopyUpdateRequest
+from vitrine.core.errors import ConflictError, InvalidInputError
+from vitrine.media.service import require_owned_media
+from vitrine.models.accounts import User
 from vitrine.models.collection import Copy
+from vitrine.progress import service as progress
 
 MAX_COPY_COUNT = 50_000
+
+
+async def add_copy(
+    session: AsyncSession, owner: User, request: CopyCreateRequest, now: datetime
+) -> bool:
+    """Add a copy that the app sent. Return False when an earlier request already added it."""
+    await _lock_collection(session, owner.id)
+    if stored_copy := await session.get(Copy, request.id):
+        if stored_copy.owner_id != owner.id:
+            raise ConflictError("copy_id_taken", f"id {request.id} belongs to another collection")
+        if stored_copy.removed_at is not None:
+            raise ConflictError("copy_removed", f"copy {request.id} was added, then removed")
+        return False
+    await require_owned_media(session, owner.id, request.photo_urls)
+    await add_copies(session, owner.id, [request], now)
+    if request.barcode:
+        [game_id] = await choose_game_ids(session, owner.id, [request])
+        game = await get_visible_game(session, owner, game_id)
+        await attach_barcode(session, owner, game, request.barcode, now)
+    return True
 
 
 async def add_copies(
@@ -21,19 +49,31 @@ async def add_copies(
     """Add `drafts` and return the ids that are new. An id that already exists is skipped."""
     if not drafts:
         return []
-    rows = [draft.model_dump() | {"owner_id": owner_id, "created_at": now} for draft in drafts]
-    added_ids = list(
-        await session.scalars(insert(Copy).on_conflict_do_nothing().returning(Copy.id), rows)
-    )
+    await _lock_collection(session, owner_id)
+    game_ids = await choose_game_ids(session, owner_id, drafts)
+    rows = [
+        draft.model_dump(include=set(CopyDraft.model_fields))
+        | {"game_id": game_id, "owner_id": owner_id, "created_at": now}
+        for draft, game_id in zip(drafts, game_ids, strict=True)
+    ]
+    statement = insert(Copy).on_conflict_do_nothing().returning(Copy.id)
+    # Without render_nulls, rows that leave different fields empty go in separate statements.
+    added_ids = list(await session.scalars(statement.execution_options(render_nulls=True), rows))
     if await count_copies(session, owner_id) > MAX_COPY_COUNT:
         raise InvalidInputError(
             "collection_full", f"a collection holds at most {MAX_COPY_COUNT} copies"
         )
+    await progress.record_added_copies(session, owner_id, added_ids, now)
     return added_ids
 
 
+async def _lock_collection(session: AsyncSession, owner_id: UUID) -> None:
+    """Serialize the adds of one owner, so that each sees the ids and the count of the others."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"copies:{owner_id}"))))
+
+
 async def count_copies(session: AsyncSession, owner_id: UUID) -> int:
-    statement = select(func.count()).where(Copy.owner_id == owner_id, Copy.removed_at.is_(None))
+    statement = select(func.count()).where(is_in_collection(owner_id))
     return (await session.execute(statement)).scalar_one()
 
 
@@ -41,13 +81,37 @@ async def lock_copy(session: AsyncSession, owner_id: UUID, copy_id: UUID) -> Cop
     """Return a copy that is in the collection of `owner_id`, locked until the transaction ends."""
     copy = await session.scalar(
         select(Copy)
-        .where(Copy.id == copy_id, Copy.owner_id == owner_id, Copy.removed_at.is_(None))
+        .where(Copy.id == copy_id, is_in_collection(owner_id))
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
     if copy is None:
-        raise NotFoundError("copy_not_found", f"copy {copy_id} is not in this collection")
+        raise build_not_found_error(copy_id)
     return copy
+
+
+async def merge_changes(
+    session: AsyncSession, copy: Copy, changes: CopyUpdateRequest
+) -> CopyFields:
+    """Return the fields that `copy` would have after `changes`, without writing them."""
+    stored_values = CopyFields.model_validate(copy).model_dump()
+    try:
+        fields = CopyFields.model_validate(stored_values | changes.model_dump(exclude_unset=True))
+    except ValidationError as error:
+        field_name = error.errors()[0]["loc"][0]
+        raise InvalidInputError("invalid_request", f"{field_name} cannot be null") from error
+    await require_owned_media(session, copy.owner_id, set(fields.photo_urls) - set(copy.photo_urls))
+    if (fields.game_id, fields.region) != (copy.game_id, copy.region):
+        [fields.game_id] = await choose_game_ids(session, copy.owner_id, [fields])
+    return fields
+
+
+async def update_copy(session: AsyncSession, copy: Copy, fields: CopyFields, now: datetime) -> None:
+    game_ids = {copy.game_id, fields.game_id}
+    await session.execute(
+        update(Copy).where(Copy.id == copy.id).values(**fields.model_dump(), edited_at=now)
+    )
+    await progress.record_changed_copies(session, copy.owner_id, game_ids, now)
 
 
 async def set_copy_listed(session: AsyncSession, copy_id: UUID, listed: bool) -> None:
@@ -74,15 +138,12 @@ async def delete_copies(
     """Erase the unlisted copies among `copy_ids`, and return their ids."""
     statement = (
         update(Copy)
-        .where(
-            Copy.id == any_(literal(list(copy_ids), ARRAY(Uuid))),
-            Copy.owner_id == owner_id,
-            Copy.removed_at.is_(None),
-            ~Copy.listed,
-        )
+        .where(Copy.id == bind_ids(copy_ids), is_in_collection(owner_id), ~Copy.listed)
         .values(removed_at=now, note="", photo_urls=[], purchase_price=None, purchase_date=None)
         .returning(Copy.id)
     )
     if keep_edited:
         statement = statement.where(Copy.edited_at.is_(None))
-    return list(await session.scalars(statement))
+    deleted_ids = list(await session.scalars(statement))
+    await progress.record_deleted_copies(session, owner_id, deleted_ids, now)
+    return deleted_ids

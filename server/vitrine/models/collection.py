@@ -38,7 +38,7 @@ class ItemDescription:
 class Copy(ItemDescription, Base):
     __tablename__ = "copies"
     __table_args__ = (
-        Index(None, "owner_id", "id"),
+        Index(None, "owner_id", "created_at", "id"),
         Index(None, "owner_id", "change_id"),
         Index(None, "game_id", "owner_id"),
     )

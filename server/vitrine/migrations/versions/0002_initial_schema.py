@@ -640,7 +640,12 @@ def upgrade() -> None:
     op.create_index(
         op.f("copies_owner_id_change_id_index"), "copies", ["owner_id", "change_id"], unique=False
     )
-    op.create_index(op.f("copies_owner_id_id_index"), "copies", ["owner_id", "id"], unique=False)
+    op.create_index(
+        op.f("copies_owner_id_created_at_id_index"),
+        "copies",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "game_redirects",
         sa.Column("merged_id", sa.Uuid(), nullable=False),
