@@ -65,6 +65,14 @@ async def test_target_keeps_its_own_price_and_shared_barcode(client, session, du
     assert (game["prices"]["loose"], len(game["barcodes"])) == (3000, 1)
 
 
+async def test_price_is_not_borrowed_from_another_release(client, session, duplicate, target):
+    await create_estimate(session, duplicate)
+
+    await commit_merge(session, duplicate, target)
+
+    assert (await client.get(f"/games/{target.id}")).json()["prices"]["loose"] is None
+
+
 async def test_duplicates_title_finds_the_target(client, session, duplicate, target):
     await commit_merge(session, duplicate, target)
 

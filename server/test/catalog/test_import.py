@@ -12,6 +12,7 @@ from vitrine.catalog.store import store_releases
 from vitrine.cli import app as command
 from vitrine.flows.catalog_import import import_catalog
 from vitrine.models.catalog import Game, GameStatus, Region
+from vitrine.models.progress import GameSet
 
 BARCODE = "711719628927"
 
@@ -86,6 +87,13 @@ async def test_import_merges_a_private_game_by_its_barcode(client, session, user
     await import_source()
 
     assert (await client.get(f"/games/{private_game.id}")).json()["title"] == "Crash Bandicoot"
+
+
+async def test_import_builds_the_full_set(session, import_source):
+    await import_source()
+
+    full_set = await session.scalar(select(GameSet).filter_by(console_id="ps1"))
+    assert (full_set.region, full_set.game_count) == (Region.PAL, 1)
 
 
 def test_command_prints_a_summary(settings, source_directory):

@@ -3,6 +3,7 @@
 from sqlalchemy import Integer, case, cast, distinct, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vitrine.catalog.store import lock_catalog
 from vitrine.models.catalog import Console, ConsoleKind, Game, GameStatus, Region
 from vitrine.models.collection import Copy
 
@@ -20,6 +21,7 @@ MIXED_CONSOLE_PENALTY = 5
 
 async def refresh_popularity(session: AsyncSession) -> None:
     """Rescore every public game in one statement, and write the scores that changed."""
+    await lock_catalog(session)
     is_public = Game.status == GameStatus.APPROVED
     works = (
         select(

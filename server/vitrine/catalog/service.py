@@ -23,7 +23,7 @@ def is_visible_to(user_id: UUID) -> ColumnElement[bool]:
     return or_(Game.status == GameStatus.APPROVED, Game.creator_id == user_id)
 
 
-def bind_ids(ids: Collection[UUID]) -> ColumnElement[UUID]:
+def bind_ids(ids: Collection[UUID]) -> ColumnElement[bool]:
     """Bind `ids` as one array, since a statement takes at most 65,535 parameters."""
     return any_(literal(list(ids), ARRAY(Uuid)))
 

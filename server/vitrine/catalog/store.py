@@ -79,7 +79,7 @@ async def store_releases(
 
 
 async def lock_catalog(session: AsyncSession) -> None:
-    """Serialize the writers that look for a duplicate before they publish a game."""
+    """Serialize bulk writers, and those that look for a duplicate before they publish."""
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("catalog"))))
 
 

@@ -14,6 +14,7 @@ from vitrine.catalog.store import store_releases
 from vitrine.core.database import SessionFactory
 from vitrine.flows.game_merge import merge_games
 from vitrine.models.catalog import Barcode, Game, GameStatus
+from vitrine.progress.set_builder import rebuild_sets
 
 
 @dataclass
@@ -58,6 +59,8 @@ async def import_catalog(
         barcoded_game_count = select(func.count(distinct(Barcode.game_id)))
         summary.barcoded_game_count = (await session.execute(barcoded_game_count)).scalar_one()
     await vacuum_catalog(sessions)
+    async with sessions.begin() as session:
+        await rebuild_sets(session, now)
     return summary
 
 

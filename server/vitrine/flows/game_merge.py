@@ -19,7 +19,11 @@ from vitrine.catalog.text import build_search_keys, build_title_key
 from vitrine.core.errors import ConflictError, InvalidInputError, NotFoundError
 from vitrine.models.base import Base
 from vitrine.models.catalog import Game, GameRedirect, GameStatus
+from vitrine.models.collection import Copy
 from vitrine.models.listings import Listing
+from vitrine.models.progress import SetMember
+from vitrine.models.valuation import PriceEstimate, PricePoint
+from vitrine.progress.service import record_changed_copies
 
 
 async def merge_games(
@@ -45,6 +49,12 @@ async def merge_games(
     await session.execute(
         update(Listing).where(Listing.game_id == duplicate_id).values(console_id=target.console_id)
     )
+    owner_ids = await session.scalars(select(Copy.owner_id).filter_by(game_id=duplicate_id))
+    await session.execute(delete(SetMember).filter_by(game_id=duplicate_id))
+    if (duplicate.console_id, duplicate.region) != (target.console_id, target.region):
+        # A price is never borrowed from another release.
+        await session.execute(delete(PriceEstimate).filter_by(game_id=duplicate_id))
+        await session.execute(delete(PricePoint).filter_by(game_id=duplicate_id))
     for column in _list_game_columns():
         await _repoint_column(session, column, duplicate_id, target_id)
     if duplicate.status == GameStatus.APPROVED:
@@ -53,6 +63,8 @@ async def merge_games(
     await session.delete(duplicate)
     session.add(GameRedirect(merged_id=duplicate_id, game_id=target_id))
     await session.flush()
+    for owner_id in sorted(set(owner_ids)):
+        await record_changed_copies(session, owner_id, [target_id], now)
 
 
 def _list_game_columns() -> list[Column[Any]]:

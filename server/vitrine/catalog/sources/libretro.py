@@ -67,7 +67,7 @@ def _read_console(
         game_list.is_dump_list and not _DOWNLOAD_LIST.search(game_list.name)
         for game_list in game_lists
     )
-    releases = []
+    releases: list[Release] = []
     for game_list in game_lists:
         is_supplement = has_dump_list and not game_list.is_dump_list
         for record in read_records(game_list.path):

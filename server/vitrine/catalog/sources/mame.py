@@ -27,7 +27,7 @@ def list_batches(directory: Path) -> list[ReleaseBatch]:
 
 
 def _read_console(console: ConsoleDefinition, paths: list[Path]) -> list[Release]:
-    releases = []
+    releases: list[Release] = []
     for path in paths:
         try:
             for _, element in iterparse(path):
