@@ -4,6 +4,7 @@ from test.builders.catalog import create_game
 from test.builders.collection import create_copy
 from test.fakes.clock import START_TIME
 from vitrine.listings.lifecycle import build_listing
+from vitrine.models.accounts import UserBlock
 
 
 async def create_listing(session, seller=None, game=None, **overrides):
@@ -19,3 +20,8 @@ async def create_listing(session, seller=None, game=None, **overrides):
     for name, value in (defaults | overrides).items():
         setattr(listing, name, value)
     return await save_row(session, listing)
+
+
+async def create_block(session, blocker, blocked):
+    block = UserBlock(blocker_id=blocker.id, blocked_id=blocked.id, created_at=START_TIME)
+    return await save_row(session, block)
