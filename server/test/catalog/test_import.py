@@ -6,7 +6,7 @@ from test.builders.catalog import create_private_game
 from test.builders.catalog_sources import build_dat_record, write_dat_file
 from test.builders.collection import create_copy
 from test.fakes.clock import START_TIME
-from vitrine.catalog.release import Release
+from vitrine.catalog.release import Release, group_into_batches
 from vitrine.catalog.sources import libretro
 from vitrine.catalog.store import store_releases
 from vitrine.cli import app as command
@@ -89,11 +89,13 @@ async def test_import_merges_a_private_game_by_its_barcode(client, session, user
     assert (await client.get(f"/games/{private_game.id}")).json()["title"] == "Crash Bandicoot"
 
 
-async def test_import_builds_the_full_set(session, import_source):
-    await import_source()
+async def test_import_builds_the_full_set(context, session):
+    releases = [Release(title, "ps1", Region.PAL) for title in ("Myst", "Klonoa", "Vib-Ribbon")]
+
+    await import_catalog(context.sessions, group_into_batches(releases), START_TIME, lambda _: None)
 
     full_set = await session.scalar(select(GameSet).filter_by(console_id="ps1"))
-    assert (full_set.region, full_set.game_count) == (Region.PAL, 1)
+    assert (full_set.region, full_set.game_count) == (Region.PAL, 3)
 
 
 def test_command_prints_a_summary(settings, source_directory):
