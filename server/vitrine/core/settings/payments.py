@@ -18,7 +18,7 @@ class PaymentSettings(BaseModel):
     processing_cost_basis_points: int = Field(150, ge=0, le=1000)
     processing_cost_fixed_cents: int = Field(25, ge=0, le=80)
 
-    checkouts_per_hour: int = 60
+    payment_requests_per_hour: int = 120
 
     @model_validator(mode="after")
     def require_gateway_keys(self) -> Self:
