@@ -1,0 +1,41 @@
+// The native app's identity, permissions and config plugins.
+import type { ExpoConfig } from "expo/config";
+
+const APPLICATION_ID = process.env.VITRINE_APPLICATION_ID ?? "app.vitrine";
+
+const config: ExpoConfig = {
+  name: "Vitrine",
+  slug: "vitrine",
+  scheme: "vitrine",
+  version: "0.1.0",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: { fr: "./locales/system/fr.json", en: "./locales/system/en.json" },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: "#FFCCA7" },
+  },
+  plugins: [
+    ["expo-camera", { microphonePermission: false, recordAudioAndroid: false }],
+    ["expo-image-picker", { microphonePermission: false }],
+    ["expo-localization", { supportedLocales: ["fr", "en"] }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/mark.png", imageWidth: 220, backgroundColor: "#FFCCA7", dark: { image: "./assets/mark.png", backgroundColor: "#441F04" } },
+    ],
+    "expo-font",
+    "expo-web-browser",
+    "@react-native-community/datetimepicker",
+    "@sentry/react-native/expo",
+  ],
+};
+
+export default config;

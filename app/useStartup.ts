@@ -1,0 +1,39 @@
+// What must happen before the first screen: address, language, fonts, session and connection state.
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import Ionicons from "@expo/vector-icons/Ionicons";
+
+import { resolveApiUrl, setApiUrl } from "@/api/address";
+import type { Device } from "@/device/types";
+import { restoreLanguage } from "@/stores/language";
+import { restoreSession, useSessionStore } from "@/stores/session";
+import { fontFamilies } from "@/tamagui.config";
+
+const FONTS = {
+  [fontFamilies.medium]: require("@tamagui/font-inter/otf/Inter-Medium.otf"),
+  [fontFamilies.bold]: require("@tamagui/font-inter/otf/Inter-Bold.otf"),
+  ...Ionicons.font,
+};
+
+function watchForeground(setFocused: (isFocused: boolean) => void): () => void {
+  const subscription = AppState.addEventListener("change", (state) => setFocused(state === "active"));
+  return () => subscription.remove();
+}
+
+/** Returns whether the app can render. Nothing here waits on the network. */
+export function useStartup(device: Device, apiUrl: string): boolean {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const isSessionRestored = useSessionStore((session) => session.status !== "restoring");
+
+  useEffect(() => {
+    setApiUrl(apiUrl);
+    restoreLanguage();
+    focusManager.setEventListener(watchForeground);
+    onlineManager.setEventListener((setOnline) => device.watchConnection(resolveApiUrl("/health"), setOnline));
+    void restoreSession(device.tokenStorage);
+  }, [device, apiUrl]);
+
+  return isSessionRestored && (areFontsLoaded || fontError !== null);
+}

@@ -1,0 +1,49 @@
+// A sheet of actions. List a destructive action last.
+import { YStack } from "@tamagui/stacks";
+import { useRef } from "react";
+
+import type { IconName } from "./Icon";
+import { Row, ROW_PADDING } from "./Row";
+import { RowGroup } from "./RowGroup";
+import { Sheet } from "./Sheet";
+
+export interface MenuAction {
+  label: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+interface ActionMenuProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  actions: MenuAction[];
+}
+
+/** An action runs once the menu has closed, so it can open a dialog or a picker: keep the menu mounted. */
+export function ActionMenu({ actions, ...sheetProps }: ActionMenuProps) {
+  const chosenAction = useRef<MenuAction | null>(null);
+
+  function chooseAction(action: MenuAction) {
+    chosenAction.current = action;
+    sheetProps.onClose();
+  }
+
+  function runChosenAction() {
+    chosenAction.current?.onPress();
+    chosenAction.current = null;
+  }
+
+  return (
+    <Sheet {...sheetProps} onClosed={runChosenAction}>
+      <YStack marginHorizontal={-ROW_PADDING}>
+        <RowGroup>
+          {actions.map((action) => (
+            <Row key={action.label} title={action.label} icon={action.icon} isDestructive={action.isDestructive} trailing={null} onPress={() => chooseAction(action)} />
+          ))}
+        </RowGroup>
+      </YStack>
+    </Sheet>
+  );
+}

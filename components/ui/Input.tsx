@@ -1,0 +1,69 @@
+// A text input on the grey field background. Forms use the labelled fields of ./fields.
+import { XStack } from "@tamagui/stacks";
+import { useState, type ReactNode, type Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+
+import { useColors } from "./useColors";
+
+import { fontFamilies } from "@/tamagui.config";
+
+export const FIELD_LAYOUT = {
+  alignItems: "center",
+  gap: 8,
+  minHeight: "$control",
+  paddingHorizontal: 12,
+  borderWidth: 1.5,
+  borderRadius: "$field",
+  backgroundColor: "$field",
+} as const;
+
+export interface InputProps extends Omit<TextInputProps, "style"> {
+  ref?: Ref<TextInput>;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+  isCompact?: boolean;
+}
+
+export function Input({ leading, trailing, isInvalid, isCompact, onFocus, onBlur, ...inputProps }: InputProps) {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const focusColor = isFocused ? "$accent" : "transparent";
+  return (
+    <XStack {...FIELD_LAYOUT} minHeight={isCompact ? "$touch" : "$control"} borderColor={isInvalid ? "$loss" : focusColor}>
+      {leading}
+      <TextInput
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        maxFontSizeMultiplier={1.6}
+        {...inputProps}
+        style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+      />
+      {trailing}
+    </XStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    alignSelf: "stretch",
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: 8,
+    fontFamily: fontFamilies.medium,
+    fontSize: 16,
+    // The field's border already shows the focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, paddingTop: 12, textAlignVertical: "top" },
+});

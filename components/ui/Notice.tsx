@@ -1,0 +1,38 @@
+// A tinted message inside a screen: information, a warning, or the error of a form.
+import { XStack, YStack } from "@tamagui/stacks";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { TextLink } from "./TextLink";
+import { TONE_COLORS, type Tone } from "./tones";
+
+import { getErrorMessage } from "@/locales/errorMessages";
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({ message, title, tone = "orange", icon = "information-circle-outline", action }: NoticeProps) {
+  return (
+    <XStack gap={10} padding={12} borderRadius="$field" backgroundColor={TONE_COLORS[tone]}>
+      <Icon name={icon} />
+      <YStack flex={1} gap={4} alignItems="flex-start">
+        {title ? <Text bold>{title}</Text> : null}
+        <Text fontSize={14} lineHeight={20} role={tone === "red" ? "alert" : undefined}>
+          {message}
+        </Text>
+        {action && <TextLink {...action} />}
+      </YStack>
+    </XStack>
+  );
+}
+
+/** Shows a mutation's error in the user's words, and nothing while there is none. */
+export function ErrorNotice({ error }: { error: unknown }) {
+  if (!error) return null;
+  return <Notice tone="red" icon="alert-circle-outline" message={getErrorMessage(error)} />;
+}

@@ -1,0 +1,102 @@
+// A bottom sheet. It closes on a downward drag of its header, a press outside, or Android's back.
+import { XStack, YStack } from "@tamagui/stacks";
+import { useMemo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Animated, PanResponder, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "./IconButton";
+import { Overlay } from "./Overlay";
+import { Text } from "./Text";
+
+import { CARD_GAP, PAGE_MARGIN } from "@/tamagui.config";
+
+const DISMISS_DISTANCE = 80;
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  /** Called after the closing animation: the moment when iOS can present another modal. */
+  onClosed?: () => void;
+  title: string;
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** Stays under the scrolling content. */
+  footer?: ReactNode;
+  /** Keeps the full height whatever the content, so that filtering a list moves nothing. */
+  isTall?: boolean;
+  children: ReactNode;
+}
+
+function useDragToDismiss(onDismiss: () => void) {
+  const [offset] = useState(() => new Animated.Value(0));
+  const { panHandlers } = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
+        onPanResponderEnd: (_, { dy }) => {
+          if (dy > DISMISS_DISTANCE) onDismiss();
+          else Animated.spring(offset, { toValue: 0, useNativeDriver: false }).start();
+        },
+      }),
+    [offset, onDismiss],
+  );
+  return { offset, panHandlers };
+}
+
+export function Sheet({ isOpen, onClose, onClosed, title, header, footer, isTall, children }: SheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { offset, panHandlers } = useDragToDismiss(onClose);
+
+  function handleClosed() {
+    offset.setValue(0);
+    onClosed?.();
+  }
+
+  return (
+    <Overlay isOpen={isOpen} placement="bottom" onClose={onClose} onClosed={handleClosed}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + 24 }]}>
+        <Animated.View style={[styles.sheet, isTall && styles.tall, { transform: [{ translateY: offset }] }]}>
+          <YStack
+            flexGrow={1}
+            flexShrink={1}
+            gap="$card"
+            paddingBottom={Math.max(insets.bottom, PAGE_MARGIN)}
+            borderTopLeftRadius="$sheet"
+            borderTopRightRadius="$sheet"
+            backgroundColor="$surface"
+          >
+            <View {...panHandlers}>
+              <YStack alignSelf="center" width={38} height={5} marginVertical={8} borderRadius="$round" backgroundColor="$field" />
+              <XStack alignItems="center" gap={12} paddingHorizontal="$page">
+                <Text variant="heading" role="heading" flex={1} numberOfLines={2}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t("common.close")} onPress={onClose} width={32} height={32} hitSlop={6} backgroundColor="$tile" />
+              </XStack>
+            </View>
+            {header && <YStack paddingHorizontal="$page">{header}</YStack>}
+            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {footer && (
+              <YStack paddingHorizontal="$page" gap={4}>
+                {footer}
+              </YStack>
+            )}
+          </YStack>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  sheet: { flexShrink: 1 },
+  tall: { flexGrow: 1 },
+  content: { gap: CARD_GAP, paddingHorizontal: PAGE_MARGIN },
+});

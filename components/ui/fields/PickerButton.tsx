@@ -1,0 +1,35 @@
+// A field-shaped button that shows a value and opens its picker.
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { Icon, type IconName } from "../Icon";
+import { FIELD_LAYOUT } from "../Input";
+import { Text } from "../Text";
+import { Touchable } from "../Touchable";
+import { joinDetails } from "@/utils/text";
+
+interface PickerButtonProps {
+  label: string;
+  valueText: string | undefined;
+  icon: IconName;
+  isInvalid: boolean;
+  onPress: () => void;
+}
+
+export function PickerButton({ label, valueText, icon, isInvalid, onPress }: PickerButtonProps) {
+  const { t } = useTranslation();
+
+  function openPicker() {
+    Keyboard.dismiss();
+    onPress();
+  }
+
+  return (
+    <Touchable aria-label={joinDetails(label, valueText)} onPress={openPicker} flexDirection="row" borderColor={isInvalid ? "$loss" : "transparent"} {...FIELD_LAYOUT}>
+      <Text flex={1} fontSize={16} numberOfLines={1} color={valueText ? "$text" : "$textSecondary"}>
+        {valueText ?? t("common.form.choose")}
+      </Text>
+      <Icon name={icon} size={18} color="textSecondary" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,5 @@
+// Parameters of the accounts screens.
+export type AccountsRoutes = {
+  SignIn: undefined;
+  SignUp: undefined;
+};

@@ -1,0 +1,8 @@
+// Parameters of the collection screens.
+export type CollectionRoutes = {
+  CopyDetail: { copyId: string };
+  CopyForm: { copyId?: string; gameId?: string; barcode?: string };
+  OfflineCatalog: undefined;
+};
+
+export type CollectionTabParams = undefined;

@@ -1,0 +1,5 @@
+// Parameters of the imports screens.
+export type ImportsRoutes = {
+  CollectionImport: undefined;
+  CollectionExport: undefined;
+};

@@ -1,0 +1,5 @@
+// Parameters of the moderation screens.
+export type ModerationRoutes = {
+  ReportForm: { targetType: "listing" | "user"; targetId: string };
+  ModerationQueue: undefined;
+};

@@ -1,0 +1,7 @@
+// Parameters of the progress screens.
+export type ProgressRoutes = {
+  Portfolio: undefined;
+  SetList: undefined;
+  SetDetail: { setId: string };
+  Wishlist: undefined;
+};

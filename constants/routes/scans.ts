@@ -1,0 +1,6 @@
+// Parameters of the scans screens.
+export type ScansRoutes = {
+  ScanBatch: undefined;
+};
+
+export type ScanTabParams = undefined;

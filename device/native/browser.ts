@@ -1,0 +1,36 @@
+// Opens pages in the system's in-app browser: plain links, payment pages and OpenID Connect.
+import { AuthRequest, type AuthSessionResult } from "expo-auth-session";
+import * as Linking from "expo-linking";
+import * as WebBrowser from "expo-web-browser";
+
+import type { Browser, OidcAuthorization, OidcRequest } from "../types";
+
+import { OIDC_RETURN_PATH } from "@/constants/links";
+
+export function buildAuthRequest({ clientId, scopes, nonce }: OidcRequest, redirectUri: string): AuthRequest {
+  return new AuthRequest({ clientId, scopes, redirectUri, usePKCE: true, extraParams: { nonce } });
+}
+
+export function readAuthorization({ codeVerifier, redirectUri }: AuthRequest, result: AuthSessionResult): OidcAuthorization | null {
+  if (result.type === "error" && result.params.error !== "access_denied") throw result.error;
+  if (result.type !== "success" || !result.params.code || !codeVerifier) return null;
+  return { code: result.params.code, codeVerifier, redirectUri };
+}
+
+export const browser: Browser = {
+  async openUrl(url) {
+    // The in-app browser accepts HTTP only; the system routes mailto: and tel: itself.
+    await (url.startsWith("http") ? WebBrowser.openBrowserAsync(url) : Linking.openURL(url));
+  },
+  createReturnUrl: (path) => Linking.createURL(path),
+  async openSession(url, returnUrl) {
+    // An ephemeral session shares no cookies, so iOS skips its "wants to sign in" prompt.
+    const options = { preferEphemeralSession: true };
+    const result = await WebBrowser.openAuthSessionAsync(url, returnUrl, options);
+    return result.type === "success" ? result.url : null;
+  },
+  async authorize(oidcRequest) {
+    const request = buildAuthRequest(oidcRequest, Linking.createURL(OIDC_RETURN_PATH));
+    return readAuthorization(request, await request.promptAsync(oidcRequest));
+  },
+};

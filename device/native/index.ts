@@ -1,0 +1,39 @@
+// The real phone, through Expo's modules.
+import NetInfo from "@react-native-community/netinfo";
+import * as Haptics from "expo-haptics";
+import { Linking } from "react-native";
+
+import type { Device } from "../types";
+import { browser } from "./browser";
+import { camera } from "./camera";
+import { datePicker } from "./datePicker";
+import { files } from "./files";
+import { photos } from "./photos";
+import { sharing } from "./sharing";
+import { tokenStorage } from "./tokenStorage";
+
+const HAPTICS = {
+  light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+export const nativeDevice: Device = {
+  tokenStorage,
+  camera,
+  photos,
+  files,
+  sharing,
+  browser,
+  datePicker,
+  // A phone without a vibration motor rejects, and the feedback is optional.
+  playHaptic: (kind) => void HAPTICS[kind]().catch(() => {}),
+  openSettings: () => Linking.openSettings(),
+  watchConnection(probeUrl, listener) {
+    // Without `reachabilityUrl`, NetInfo probes a Google address. Any response proves a connection.
+    NetInfo.configure({ reachabilityUrl: probeUrl, reachabilityTest: async () => true });
+    return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+      listener(isConnected !== false && isInternetReachable !== false),
+    );
+  },
+};

@@ -1,0 +1,11 @@
+// A value that follows another once it has stopped changing, for search as you type.
+import { useEffect, useState } from "react";
+
+export function useDebouncedValue<Value>(value: Value, delayMs = 250): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return debouncedValue;
+}

@@ -1,0 +1,4 @@
+// French text of the moderation screens. `errors` is keyed by the API's error codes.
+export const moderation = {
+  errors: {},
+} as const;
