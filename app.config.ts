@@ -29,7 +29,12 @@ const config: ExpoConfig = {
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",
-      { image: "./assets/mark.png", imageWidth: 220, backgroundColor: "#FFCCA7", dark: { image: "./assets/mark.png", backgroundColor: "#441F04" } },
+      {
+        image: "./assets/mark.png",
+        imageWidth: 220,
+        backgroundColor: "#FFCCA7",
+        dark: { image: "./assets/mark.png", backgroundColor: "#441F04" },
+      },
     ],
     "expo-font",
     "expo-web-browser",

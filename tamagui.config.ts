@@ -69,10 +69,11 @@ export const tamaguiConfig = createTamagui({
     body: createFont({ family: fontFamilies.medium, size: fontSizes }),
     bold: createFont({ family: fontFamilies.bold, size: fontSizes }),
   },
+  // A token must not share its name with a colour, which would take precedence.
   tokens: {
-    space: { true: CARD_GAP, page: PAGE_MARGIN, card: CARD_GAP },
+    space: { true: CARD_GAP, gutter: PAGE_MARGIN, card: CARD_GAP },
     size: { true: MIN_TOUCH_SIZE, touch: MIN_TOUCH_SIZE, control: 48 },
-    radius: { cover: 4, tag: 6, field: 12, button: 14, card: 16, sheet: 24, round: 999 },
+    radius: { cover: 4, tag: 6, control: 12, button: 14, card: 16, sheet: 24, round: 999 },
     zIndex: { true: 0 },
   },
   settings: {

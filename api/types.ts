@@ -4,4 +4,3 @@ import type { components, paths } from "./schema";
 export type Schemas = components["schemas"];
 
 export type Profile = paths["/me"]["get"]["responses"][200]["content"]["application/json"];
-

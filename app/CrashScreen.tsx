@@ -6,7 +6,7 @@ import { EmptyState, YStack } from "@/components/ui";
 export function CrashScreen({ onRestart }: { onRestart: () => void }) {
   const { t } = useTranslation();
   return (
-    <YStack flex={1} justifyContent="center" padding="$page" backgroundColor="$page">
+    <YStack flex={1} justifyContent="center" padding="$gutter" backgroundColor="$page">
       <EmptyState
         icon="construct-outline"
         title={t("common.states.crashTitle")}

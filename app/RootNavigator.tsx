@@ -21,7 +21,10 @@ function useNavigationTheme(): Theme {
   const { page, surface, link } = useColors();
   const baseTheme = useThemeName() === "dark" ? DarkTheme : DefaultTheme;
   return useMemo(
-    () => ({ ...baseTheme, colors: { ...baseTheme.colors, background: page, card: surface, primary: link } }),
+    () => ({
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background: page, card: surface, primary: link },
+    }),
     [baseTheme, page, surface, link],
   );
 }
@@ -43,7 +46,11 @@ export function RootNavigator() {
           // Remounting drops the previous account's screens at once, with no closing animation.
           key={profile?.id}
           initialRouteName={isSignedIn ? "Tabs" : "SignIn"}
-          screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, animation: isMotionReduced ? "none" : "default" }}
+          screenOptions={{
+            headerShown: false,
+            cardStyle: { flex: 1 },
+            animation: isMotionReduced ? "none" : "default",
+          }}
         >
           {isSignedIn && <Stack.Screen name="Tabs" component={TabNavigator} />}
           {screens.map(({ name, component, options }) => (

@@ -1,6 +1,7 @@
 // The work that lasts as long as a session: profile refresh, offline cache, and each area's own.
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { persistQueryClient } from "@tanstack/react-query-persist-client";
+import Constants from "expo-constants";
 import { useEffect } from "react";
 
 import { AREAS } from "./areas";
@@ -10,7 +11,6 @@ import { useProfile } from "@/stores/profile";
 import { queryClient } from "@/stores/queryClient";
 import { updateSessionProfile } from "@/stores/session";
 import { getAccountStorage, toStringStorage } from "@/stores/storage";
-import Constants from "expo-constants";
 
 function useProfileRefresh(): void {
   const { data: profile } = api.useQuery("get", "/me");
@@ -24,13 +24,16 @@ function useQueryPersistence(userId: string): void {
   useEffect(() => {
     const [stopPersisting] = persistQueryClient({
       queryClient,
-      persister: createAsyncStoragePersister({ storage: toStringStorage(getAccountStorage(userId)) }),
+      persister: createAsyncStoragePersister({
+        storage: toStringStorage(getAccountStorage(userId)),
+      }),
       maxAge: Infinity,
       buster: Constants.expoConfig?.version,
       hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
       dehydrateOptions: {
         shouldDehydrateMutation: () => false,
-        shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted === true && state.data !== undefined,
+        shouldDehydrateQuery: ({ meta, state }) =>
+          meta?.isPersisted === true && state.data !== undefined,
       },
     });
     return stopPersisting;

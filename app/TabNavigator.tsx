@@ -22,19 +22,46 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   function selectTab(index: number, name: string) {
     // `useScrollToTop` listens to this event.
-    navigation.emit({ type: "tabPress", target: state.routes[index]?.key, canPreventDefault: true });
+    navigation.emit({
+      type: "tabPress",
+      target: state.routes[index]?.key,
+      canPreventDefault: true,
+    });
     navigation.navigate(name);
   }
 
   return (
-    <XStack role="tablist" paddingBottom={insets.bottom} borderTopWidth={1} borderColor="$field" backgroundColor="$surface">
+    <XStack
+      role="tablist"
+      paddingBottom={insets.bottom}
+      borderTopWidth={1}
+      borderColor="$field"
+      backgroundColor="$surface"
+    >
       {TABS.map(({ name, icon, activeIcon }, index) => {
         const isActive = index === state.index;
         const color = isActive ? "link" : "textSecondary";
         return (
-          <Touchable key={name} role="tab" aria-label={t(`common.tabs.${name}`)} aria-selected={isActive} onPress={() => selectTab(index, name)} flex={1} alignItems="center" justifyContent="center" minHeight={50} paddingTop={4}>
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={t(`common.tabs.${name}`)}
+            aria-selected={isActive}
+            onPress={() => selectTab(index, name)}
+            flex={1}
+            alignItems="center"
+            justifyContent="center"
+            minHeight={50}
+            paddingTop={4}
+          >
             <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
-            <Text variant="caption" fontSize={11} color={`$${color}`} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            <Text
+              variant="caption"
+              fontSize={11}
+              color={`$${color}`}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+            >
               {t(`common.tabs.${name}`)}
             </Text>
           </Touchable>

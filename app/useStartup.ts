@@ -18,7 +18,9 @@ const FONTS = {
 };
 
 function watchForeground(setFocused: (isFocused: boolean) => void): () => void {
-  const subscription = AppState.addEventListener("change", (state) => setFocused(state === "active"));
+  const subscription = AppState.addEventListener("change", (state) =>
+    setFocused(state === "active"),
+  );
   return () => subscription.remove();
 }
 
@@ -31,7 +33,9 @@ export function useStartup(device: Device, apiUrl: string): boolean {
     setApiUrl(apiUrl);
     restoreLanguage();
     focusManager.setEventListener(watchForeground);
-    onlineManager.setEventListener((setOnline) => device.watchConnection(resolveApiUrl("/health"), setOnline));
+    onlineManager.setEventListener((setOnline) =>
+      device.watchConnection(resolveApiUrl("/health"), setOnline),
+    );
     void restoreSession(device.tokenStorage);
   }, [device, apiUrl]);
 

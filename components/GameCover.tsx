@@ -21,7 +21,14 @@ interface GameCoverProps {
   label?: string;
 }
 
-export function GameCover({ url, width, height = width, align = "center", isDimmed, label }: GameCoverProps) {
+export function GameCover({
+  url,
+  width,
+  height = width,
+  align = "center",
+  isDimmed,
+  label,
+}: GameCoverProps) {
   const colors = useColors();
   const [loadedImage, setLoadedImage] = useState<{ url: string; aspectRatio: number } | null>(null);
   // A recycled list cell still holds the previous game's state.
@@ -32,8 +39,21 @@ export function GameCover({ url, width, height = width, align = "center", isDimm
 
   return (
     <View style={[styles.centered, align === "bottom" && styles.bottom, { width, height }]}>
-      <View style={[styles.centered, coverStyle, isLoaded ? styles.shadow : { backgroundColor: colors.track }, isDimmed && styles.dimmed]}>
-        {!isLoaded && <Icon name="game-controller-outline" size={Math.min(coverWidth / 2.6, 40)} color="textSecondary" />}
+      <View
+        style={[
+          styles.centered,
+          coverStyle,
+          isLoaded ? styles.shadow : { backgroundColor: colors.track },
+          isDimmed && styles.dimmed,
+        ]}
+      >
+        {!isLoaded && (
+          <Icon
+            name="game-controller-outline"
+            size={Math.min(coverWidth / 2.6, 40)}
+            color="textSecondary"
+          />
+        )}
         {url ? (
           <Image
             source={resolveApiUrl(url)}
@@ -43,7 +63,9 @@ export function GameCover({ url, width, height = width, align = "center", isDimm
             contentFit="contain"
             cachePolicy="memory-disk"
             transition={TRANSITION_DURATION_MS}
-            onLoad={({ source }) => setLoadedImage({ url, aspectRatio: source.width / source.height })}
+            onLoad={({ source }) =>
+              setLoadedImage({ url, aspectRatio: source.width / source.height })
+            }
             style={[coverStyle, styles.image]}
           />
         ) : null}

@@ -18,7 +18,12 @@ interface GameRowProps {
 
 export function GameRow({ game, subtitle, tags, ...rowProps }: GameRowProps) {
   return (
-    <Row title={game.title} subtitle={subtitle ?? joinDetails(game.console, game.region)} leading={<GameCover url={game.thumbnailUrl} width={56} />} {...rowProps}>
+    <Row
+      title={game.title}
+      subtitle={subtitle ?? joinDetails(game.console, game.region)}
+      leading={<GameCover url={game.thumbnailUrl} width={56} />}
+      {...rowProps}
+    >
       {tags ? (
         <XStack flexWrap="wrap" gap={4} marginTop={2}>
           {tags}

@@ -13,7 +13,15 @@ import { showErrorToast, showToast } from "@/stores/toast";
 
 const CELL_LAYOUT = { width: "33.33%", aspectRatio: 1, padding: 4 } as const;
 const CENTERED = { alignItems: "center", justifyContent: "center" } as const;
-const COVERING = { ...CENTERED, position: "absolute", top: 0, right: 0, bottom: 0, left: 0, backgroundColor: "$scrim" } as const;
+const COVERING = {
+  ...CENTERED,
+  position: "absolute",
+  top: 0,
+  right: 0,
+  bottom: 0,
+  left: 0,
+  backgroundColor: "$scrim",
+} as const;
 
 export interface GridPhoto {
   /** A media path or a local file's URI. It identifies the photo. */
@@ -29,15 +37,29 @@ export interface PhotoGridPickerProps {
   onRetry?: (uri: string) => void;
 }
 
-export function PhotoGridPicker({ photos, maxCount, onAdd, onRemove, onRetry }: PhotoGridPickerProps) {
+export function PhotoGridPicker({
+  photos,
+  maxCount,
+  onAdd,
+  onRemove,
+  onRetry,
+}: PhotoGridPickerProps) {
   const { t } = useTranslation();
   return (
     <YStack gap={10}>
       <XStack flexWrap="wrap" margin={-4}>
         {photos.map((photo, index) => (
-          <PhotoTile key={photo.uri} photo={photo} position={index + 1} onRemove={() => onRemove(photo.uri)} onRetry={() => onRetry?.(photo.uri)} />
+          <PhotoTile
+            key={photo.uri}
+            photo={photo}
+            position={index + 1}
+            onRemove={() => onRemove(photo.uri)}
+            onRetry={() => onRetry?.(photo.uri)}
+          />
         ))}
-        {photos.length < maxCount && <AddPhotoTile photoCount={photos.length} maxCount={maxCount} onAdd={onAdd} />}
+        {photos.length < maxCount && (
+          <AddPhotoTile photoCount={photos.length} maxCount={maxCount} onAdd={onAdd} />
+        )}
       </XStack>
       {photos.some((photo) => photo.status === "failed") && (
         <Text variant="secondary" role="alert" color="$loss">
@@ -59,31 +81,54 @@ function PhotoTile({ photo, position, onRemove, onRetry }: PhotoTileProps) {
   const { t } = useTranslation();
   return (
     <YStack {...CELL_LAYOUT}>
-      <YStack flex={1} overflow="hidden" borderRadius="$field" backgroundColor="$field">
-        <Image source={resolveApiUrl(photo.uri)} accessibilityLabel={t("common.photos.photo", { position })} style={StyleSheet.absoluteFill} />
+      <YStack flex={1} overflow="hidden" borderRadius="$control" backgroundColor="$field">
+        <Image
+          source={resolveApiUrl(photo.uri)}
+          accessibilityLabel={t("common.photos.photo", { position })}
+          style={StyleSheet.absoluteFill}
+        />
         {photo.status === "uploading" && (
           <YStack {...COVERING}>
             <Spinner color="white" />
           </YStack>
         )}
         {photo.status === "failed" && (
-          <Touchable aria-label={t("common.photos.retry", { position })} onPress={onRetry} {...COVERING}>
+          <Touchable
+            aria-label={t("common.photos.retry", { position })}
+            onPress={onRetry}
+            {...COVERING}
+          >
             <Icon name="refresh" size={28} color="white" />
           </Touchable>
         )}
-        <IconButton icon="close" label={t("common.photos.remove", { position })} onPress={onRemove} position="absolute" top={6} right={6} width={28} height={28} hitSlop={8} />
+        <IconButton
+          icon="close"
+          label={t("common.photos.remove", { position })}
+          onPress={onRemove}
+          position="absolute"
+          top={6}
+          right={6}
+          width={28}
+          height={28}
+          hitSlop={8}
+        />
       </YStack>
     </YStack>
   );
 }
 
-function AddPhotoTile({ photoCount, maxCount, onAdd }: { photoCount: number } & Pick<PhotoGridPickerProps, "maxCount" | "onAdd">) {
+function AddPhotoTile({
+  photoCount,
+  maxCount,
+  onAdd,
+}: { photoCount: number } & Pick<PhotoGridPickerProps, "maxCount" | "onAdd">) {
   const { t } = useTranslation();
   const device = useDevice();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   async function capturePhoto(): Promise<LocalFile[]> {
-    if ((await device.camera.requestPermission()) === "granted") return device.photos.capturePhoto();
+    if ((await device.camera.requestPermission()) === "granted")
+      return device.photos.capturePhoto();
     const action = { label: t("common.openSettings"), onPress: device.openSettings };
     showToast(t("common.photos.cameraDenied"), { tone: "info", action });
     return [];
@@ -95,7 +140,15 @@ function AddPhotoTile({ photoCount, maxCount, onAdd }: { photoCount: number } & 
 
   return (
     <YStack {...CELL_LAYOUT}>
-      <Touchable aria-label={t("common.photos.add")} onPress={() => setIsMenuOpen(true)} flex={1} gap={2} borderRadius="$field" backgroundColor="$field" {...CENTERED}>
+      <Touchable
+        aria-label={t("common.photos.add")}
+        onPress={() => setIsMenuOpen(true)}
+        flex={1}
+        gap={2}
+        borderRadius="$control"
+        backgroundColor="$field"
+        {...CENTERED}
+      >
         <Icon name="camera-outline" size={28} />
         <Text variant="secondary" numeric>
           {photoCount} / {maxCount}
@@ -106,8 +159,16 @@ function AddPhotoTile({ photoCount, maxCount, onAdd }: { photoCount: number } & 
         onClose={() => setIsMenuOpen(false)}
         title={t("common.photos.add")}
         actions={[
-          { label: t("common.photos.capture"), icon: "camera-outline", onPress: () => addPhotos(capturePhoto()) },
-          { label: t("common.photos.pick"), icon: "images-outline", onPress: () => addPhotos(device.photos.pickPhotos(maxCount - photoCount)) },
+          {
+            label: t("common.photos.capture"),
+            icon: "camera-outline",
+            onPress: () => addPhotos(capturePhoto()),
+          },
+          {
+            label: t("common.photos.pick"),
+            icon: "images-outline",
+            onPress: () => addPhotos(device.photos.pickPhotos(maxCount - photoCount)),
+          },
         ]}
       />
     </YStack>

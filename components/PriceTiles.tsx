@@ -1,32 +1,50 @@
 // A game's price in each condition. With `onSelect`, the tiles choose a condition.
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { Text, Touchable, XStack, YStack } from "./ui";
 
 import { CONDITIONS, type Condition } from "@/constants/conditions";
 import { useFormat } from "@/locales/useFormat";
 
-const TILE_LAYOUT = { flexGrow: 1, flexBasis: 0, minHeight: 60, paddingHorizontal: 11, paddingVertical: 8, borderRadius: "$field" } as const;
-const MAX_FULL_SIZE_LENGTH = 6;
+const TILE_LAYOUT = {
+  flexGrow: 1,
+  flexBasis: 0,
+  minHeight: 60,
+  paddingHorizontal: 11,
+  paddingVertical: 8,
+  borderRadius: "$control",
+} as const;
+const NARROW_WINDOW_WIDTH = 360;
+
+/** One size for the three prices, at which the longest fits its tile. */
+function chooseFontSize(longestLength: number, windowWidth: number): number {
+  const fullSizeLength = windowWidth < NARROW_WINDOW_WIDTH ? 5.5 : 7;
+  return Math.min(19, Math.floor((19 * fullSizeLength) / longestLength));
+}
 
 interface PriceTilesProps {
   /** Cents, or null where the price is unknown. */
-  prices: Record<Condition, number | null>;
+  prices: Partial<Record<Condition, number | null>>;
   selected?: Condition;
   onSelect?: (condition: Condition) => void;
 }
 
-function TileContent({ condition, cents }: { condition: Condition; cents: number | null }) {
+interface TileContentProps {
+  condition: Condition;
+  price: string | null;
+  fontSize: number;
+}
+
+function TileContent({ condition, price, fontSize }: TileContentProps) {
   const { t } = useTranslation();
-  const { formatPrice } = useFormat();
-  const price = cents === null ? null : formatPrice(cents);
   return (
     <>
       <Text variant="secondary">{t(`common.conditions.${condition}`)}</Text>
       {price === null ? (
         <Text variant="caption">{t("common.noPrice")}</Text>
       ) : (
-        <Text variant="heading" fontSize={price.length > MAX_FULL_SIZE_LENGTH ? 15 : 19} numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="heading" fontSize={fontSize} numberOfLines={1} adjustsFontSizeToFit>
           {price}
         </Text>
       )}
@@ -35,14 +53,35 @@ function TileContent({ condition, cents }: { condition: Condition; cents: number
 }
 
 export function PriceTiles({ prices, selected, onSelect }: PriceTilesProps) {
+  const { formatPrice } = useFormat();
+  const longestLength = Math.max(
+    ...CONDITIONS.map((condition) => formatPrice(prices[condition] ?? 0).length),
+  );
+  const fontSize = chooseFontSize(longestLength, useWindowDimensions().width);
   return (
     <XStack gap={7} role={onSelect && "radiogroup"}>
       {CONDITIONS.map((condition) => {
         const isSelected = condition === selected;
-        const style = { ...TILE_LAYOUT, backgroundColor: isSelected ? "$orangeTint" : "$tile" } as const;
-        const content = <TileContent condition={condition} cents={prices[condition]} />;
+        const style = {
+          ...TILE_LAYOUT,
+          backgroundColor: isSelected ? "$orangeTint" : "$tile",
+        } as const;
+        const cents = prices[condition] ?? null;
+        const content = (
+          <TileContent
+            condition={condition}
+            price={cents === null ? null : formatPrice(cents)}
+            fontSize={fontSize}
+          />
+        );
         return onSelect ? (
-          <Touchable key={condition} role="radio" aria-checked={isSelected} onPress={() => onSelect(condition)} {...style}>
+          <Touchable
+            key={condition}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onSelect(condition)}
+            {...style}
+          >
             {content}
           </Touchable>
         ) : (

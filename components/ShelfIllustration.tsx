@@ -1,6 +1,16 @@
 // Three imaginary game boxes on a shelf, for onboarding and empty states.
 import type { ReactNode } from "react";
-import Svg, { Circle, ClipPath, Defs, Ellipse, G, LinearGradient, Path, Rect, Stop } from "react-native-svg";
+import Svg, {
+  Circle,
+  ClipPath,
+  Defs,
+  Ellipse,
+  G,
+  LinearGradient,
+  Path,
+  Rect,
+  Stop,
+} from "react-native-svg";
 import { useId } from "react";
 
 const VIEW_WIDTH = 320;
@@ -44,16 +54,35 @@ function GameBox({ left, width, height, band, sky, children }: BoxProps) {
 
 export function ShelfIllustration({ maxWidth = VIEW_WIDTH }: { maxWidth?: number }) {
   return (
-    <Svg aria-hidden viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`} width="100%" height={(maxWidth * VIEW_HEIGHT) / VIEW_WIDTH}>
+    <Svg
+      aria-hidden
+      viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
+      width="100%"
+      height={(maxWidth * VIEW_HEIGHT) / VIEW_WIDTH}
+    >
       <GameBox left={10} width={75} height={105} band="#1D4FA8" sky={["#5A1515", "#F0642F"]}>
         <Circle cx={26} cy={42} r={16} fill="#FFD166" />
         <Path d="M0 62h9v-8h9v14h10v-10h9v8h9v-22h10v12h9v-18h10v67H0z" fill="#8C2A1C" />
         <Path d="M0 74h13v-6h12v9h14v-7h13v5h12v-8h11v38H0z" fill="#3A0F12" />
       </GameBox>
       <GameBox left={93} width={125} height={89} band="#5B4B9E" sky={["#3D1A56", "#F04A7E"]}>
-        <Path d="M16 26h.1M34 38h.1M48 22h.1M24 48h.1M112 22h.1" stroke="#FFFFFF" strokeWidth={1.6} strokeLinecap="round" />
+        <Path
+          d="M16 26h.1M34 38h.1M48 22h.1M24 48h.1M112 22h.1"
+          stroke="#FFFFFF"
+          strokeWidth={1.6}
+          strokeLinecap="round"
+        />
         <Circle cx={82} cy={40} r={18} fill="#FFC15E" />
-        <Ellipse cx={82} cy={40} rx={30} ry={7} transform="rotate(-18 82 40)" fill="none" stroke="#FFF3EC" strokeWidth={1.8} />
+        <Ellipse
+          cx={82}
+          cy={40}
+          rx={30}
+          ry={7}
+          transform="rotate(-18 82 40)"
+          fill="none"
+          stroke="#FFF3EC"
+          strokeWidth={1.8}
+        />
         <Path d="M0 64q50-13 125 3v22H0z" fill="#1E1048" />
       </GameBox>
       <GameBox left={226} width={84} height={84} band="#555B66" sky={["#0B3B42", "#2BB596"]}>

@@ -16,9 +16,20 @@ export function DemoLogins() {
   const signIn = useSignIn();
   if (!isSignedOut || devOverrides.hidesDevControls) return null;
   return (
-    <ScrollView horizontal style={styles.bar} contentContainerStyle={[styles.content, { paddingBottom: bottom + 8 }]}>
+    <ScrollView
+      horizontal
+      style={styles.bar}
+      contentContainerStyle={[styles.content, { paddingBottom: bottom + 8 }]}
+    >
       {logins.map(({ label, email, password }) => (
-        <Button key={email} label={label} icon="flask-outline" size="small" variant="secondary" onPress={() => signIn.mutate({ email, password }, { onError: showErrorToast })} />
+        <Button
+          key={email}
+          label={label}
+          icon="flask-outline"
+          size="small"
+          variant="secondary"
+          onPress={() => signIn.mutate({ email, password }, { onError: showErrorToast })}
+        />
       ))}
     </ScrollView>
   );

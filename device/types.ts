@@ -71,6 +71,8 @@ export interface OidcRequest {
   clientId: string;
   scopes: string[];
   nonce: string;
+  /** Set when the provider requires its own redirect URI. */
+  redirectUri?: string | null;
 }
 
 export interface OidcAuthorization {

@@ -10,10 +10,10 @@ function translateIssue(issue: z.core.$ZodRawIssue): string {
     return i18n.t("common.validation.required");
   }
   if (issue.code === "too_small" && issue.origin === "string") {
-    return i18n.t("common.validation.minLength", { limit: issue.minimum });
+    return i18n.t("common.validation.minLength", { limit: Number(issue.minimum) });
   }
   if (issue.code === "too_big" && issue.origin === "string") {
-    return i18n.t("common.validation.maxLength", { limit: issue.maximum });
+    return i18n.t("common.validation.maxLength", { limit: Number(issue.maximum) });
   }
   if (issue.code === "invalid_format" && issue.format === "email") {
     return i18n.t("common.validation.email");

@@ -27,14 +27,24 @@ const RANGE_DAY_COUNTS = { month: 30, halfYear: 183, year: 365 };
 export function selectRange(points: ChartPoint[], range: ChartRange): ChartPoint[] {
   const lastPoint = points.at(-1);
   if (range === "all" || !lastPoint) return points;
-  const startDate = formatIsoDate(dayjs(lastPoint.date).subtract(RANGE_DAY_COUNTS[range], "day").toDate());
+  const startDate = formatIsoDate(
+    dayjs(lastPoint.date).subtract(RANGE_DAY_COUNTS[range], "day").toDate(),
+  );
   return points.filter((point, index) => point.date >= startDate || index >= points.length - 2);
 }
 
 /** Spreads two or more points over a plot of the given size, keeping the marker inside it. */
 export function projectPoints(points: ChartPoint[], width: number, height: number): PlotPoint[] {
-  const scaleX = createScale(points.map(({ date }) => Date.parse(date)), 0, width - MARKER_MARGIN);
-  const scaleY = createScale(points.map(({ value }) => value), MARKER_MARGIN, height - MARKER_MARGIN);
+  const scaleX = createScale(
+    points.map(({ date }) => Date.parse(date)),
+    0,
+    width - MARKER_MARGIN,
+  );
+  const scaleY = createScale(
+    points.map(({ value }) => value),
+    MARKER_MARGIN,
+    height - MARKER_MARGIN,
+  );
   return points.map(({ date, value }) => ({ x: scaleX(Date.parse(date)), y: scaleY(value) }));
 }
 

@@ -2,7 +2,10 @@
 
 /** Lowercases and removes accents, so that "pokemon" matches "Pokémon". */
 export function foldText(text: string): string {
-  return text.normalize("NFD").replace(/[\u0300-\u036f]/g, "").toLowerCase();
+  return text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
 }
 
 /** Gives "Super Nintendo · PAL · 1994", skipping the parts that are missing. */

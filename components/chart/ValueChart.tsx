@@ -8,7 +8,14 @@ import { SegmentedControl, Text, XStack, YStack } from "../ui";
 import { AreaPlot } from "./AreaPlot";
 
 import { useFormat } from "@/locales/useFormat";
-import { CHART_RANGES, findNearestIndex, projectPoints, selectRange, type ChartPoint, type ChartRange } from "@/utils/chartPoints";
+import {
+  CHART_RANGES,
+  findNearestIndex,
+  projectPoints,
+  selectRange,
+  type ChartPoint,
+  type ChartRange,
+} from "@/utils/chartPoints";
 
 const DRAG_THRESHOLD = 6;
 
@@ -20,7 +27,12 @@ interface ValueChartProps {
   hasRangeControl?: boolean;
 }
 
-export function ValueChart({ points, height = 84, initialRange = "month", hasRangeControl = true }: ValueChartProps) {
+export function ValueChart({
+  points,
+  height = 84,
+  initialRange = "month",
+  hasRangeControl = true,
+}: ValueChartProps) {
   const { t } = useTranslation();
   const [range, setRange] = useState(initialRange);
   const visiblePoints = useMemo(() => selectRange(points, range), [points, range]);
@@ -32,7 +44,10 @@ export function ValueChart({ points, height = 84, initialRange = "month", hasRan
       {hasRangeControl && (
         <SegmentedControl
           label={t("common.chart.period")}
-          options={CHART_RANGES.map((value) => ({ value, label: t(`common.chart.ranges.${value}`) }))}
+          options={CHART_RANGES.map((value) => ({
+            value,
+            label: t(`common.chart.ranges.${value}`),
+          }))}
           value={range}
           onChange={setRange}
         />
@@ -70,12 +85,32 @@ function DraggablePlot({ points, height }: { points: ChartPoint[]; height: numbe
 
   return (
     <GestureDetector gesture={dragGesture} touchAction="pan-y">
-      <View accessible role="img" aria-label={summary} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={{ height }}>
-        {width > 0 && <AreaPlot width={width} height={height} points={plotPoints} marker={marker} hasCursor={touchedPoint !== undefined} />}
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={{ height }}
+      >
+        {width > 0 && (
+          <AreaPlot
+            width={width}
+            height={height}
+            points={plotPoints}
+            marker={marker}
+            hasCursor={touchedPoint !== undefined}
+          />
+        )}
         {touchedPoint && (
           <XStack position="absolute" top={-28} left={0} right={0} pointerEvents="none">
             <YStack flexGrow={marker.x} />
-            <XStack gap={6} paddingHorizontal={8} paddingVertical={4} borderRadius={8} backgroundColor="$text">
+            <XStack
+              gap={6}
+              paddingHorizontal={8}
+              paddingVertical={4}
+              borderRadius={8}
+              backgroundColor="$text"
+            >
               <Text variant="caption" bold numeric color="$surface">
                 {formatMoney(touchedPoint.value)}
               </Text>

@@ -40,7 +40,14 @@ export function ActionMenu({ actions, ...sheetProps }: ActionMenuProps) {
       <YStack marginHorizontal={-ROW_PADDING}>
         <RowGroup>
           {actions.map((action) => (
-            <Row key={action.label} title={action.label} icon={action.icon} isDestructive={action.isDestructive} trailing={null} onPress={() => chooseAction(action)} />
+            <Row
+              key={action.label}
+              title={action.label}
+              icon={action.icon}
+              isDestructive={action.isDestructive}
+              trailing={null}
+              onPress={() => chooseAction(action)}
+            />
           ))}
         </RowGroup>
       </YStack>

@@ -46,7 +46,7 @@ export function Button({
       hitSlop={isSmall ? 4 : 0}
       paddingHorizontal={isSmall ? 12 : 16}
       paddingVertical={6}
-      borderRadius={isSmall ? "$field" : "$button"}
+      borderRadius={isSmall ? "$control" : "$button"}
       backgroundColor={background}
       opacity={disabled ? 0.45 : 1}
       {...touchableProps}

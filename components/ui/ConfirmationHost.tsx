@@ -24,8 +24,20 @@ export function ConfirmationHost() {
   }
 
   return (
-    <Overlay isOpen={answer === null} placement="center" onClose={() => setAnswer(false)} onClosed={deliverAnswer}>
-      <Card width="100%" maxWidth={360} gap={8} padding={20} paddingBottom={12} borderRadius="$sheet">
+    <Overlay
+      isOpen={answer === null}
+      placement="center"
+      onClose={() => setAnswer(false)}
+      onClosed={deliverAnswer}
+    >
+      <Card
+        width="100%"
+        maxWidth={360}
+        gap={8}
+        padding={20}
+        paddingBottom={12}
+        borderRadius="$sheet"
+      >
         <Text variant="heading" role="heading" textAlign="center">
           {confirmation.title}
         </Text>
@@ -35,8 +47,16 @@ export function ConfirmationHost() {
           </Text>
         ) : null}
         <YStack gap={4} marginTop={12}>
-          <Button label={confirmation.confirmLabel} variant={confirmation.isDestructive ? "danger" : "primary"} onPress={() => setAnswer(true)} />
-          <Button label={confirmation.cancelLabel ?? t("common.cancel")} variant="plain" onPress={() => setAnswer(false)} />
+          <Button
+            label={confirmation.confirmLabel}
+            variant={confirmation.isDestructive ? "danger" : "primary"}
+            onPress={() => setAnswer(true)}
+          />
+          <Button
+            label={confirmation.cancelLabel ?? t("common.cancel")}
+            variant="plain"
+            onPress={() => setAnswer(false)}
+          />
         </YStack>
       </Card>
     </Overlay>

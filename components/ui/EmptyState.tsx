@@ -19,14 +19,33 @@ interface EmptyStateProps {
   tone?: "cream" | "plain";
 }
 
-export function EmptyState({ title, message, icon, illustration, action, secondaryAction, tone = "cream" }: EmptyStateProps) {
+export function EmptyState({
+  title,
+  message,
+  icon,
+  illustration,
+  action,
+  secondaryAction,
+  tone = "cream",
+}: EmptyStateProps) {
   const isCream = tone === "cream";
   return (
-    <Card gap={8} paddingHorizontal={20} paddingTop={32} paddingBottom={secondaryAction ? 20 : 28} backgroundColor={isCream ? "$cream" : "$surface"}>
+    <Card
+      gap={8}
+      paddingHorizontal={20}
+      paddingTop={32}
+      paddingBottom={secondaryAction ? 20 : 28}
+      backgroundColor={isCream ? "$cream" : "$surface"}
+    >
       <YStack alignItems="center" marginBottom={12}>
         {illustration}
         {icon && (
-          <YStack padding={18} borderRadius={22} rotate="-5deg" backgroundColor={isCream ? "$surface" : "$orangeTint"}>
+          <YStack
+            padding={18}
+            borderRadius={22}
+            rotate="-5deg"
+            backgroundColor={isCream ? "$surface" : "$orangeTint"}
+          >
             <Icon name={icon} size={34} color="link" />
           </YStack>
         )}

@@ -29,7 +29,9 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       icon={isNotFound ? "help-outline" : "warning-outline"}
       title={t(isNotFound ? "common.states.notFoundTitle" : "common.states.errorTitle")}
       message={getErrorMessage(error)}
-      action={isNotFound ? undefined : { label: t("common.retry"), icon: "refresh", onPress: onRetry }}
+      action={
+        isNotFound ? undefined : { label: t("common.retry"), icon: "refresh", onPress: onRetry }
+      }
     />
   );
 }

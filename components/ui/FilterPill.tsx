@@ -15,11 +15,24 @@ interface FilterPillProps<Value> {
 /** For a filter that can be removed, list an option such as "Toutes" whose value is null. */
 export function FilterPill<Value>({ label, options, value, onChange }: FilterPillProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
-  const selectedOption = value === null ? undefined : options.find((option) => option.value === value);
+  const selectedOption =
+    value === null ? undefined : options.find((option) => option.value === value);
   return (
     <>
-      <Pill label={selectedOption?.label ?? label} isActive={selectedOption !== undefined} hasChevron onPress={() => setIsOpen(true)} />
-      <OptionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label} options={options} value={value} onChange={onChange} />
+      <Pill
+        label={selectedOption?.label ?? label}
+        isActive={selectedOption !== undefined}
+        hasChevron
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={label}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
     </>
   );
 }

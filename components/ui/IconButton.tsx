@@ -18,7 +18,13 @@ interface IconButtonProps extends Omit<TouchableProps, "children"> {
   count?: number;
 }
 
-export function IconButton({ icon, label, iconColor, count = 0, ...touchableProps }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  iconColor,
+  count = 0,
+  ...touchableProps
+}: IconButtonProps) {
   const { t } = useTranslation();
   return (
     <Touchable

@@ -12,7 +12,14 @@ interface IconCircleProps {
 
 export function IconCircle({ icon, tone = "orange", size = 36 }: IconCircleProps) {
   return (
-    <YStack width={size} height={size} alignItems="center" justifyContent="center" borderRadius="$round" backgroundColor={TONE_COLORS[tone]}>
+    <YStack
+      width={size}
+      height={size}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="$round"
+      backgroundColor={TONE_COLORS[tone]}
+    >
       <Icon name={icon} size={Math.round(size / 2)} />
     </YStack>
   );

@@ -13,7 +13,7 @@ export const FIELD_LAYOUT = {
   minHeight: "$control",
   paddingHorizontal: 12,
   borderWidth: 1.5,
-  borderRadius: "$field",
+  borderRadius: "$control",
   backgroundColor: "$field",
 } as const;
 
@@ -25,12 +25,24 @@ export interface InputProps extends Omit<TextInputProps, "style"> {
   isCompact?: boolean;
 }
 
-export function Input({ leading, trailing, isInvalid, isCompact, onFocus, onBlur, ...inputProps }: InputProps) {
+export function Input({
+  leading,
+  trailing,
+  isInvalid,
+  isCompact,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const focusColor = isFocused ? "$accent" : "transparent";
   return (
-    <XStack {...FIELD_LAYOUT} minHeight={isCompact ? "$touch" : "$control"} borderColor={isInvalid ? "$loss" : focusColor}>
+    <XStack
+      {...FIELD_LAYOUT}
+      minHeight={isCompact ? "$touch" : "$control"}
+      borderColor={isInvalid ? "$loss" : focusColor}
+    >
       {leading}
       <TextInput
         placeholderTextColor={colors.textSecondary}

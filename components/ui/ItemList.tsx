@@ -12,7 +12,10 @@ import { CARD_GAP, PAGE_MARGIN } from "@/tamagui.config";
 // Every cell is padded by half a gap, so that all columns have the same width.
 const CELL_PADDING = CARD_GAP / 2;
 
-export interface ItemListProps<Item> extends Pick<FlashListProps<Item>, "onEndReached" | "getItemType" | "extraData"> {
+export interface ItemListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  "onEndReached" | "getItemType" | "extraData"
+> {
   items: readonly Item[];
   renderItem: (item: Item, index: number) => ReactElement;
   getKey: (item: Item) => string;
@@ -35,7 +38,18 @@ function ListSection({ children }: { children: ReactNode }) {
   );
 }
 
-export function ItemList<Item>({ items, renderItem, getKey, layout = "rows", columnCount = 1, header, footer, empty, onRefresh, ...listProps }: ItemListProps<Item>) {
+export function ItemList<Item>({
+  items,
+  renderItem,
+  getKey,
+  layout = "rows",
+  columnCount = 1,
+  header,
+  footer,
+  empty,
+  onRefresh,
+  ...listProps
+}: ItemListProps<Item>) {
   const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh(onRefresh);
 
@@ -44,7 +58,11 @@ export function ItemList<Item>({ items, renderItem, getKey, layout = "rows", col
     const isLast = index === items.length - 1;
     const isRow = layout === "rows";
     return (
-      <YStack flexGrow={1} paddingHorizontal={CELL_PADDING} paddingBottom={isRow && !isLast ? 0 : "$card"}>
+      <YStack
+        flexGrow={1}
+        paddingHorizontal={CELL_PADDING}
+        paddingBottom={isRow && !isLast ? 0 : "$card"}
+      >
         {isRow ? (
           <GroupedRow isFirst={index === 0} isLast={isLast}>
             {content}
@@ -65,7 +83,10 @@ export function ItemList<Item>({ items, renderItem, getKey, layout = "rows", col
       ListHeaderComponent={<ListSection>{header}</ListSection>}
       ListEmptyComponent={<ListSection>{empty}</ListSection>}
       ListFooterComponent={<ListSection>{footer}</ListSection>}
-      contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN - CELL_PADDING, paddingBottom: bottomInset }}
+      contentContainerStyle={{
+        paddingHorizontal: PAGE_MARGIN - CELL_PADDING,
+        paddingBottom: bottomInset,
+      }}
       // Anchoring the visible row would scroll the list whenever a filter or a sort changes.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

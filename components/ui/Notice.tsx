@@ -16,9 +16,15 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void };
 }
 
-export function Notice({ message, title, tone = "orange", icon = "information-circle-outline", action }: NoticeProps) {
+export function Notice({
+  message,
+  title,
+  tone = "orange",
+  icon = "information-circle-outline",
+  action,
+}: NoticeProps) {
   return (
-    <XStack gap={10} padding={12} borderRadius="$field" backgroundColor={TONE_COLORS[tone]}>
+    <XStack gap={10} padding={12} borderRadius="$control" backgroundColor={TONE_COLORS[tone]}>
       <Icon name={icon} />
       <YStack flex={1} gap={4} alignItems="flex-start">
         {title ? <Text bold>{title}</Text> : null}

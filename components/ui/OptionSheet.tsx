@@ -35,7 +35,12 @@ function matchesQuery({ label, keywords = [] }: Option<unknown>, query: string):
   return [label, ...keywords].some((text) => foldText(text).includes(foldText(query.trim())));
 }
 
-export function OptionSheet<Value>({ options, value, onChange, ...sheetProps }: OptionSheetProps<Value>) {
+export function OptionSheet<Value>({
+  options,
+  value,
+  onChange,
+  ...sheetProps
+}: OptionSheetProps<Value>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
@@ -51,11 +56,20 @@ export function OptionSheet<Value>({ options, value, onChange, ...sheetProps }: 
       {...sheetProps}
       onClosed={() => setQuery("")}
       isTall={isSearchable}
-      header={isSearchable && <SearchField value={query} onChangeText={setQuery} placeholder={t("common.search")} />}
+      header={
+        isSearchable && (
+          <SearchField value={query} onChangeText={setQuery} placeholder={t("common.search")} />
+        )
+      }
     >
       <YStack role="radiogroup" aria-label={sheetProps.title} gap={2}>
         {matches.map((option) => (
-          <OptionRow key={String(option.value)} option={option} isSelected={option.value === value} onPress={() => selectOption(option)} />
+          <OptionRow
+            key={String(option.value)}
+            option={option}
+            isSelected={option.value === value}
+            onPress={() => selectOption(option)}
+          />
         ))}
       </YStack>
       {matches.length === 0 && (
@@ -85,7 +99,7 @@ function OptionRow({ option, isSelected, onPress }: OptionRowProps) {
       minHeight="$control"
       paddingHorizontal={12}
       paddingVertical={6}
-      borderRadius="$field"
+      borderRadius="$control"
       backgroundColor={isSelected ? "$greenTint" : "transparent"}
     >
       <Text bold={isSelected} flex={1}>

@@ -31,11 +31,17 @@ export function Overlay({ isOpen, placement, onClose, onClosed, children }: Over
       backdropTransitionInTiming={TRANSITION_DURATION_MS}
       backdropTransitionOutTiming={TRANSITION_DURATION_MS}
       backdropOpacity={1}
-      customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[styles.backdrop, { backgroundColor }]} />}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.backdrop, { backgroundColor }]}
+        />
+      }
       onBackButtonPress={onClose}
       onModalHide={onClosed}
       statusBarTranslucent
-      navigationBarTranslucent
     >
       {children}
     </Modal>

@@ -15,7 +15,10 @@ interface PagedQuery<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
   fetchNextPage: () => Promise<unknown>;
 }
 
-interface PagedListProps<Item> extends Omit<ItemListProps<Item>, "items" | "footer" | "onEndReached" | "onRefresh"> {
+interface PagedListProps<Item> extends Omit<
+  ItemListProps<Item>,
+  "items" | "footer" | "onEndReached" | "onRefresh"
+> {
   query: PagedQuery<Item>;
   empty: ReactNode;
   skeleton?: ReactNode;

@@ -32,7 +32,7 @@ export function Pill({ label, isActive = false, icon, hasChevron = false, onPres
       gap={5}
       minHeight={34}
       paddingHorizontal={12}
-      borderRadius="$field"
+      borderRadius="$control"
       backgroundColor={isActive ? "$primary" : "$surface"}
     >
       {icon && <Icon name={icon} size={15} />}
@@ -47,13 +47,24 @@ export function Pill({ label, isActive = false, icon, hasChevron = false, onPres
 /** Scrolls edge to edge from inside the page margin. */
 export function PillBar({ children }: { children: ReactNode }) {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.bar} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.content}
+    >
       {children}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -PAGE_MARGIN, marginVertical: -TOUCH_PADDING },
+  bar: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -PAGE_MARGIN,
+    marginVertical: -TOUCH_PADDING,
+  },
   content: { gap: 8, paddingHorizontal: PAGE_MARGIN, paddingVertical: TOUCH_PADDING },
 });

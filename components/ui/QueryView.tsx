@@ -20,7 +20,11 @@ interface QueryViewProps<Data> {
 }
 
 /** Data that is already cached stays on screen when a refresh fails. */
-export function QueryView<Data>({ query, skeleton = <SkeletonRows />, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({
+  query,
+  skeleton = <SkeletonRows />,
+  children,
+}: QueryViewProps<Data>) {
   if (query.data !== undefined) return children(query.data);
   if (query.isPaused) return <OfflineState />;
   if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;

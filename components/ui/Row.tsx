@@ -34,7 +34,8 @@ export interface RowProps {
 }
 
 export function Row(props: RowProps) {
-  const { title, subtitle, icon, leading, value, trailing, isDestructive, onPress, onLongPress } = props;
+  const { title, subtitle, icon, leading, value, trailing, isDestructive, onPress, onLongPress } =
+    props;
   const color = isDestructive ? "loss" : "text";
   const hasChevron = onPress !== undefined && trailing === undefined && !isDestructive;
   const content = (

@@ -2,7 +2,11 @@
 import { YStack } from "@tamagui/stacks";
 import { useState, type ReactNode } from "react";
 import { RefreshControl, StyleSheet } from "react-native";
-import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
@@ -23,7 +27,13 @@ interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
 }
 
-export function Screen({ footer, isScrollable = true, onRefresh, children, ...headerProps }: ScreenProps) {
+export function Screen({
+  footer,
+  isScrollable = true,
+  onRefresh,
+  children,
+  ...headerProps
+}: ScreenProps) {
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh(onRefresh);
@@ -36,7 +46,7 @@ export function Screen({ footer, isScrollable = true, onRefresh, children, ...he
     <YStack
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       gap={4}
-      paddingHorizontal="$page"
+      paddingHorizontal="$gutter"
       paddingTop="$card"
       paddingBottom={footerPadding}
       borderTopWidth={1}
@@ -56,14 +66,21 @@ export function Screen({ footer, isScrollable = true, onRefresh, children, ...he
             bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
-            contentContainerStyle={[styles.content, { paddingBottom: PAGE_MARGIN + (footer ? 0 : bottomInset) }]}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: PAGE_MARGIN + (footer ? 0 : bottomInset) },
+            ]}
           >
             {children}
           </KeyboardAwareScrollView>
           <KeyboardStickyView offset={{ opened: keyboardOverlap }}>{footerBar}</KeyboardStickyView>
         </>
       ) : (
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-keyboardOverlap} style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-keyboardOverlap}
+          style={styles.fill}
+        >
           <YStack flex={1}>{children}</YStack>
           {footerBar}
         </KeyboardAvoidingView>

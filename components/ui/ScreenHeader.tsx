@@ -19,10 +19,21 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, hasLargeTitle, actions, headerContent }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const titleStyle = hasLargeTitle ? ({ variant: "title" } as const) : ({ variant: "heading", fontSize: 17, textAlign: "center" } as const);
+  const titleStyle = hasLargeTitle
+    ? ({ variant: "title" } as const)
+    : ({ variant: "heading", fontSize: 17, textAlign: "center" } as const);
   return (
-    <XStack alignItems="center" gap={8} minHeight={58} paddingHorizontal="$page" paddingTop={6} paddingBottom={8}>
-      {!hasLargeTitle && <IconButton icon="chevron-back" label={t("common.back")} onPress={navigation.goBack} />}
+    <XStack
+      alignItems="center"
+      gap={8}
+      minHeight={58}
+      paddingHorizontal="$gutter"
+      paddingTop={6}
+      paddingBottom={8}
+    >
+      {!hasLargeTitle && (
+        <IconButton icon="chevron-back" label={t("common.back")} onPress={navigation.goBack} />
+      )}
       <YStack flex={1}>
         {headerContent}
         {title && !headerContent ? (

@@ -11,7 +11,13 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
-    <XStack alignItems="center" justifyContent="space-between" gap={12} marginTop={2} marginBottom={-4}>
+    <XStack
+      alignItems="center"
+      justifyContent="space-between"
+      gap={12}
+      marginTop={2}
+      marginBottom={-4}
+    >
       <Text variant="heading" role="heading" flexShrink={1}>
         {title}
       </Text>

@@ -14,10 +14,22 @@ interface SegmentedControlProps<Value> {
   size?: "regular" | "large";
 }
 
-export function SegmentedControl<Value>({ label, options, value, onChange, size = "regular" }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  size = "regular",
+}: SegmentedControlProps<Value>) {
   const isLarge = size === "large";
   return (
-    <XStack role="radiogroup" aria-label={label} padding={2} borderRadius={isLarge ? "$field" : 10} backgroundColor="$field">
+    <XStack
+      role="radiogroup"
+      aria-label={label}
+      padding={2}
+      borderRadius={isLarge ? "$control" : 10}
+      backgroundColor="$field"
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -35,7 +47,13 @@ export function SegmentedControl<Value>({ label, options, value, onChange, size 
             borderRadius={isLarge ? 10 : 8}
             backgroundColor={isSelected ? "$surface" : "transparent"}
           >
-            <Text bold={isSelected} fontSize={isLarge ? 14 : 13} lineHeight={18} textAlign="center" color={isSelected ? "$text" : "$textSecondary"}>
+            <Text
+              bold={isSelected}
+              fontSize={isLarge ? 14 : 13}
+              lineHeight={18}
+              textAlign="center"
+              color={isSelected ? "$text" : "$textSecondary"}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -46,7 +46,16 @@ function useDragToDismiss(onDismiss: () => void) {
   return { offset, panHandlers };
 }
 
-export function Sheet({ isOpen, onClose, onClosed, title, header, footer, isTall, children }: SheetProps) {
+export function Sheet({
+  isOpen,
+  onClose,
+  onClosed,
+  title,
+  header,
+  footer,
+  isTall,
+  children,
+}: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { offset, panHandlers } = useDragToDismiss(onClose);
@@ -58,8 +67,13 @@ export function Sheet({ isOpen, onClose, onClosed, title, header, footer, isTall
 
   return (
     <Overlay isOpen={isOpen} placement="bottom" onClose={onClose} onClosed={handleClosed}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + 24 }]}>
-        <Animated.View style={[styles.sheet, isTall && styles.tall, { transform: [{ translateY: offset }] }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, { paddingTop: insets.top + 24 }]}
+      >
+        <Animated.View
+          style={[styles.sheet, isTall && styles.tall, { transform: [{ translateY: offset }] }]}
+        >
           <YStack
             flexGrow={1}
             flexShrink={1}
@@ -70,20 +84,39 @@ export function Sheet({ isOpen, onClose, onClosed, title, header, footer, isTall
             backgroundColor="$surface"
           >
             <View {...panHandlers}>
-              <YStack alignSelf="center" width={38} height={5} marginVertical={8} borderRadius="$round" backgroundColor="$field" />
-              <XStack alignItems="center" gap={12} paddingHorizontal="$page">
+              <YStack
+                alignSelf="center"
+                width={38}
+                height={5}
+                marginVertical={8}
+                borderRadius="$round"
+                backgroundColor="$field"
+              />
+              <XStack alignItems="center" gap={12} paddingHorizontal="$gutter">
                 <Text variant="heading" role="heading" flex={1} numberOfLines={2}>
                   {title}
                 </Text>
-                <IconButton icon="close" label={t("common.close")} onPress={onClose} width={32} height={32} hitSlop={6} backgroundColor="$tile" />
+                <IconButton
+                  icon="close"
+                  label={t("common.close")}
+                  onPress={onClose}
+                  width={32}
+                  height={32}
+                  hitSlop={6}
+                  backgroundColor="$tile"
+                />
               </XStack>
             </View>
-            {header && <YStack paddingHorizontal="$page">{header}</YStack>}
-            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            {header && <YStack paddingHorizontal="$gutter">{header}</YStack>}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
             {footer && (
-              <YStack paddingHorizontal="$page" gap={4}>
+              <YStack paddingHorizontal="$gutter" gap={4}>
                 {footer}
               </YStack>
             )}

@@ -2,7 +2,12 @@
 import { XStack, YStack, type YStackProps } from "@tamagui/stacks";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
 
 import { ROW_LAYOUT } from "./Row";
 import { RowGroup } from "./RowGroup";
@@ -26,7 +31,12 @@ export function SkeletonGroup({ children }: { children: ReactNode }) {
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t("common.loading")} style={[{ gap: CARD_GAP }, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t("common.loading")}
+      style={[{ gap: CARD_GAP }, pulseStyle]}
+    >
       {children}
     </Animated.View>
   );

@@ -18,7 +18,12 @@ export function Stars({ rating, size = 14 }: { rating: number; size?: number }) 
   const { t } = useTranslation();
   const ratingText = useFormat().formatNumber(rating, Number.isInteger(rating) ? 0 : 1);
   return (
-    <XStack accessible role="img" aria-label={t("common.stars.rating", { rating: ratingText })} gap={1}>
+    <XStack
+      accessible
+      role="img"
+      aria-label={t("common.stars.rating", { rating: ratingText })}
+      gap={1}
+    >
       {STAR_COUNTS.map((count) => (
         <Icon key={count} name={getStarIcon(rating, count)} size={size} color="accent" />
       ))}
@@ -26,12 +31,25 @@ export function Stars({ rating, size = 14 }: { rating: number; size?: number }) 
   );
 }
 
-export function StarPicker({ value, onChange }: { value: number; onChange: (count: number) => void }) {
+export function StarPicker({
+  value,
+  onChange,
+}: {
+  value: number;
+  onChange: (count: number) => void;
+}) {
   const { t } = useTranslation();
   return (
     <XStack role="radiogroup" justifyContent="center">
       {STAR_COUNTS.map((count) => (
-        <Touchable key={count} role="radio" aria-checked={count === value} aria-label={t("common.stars.choice", { count })} onPress={() => onChange(count)} padding={6}>
+        <Touchable
+          key={count}
+          role="radio"
+          aria-checked={count === value}
+          aria-label={t("common.stars.choice", { count })}
+          onPress={() => onChange(count)}
+          padding={6}
+        >
           <Icon name={getStarIcon(value, count)} size={36} color="accent" />
         </Touchable>
       ))}

@@ -1,26 +1,36 @@
 // All text of the app: `variant` sets the size, `bold` the weight, `numeric` aligns digits.
-import { styled, Text as BaseText, type GetProps } from "@tamagui/core";
+import { Text as BaseText, type TextProps as BaseTextProps } from "@tamagui/core";
 
-export const Text = styled(BaseText, {
-  color: "$text",
-  fontFamily: "$body",
-  maxFontSizeMultiplier: 1.6,
+const VARIANTS = {
+  total: { fontFamily: "$bold", fontSize: 36, lineHeight: 44, letterSpacing: -1 },
+  title: { fontFamily: "$bold", fontSize: 28, lineHeight: 36, letterSpacing: -0.7 },
+  subtitle: { fontFamily: "$bold", fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },
+  heading: { fontFamily: "$bold", fontSize: 19, lineHeight: 26, letterSpacing: -0.3 },
+  body: { fontSize: 15, lineHeight: 21, letterSpacing: -0.1 },
+  secondary: { fontSize: 13, lineHeight: 18, color: "$textSecondary" },
+  caption: { fontSize: 12, lineHeight: 16 },
+} as const;
 
-  variants: {
-    variant: {
-      total: { fontFamily: "$bold", fontSize: 36, lineHeight: 44, letterSpacing: -1 },
-      title: { fontFamily: "$bold", fontSize: 28, lineHeight: 36, letterSpacing: -0.7 },
-      subtitle: { fontFamily: "$bold", fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },
-      heading: { fontFamily: "$bold", fontSize: 19, lineHeight: 26, letterSpacing: -0.3 },
-      body: { fontSize: 15, lineHeight: 21, letterSpacing: -0.1 },
-      secondary: { fontSize: 13, lineHeight: 18, color: "$textSecondary" },
-      caption: { fontSize: 12, lineHeight: 16 },
-    },
-    bold: { true: { fontFamily: "$bold" } },
-    numeric: { true: { fontVariant: ["tabular-nums"] } },
-  } as const,
+const BOLD_STYLE: BaseTextProps = { fontFamily: "$bold" };
+const NUMERIC_STYLE: BaseTextProps = { fontVariant: ["tabular-nums"] };
 
-  defaultVariants: { variant: "body" },
-});
+export interface TextProps extends BaseTextProps {
+  variant?: keyof typeof VARIANTS;
+  bold?: boolean;
+  numeric?: boolean;
+}
 
-export type TextProps = GetProps<typeof Text>;
+export function Text({ variant = "body", bold, numeric, ...textProps }: TextProps) {
+  return (
+    <BaseText
+      color="$text"
+      fontFamily="$body"
+      textAlign="left"
+      maxFontSizeMultiplier={1.6}
+      {...VARIANTS[variant]}
+      {...(bold && BOLD_STYLE)}
+      {...(numeric && NUMERIC_STYLE)}
+      {...textProps}
+    />
+  );
+}

@@ -14,7 +14,11 @@ import { PAGE_MARGIN, TRANSITION_DURATION_MS } from "@/tamagui.config";
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
-const ICONS = { success: "checkmark-circle", error: "alert-circle", info: "information-circle" } as const;
+const ICONS = {
+  success: "checkmark-circle",
+  error: "alert-circle",
+  info: "information-circle",
+} as const;
 
 export function ToastHost() {
   const { toast } = useToastStore();
@@ -41,7 +45,15 @@ export function ToastHost() {
       entering={FadeInUp.duration(TRANSITION_DURATION_MS)}
       style={[styles.frame, { top: insets.top + 6, pointerEvents: action ? "auto" : "none" }]}
     >
-      <XStack alignItems="center" gap={10} minHeight="$touch" paddingHorizontal={16} paddingVertical={10} borderRadius="$card" backgroundColor="$text">
+      <XStack
+        alignItems="center"
+        gap={10}
+        minHeight="$touch"
+        paddingHorizontal={16}
+        paddingVertical={10}
+        borderRadius="$card"
+        backgroundColor="$text"
+      >
         <Icon name={ICONS[tone]} color="surface" />
         <Text color="$surface" fontSize={14} flexShrink={1}>
           {message}

@@ -17,19 +17,53 @@ export interface ToggleRowProps {
 
 function SwitchMark({ isOn }: { isOn: boolean }) {
   return (
-    <YStack width={48} padding={2} alignItems={isOn ? "flex-end" : "flex-start"} borderRadius="$round" backgroundColor={isOn ? "$gain" : "$track"}>
-      <YStack width={25} height={25} borderRadius="$round" backgroundColor="$white" boxShadow="0 1px 3px rgba(0, 0, 0, 0.25)" />
+    <YStack
+      width={48}
+      padding={2}
+      alignItems={isOn ? "flex-end" : "flex-start"}
+      borderRadius="$round"
+      backgroundColor={isOn ? "$gain" : "$track"}
+    >
+      <YStack
+        width={25}
+        height={25}
+        borderRadius="$round"
+        backgroundColor="$white"
+        boxShadow="0 1px 3px rgba(0, 0, 0, 0.25)"
+      />
     </YStack>
   );
 }
 
 function CheckMark({ isOn }: { isOn: boolean }) {
-  return <Icon name={isOn ? "checkmark-circle" : "ellipse-outline"} size={26} color={isOn ? "gain" : "textSecondary"} />;
+  return (
+    <Icon
+      name={isOn ? "checkmark-circle" : "ellipse-outline"}
+      size={26}
+      color={isOn ? "gain" : "textSecondary"}
+    />
+  );
 }
 
-export function ToggleRow({ label, hint, kind = "switch", disabled, value, onChange }: ToggleRowProps) {
+export function ToggleRow({
+  label,
+  hint,
+  kind = "switch",
+  disabled,
+  value,
+  onChange,
+}: ToggleRowProps) {
   return (
-    <Touchable role={kind} aria-checked={value} aria-label={label} disabled={disabled} onPress={() => onChange(!value)} flexDirection="row" opacity={disabled ? 0.45 : 1} {...ROW_LAYOUT}>
+    <Touchable
+      role={kind}
+      aria-checked={value}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      flexDirection="row"
+      opacity={disabled ? 0.45 : 1}
+      {...ROW_LAYOUT}
+    >
       <YStack flex={1}>
         <Text>{label}</Text>
         {hint ? <Text variant="secondary">{hint}</Text> : null}

@@ -29,7 +29,11 @@ function denyPermission(): void {
 }
 
 function listBarcodeActions(samples: Samples | undefined): MenuAction[] {
-  return (samples?.barcodes ?? []).map(({ label, code }) => ({ label, icon: "barcode-outline", onPress: () => showBarcode(code) }));
+  return (samples?.barcodes ?? []).map(({ label, code }) => ({
+    label,
+    icon: "barcode-outline",
+    onPress: () => showBarcode(code),
+  }));
 }
 
 function listPhotoActions(samples: Samples | undefined): MenuAction[] {
@@ -44,18 +48,36 @@ function listPhotoActions(samples: Samples | undefined): MenuAction[] {
 export function CameraControls() {
   const mode = useCameraScene((scene) => scene.mode);
   const [isOpen, setIsOpen] = useState(false);
-  const { data: samples } = useQuery({ queryKey: ["samples"], queryFn: fetchSamples, enabled: mode !== null });
+  const { data: samples } = useQuery({
+    queryKey: ["samples"],
+    queryFn: fetchSamples,
+    enabled: mode !== null,
+  });
   if (mode === null || devOverrides.hidesDevControls) return null;
   return (
     <>
-      <Button label="Samples" icon="flask-outline" size="small" variant="secondary" position="absolute" top="15%" right={8} onPress={() => setIsOpen(true)} />
+      <Button
+        label="Samples"
+        icon="flask-outline"
+        size="small"
+        variant="secondary"
+        position="absolute"
+        top="15%"
+        right={8}
+        onPress={() => setIsOpen(true)}
+      />
       <ActionMenu
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title="Show the camera…"
         actions={[
           ...(mode === "barcode" ? listBarcodeActions(samples) : listPhotoActions(samples)),
-          { label: "Deny the camera permission", icon: "ban-outline", isDestructive: true, onPress: denyPermission },
+          {
+            label: "Deny the camera permission",
+            icon: "ban-outline",
+            isDestructive: true,
+            onPress: denyPermission,
+          },
         ]}
       />
     </>

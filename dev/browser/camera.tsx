@@ -63,7 +63,9 @@ function CameraPreview({ ref, mode, onBarcodeScanned, style }: CameraPreviewProp
   const isDecoding = mode === "barcode" && onBarcodeScanned !== undefined;
   return (
     <View style={[styles.table, style]} testID={isDecoding ? "camera-decoding" : "camera"}>
-      {mode === "photo" && photoUri && <Image source={photoUri} accessibilityLabel="" contentFit="contain" style={styles.photo} />}
+      {mode === "photo" && photoUri && (
+        <Image source={photoUri} accessibilityLabel="" contentFit="contain" style={styles.photo} />
+      )}
     </View>
   );
 }

@@ -47,6 +47,8 @@ export const browser: Browser = {
     const redirectUri = createReturnUrl(OIDC_RETURN_PATH);
     const request = buildAuthRequest(oidcRequest, redirectUri);
     const returnedUrl = await openSession(await request.makeAuthUrlAsync(oidcRequest), redirectUri);
-    return returnedUrl === null ? null : readAuthorization(request, request.parseReturnUrl(returnedUrl));
+    return returnedUrl === null
+      ? null
+      : readAuthorization(request, request.parseReturnUrl(returnedUrl));
   },
 };

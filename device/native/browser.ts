@@ -7,11 +7,17 @@ import type { Browser, OidcAuthorization, OidcRequest } from "../types";
 
 import { OIDC_RETURN_PATH } from "@/constants/links";
 
-export function buildAuthRequest({ clientId, scopes, nonce }: OidcRequest, redirectUri: string): AuthRequest {
+export function buildAuthRequest(
+  { clientId, scopes, nonce }: OidcRequest,
+  redirectUri: string,
+): AuthRequest {
   return new AuthRequest({ clientId, scopes, redirectUri, usePKCE: true, extraParams: { nonce } });
 }
 
-export function readAuthorization({ codeVerifier, redirectUri }: AuthRequest, result: AuthSessionResult): OidcAuthorization | null {
+export function readAuthorization(
+  { codeVerifier, redirectUri }: AuthRequest,
+  result: AuthSessionResult,
+): OidcAuthorization | null {
   if (result.type === "error" && result.params.error !== "access_denied") throw result.error;
   if (result.type !== "success" || !result.params.code || !codeVerifier) return null;
   return { code: result.params.code, codeVerifier, redirectUri };
@@ -30,7 +36,8 @@ export const browser: Browser = {
     return result.type === "success" ? result.url : null;
   },
   async authorize(oidcRequest) {
-    const request = buildAuthRequest(oidcRequest, Linking.createURL(OIDC_RETURN_PATH));
+    const redirectUri = oidcRequest.redirectUri ?? Linking.createURL(OIDC_RETURN_PATH);
+    const request = buildAuthRequest(oidcRequest, redirectUri);
     return readAuthorization(request, await request.promptAsync(oidcRequest));
   },
 };

@@ -1,5 +1,10 @@
 // The live camera: permission, barcode decoding, torch and still photos.
-import { Camera as ExpoCamera, CameraView, type BarcodeSettings, type PermissionResponse } from "expo-camera";
+import {
+  Camera as ExpoCamera,
+  CameraView,
+  type BarcodeSettings,
+  type PermissionResponse,
+} from "expo-camera";
 import { useImperativeHandle, useRef } from "react";
 
 import type { Camera, CameraPermission, CameraPreviewProps } from "../types";
@@ -7,7 +12,11 @@ import { convertToJpeg } from "./photos";
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ["ean13", "ean8", "upc_a", "upc_e"] };
 
-function toCameraPermission({ granted, status, canAskAgain }: PermissionResponse): CameraPermission {
+function toCameraPermission({
+  granted,
+  status,
+  canAskAgain,
+}: PermissionResponse): CameraPermission {
   if (granted) return "granted";
   if (status === "undetermined") return "undetermined";
   return canAskAgain ? "denied" : "blocked";
@@ -39,6 +48,7 @@ function CameraPreview({ ref, mode, isTorchOn, onBarcodeScanned, style }: Camera
 
 export const camera: Camera = {
   getPermission: async () => toCameraPermission(await ExpoCamera.getCameraPermissionsAsync()),
-  requestPermission: async () => toCameraPermission(await ExpoCamera.requestCameraPermissionsAsync()),
+  requestPermission: async () =>
+    toCameraPermission(await ExpoCamera.requestCameraPermissionsAsync()),
   Preview: CameraPreview,
 };

@@ -20,7 +20,9 @@ export function usePhotoUploads(initialUrls: string[] = []) {
   );
 
   function updatePhoto(uri: string, changes: Partial<PhotoUpload>) {
-    setPhotos((current) => current.map((photo) => (photo.uri === uri ? { ...photo, ...changes } : photo)));
+    setPhotos((current) =>
+      current.map((photo) => (photo.uri === uri ? { ...photo, ...changes } : photo)),
+    );
   }
 
   async function uploadFile(file: LocalFile) {
@@ -34,7 +36,11 @@ export function usePhotoUploads(initialUrls: string[] = []) {
   }
 
   function addFiles(newFiles: LocalFile[]) {
-    const newPhotos = newFiles.map((file): PhotoUpload => ({ uri: file.uri, file, status: "uploading" }));
+    const newPhotos = newFiles.map((file): PhotoUpload => ({
+      uri: file.uri,
+      file,
+      status: "uploading",
+    }));
     setPhotos((current) => [...current, ...newPhotos]);
     newFiles.forEach(uploadFile);
   }

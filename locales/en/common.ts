@@ -76,7 +76,11 @@ export const common: Translation<typeof french> = {
     summary: "From {{startValue}} on {{startDate}} to {{endValue}} on {{endDate}}",
     empty: "The chart will take shape as the days go by.",
   },
-  stars: { rating: "{{rating}} out of 5", choice_one: "{{count}} star", choice_other: "{{count}} stars" },
+  stars: {
+    rating: "{{rating}} out of 5",
+    choice_one: "{{count}} star",
+    choice_other: "{{count}} stars",
+  },
   errors: {
     network_error: "Connection required. Check your network, then try again.",
     timeout: "The server is taking too long to answer. Try again.",
@@ -88,6 +92,9 @@ export const common: Translation<typeof french> = {
     too_large: "This upload is too large.",
     invalid_input: "Some of the details aren’t valid.",
     rate_limited: "Too many attempts. Wait a moment, then try again.",
+    image_too_large: "This photo is too large. Choose another one.",
+    invalid_image: "This file isn’t a readable photo.",
+    unknown_photo: "A photo is no longer available. Remove it, then add it again.",
     unknown: "Something went wrong. Try again.",
   },
 };

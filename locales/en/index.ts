@@ -10,4 +10,15 @@ import { orders } from "./orders";
 import { progress } from "./progress";
 import { scans } from "./scans";
 
-export const en = { accounts, catalog, collection, common, imports, market, moderation, orders, progress, scans };
+export const en = {
+  accounts,
+  catalog,
+  collection,
+  common,
+  imports,
+  market,
+  moderation,
+  orders,
+  progress,
+  scans,
+};

@@ -73,7 +73,11 @@ export const common = {
     summary: "Évolution de {{startValue}} le {{startDate}} à {{endValue}} le {{endDate}}",
     empty: "La courbe se dessinera au fil des jours.",
   },
-  stars: { rating: "{{rating}} sur 5", choice_one: "{{count}} étoile", choice_other: "{{count}} étoiles" },
+  stars: {
+    rating: "{{rating}} sur 5",
+    choice_one: "{{count}} étoile",
+    choice_other: "{{count}} étoiles",
+  },
   errors: {
     network_error: "Connexion requise. Vérifiez votre réseau, puis réessayez.",
     timeout: "Le serveur met trop de temps à répondre. Réessayez.",
@@ -85,6 +89,9 @@ export const common = {
     too_large: "Cet envoi est trop volumineux.",
     invalid_input: "Certaines informations ne sont pas valides.",
     rate_limited: "Trop de tentatives. Patientez un instant, puis réessayez.",
+    image_too_large: "Cette photo est trop grande. Choisissez-en une autre.",
+    invalid_image: "Ce fichier n’est pas une photo lisible.",
+    unknown_photo: "Une photo n’est plus disponible. Retirez-la, puis ajoutez-la de nouveau.",
     unknown: "Un problème est survenu. Réessayez.",
   },
 } as const;

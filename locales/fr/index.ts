@@ -10,4 +10,15 @@ import { orders } from "./orders";
 import { progress } from "./progress";
 import { scans } from "./scans";
 
-export const fr = { accounts, catalog, collection, common, imports, market, moderation, orders, progress, scans };
+export const fr = {
+  accounts,
+  catalog,
+  collection,
+  common,
+  imports,
+  market,
+  moderation,
+  orders,
+  progress,
+  scans,
+};

@@ -16,7 +16,12 @@ import { useLanguage } from "@/locales/useFormat";
 import { formatDate, formatIsoDate } from "@/utils/dates";
 import { INTL_LOCALES } from "@/utils/language";
 
-export function DateField<Values extends FieldValues>({ control, name, maximumDate, ...labelProps }: BoundFieldProps<Values> & { maximumDate?: Date }) {
+export function DateField<Values extends FieldValues>({
+  control,
+  name,
+  maximumDate,
+  ...labelProps
+}: BoundFieldProps<Values> & { maximumDate?: Date }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { datePicker } = useDevice();
@@ -31,7 +36,8 @@ export function DateField<Values extends FieldValues>({ control, name, maximumDa
 
   function openPicker() {
     const value = dayjs(field.value ?? undefined).toDate();
-    if (datePicker.kind === "dialog") return datePicker.open({ value, maximumDate, onChange: saveDate });
+    if (datePicker.kind === "dialog")
+      return datePicker.open({ value, maximumDate, onChange: saveDate });
     setDraftDate(value);
     setIsOpen(true);
   }
@@ -40,16 +46,37 @@ export function DateField<Values extends FieldValues>({ control, name, maximumDa
     <Field {...labelProps} error={fieldState.error?.message}>
       <XStack alignItems="center" gap={8}>
         <YStack flex={1}>
-          <PickerButton label={labelProps.label} valueText={field.value ? formatDate(field.value, language) : undefined} icon="calendar-outline" isInvalid={fieldState.invalid} onPress={openPicker} />
+          <PickerButton
+            label={labelProps.label}
+            valueText={field.value ? formatDate(field.value, language) : undefined}
+            icon="calendar-outline"
+            isInvalid={fieldState.invalid}
+            onPress={openPicker}
+          />
         </YStack>
         {labelProps.isOptional && field.value ? (
-          <IconButton icon="close" label={t("common.clear")} backgroundColor="$field" onPress={() => field.onChange(null)} />
+          <IconButton
+            icon="close"
+            label={t("common.clear")}
+            backgroundColor="$field"
+            onPress={() => field.onChange(null)}
+          />
         ) : null}
       </XStack>
       {datePicker.kind === "inline" && (
-        <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={labelProps.label} footer={<Button label={t("common.confirm")} onPress={() => saveDate(draftDate)} />}>
+        <Sheet
+          isOpen={isOpen}
+          onClose={() => setIsOpen(false)}
+          title={labelProps.label}
+          footer={<Button label={t("common.confirm")} onPress={() => saveDate(draftDate)} />}
+        >
           <YStack alignItems="center">
-            <datePicker.Calendar value={draftDate} maximumDate={maximumDate} locale={INTL_LOCALES[language]} onChange={setDraftDate} />
+            <datePicker.Calendar
+              value={draftDate}
+              maximumDate={maximumDate}
+              locale={INTL_LOCALES[language]}
+              onChange={setDraftDate}
+            />
           </YStack>
         </Sheet>
       )}

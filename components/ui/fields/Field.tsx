@@ -36,7 +36,11 @@ export function Field({ label, hint, isOptional, error, children }: FieldProps) 
       </Text>
       {children}
       {note ? (
-        <Text variant="secondary" role={error ? "alert" : undefined} color={error ? "$loss" : "$textSecondary"}>
+        <Text
+          variant="secondary"
+          role={error ? "alert" : undefined}
+          color={error ? "$loss" : "$textSecondary"}
+        >
           {note}
         </Text>
       ) : null}

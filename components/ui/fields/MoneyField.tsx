@@ -9,9 +9,19 @@ import { Field, type BoundFieldProps } from "./Field";
 import { useLanguage } from "@/locales/useFormat";
 import { formatMoneyInput, parseMoneyInput } from "@/utils/money";
 
-export function MoneyField<Values extends FieldValues>({ control, name, label, hint, isOptional, ...inputProps }: BoundFieldProps<Values> & InputProps) {
+export function MoneyField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  isOptional,
+  ...inputProps
+}: BoundFieldProps<Values> & InputProps) {
   const language = useLanguage();
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
   const [typedText, setTypedText] = useState("");
   const cents: number | null = value ?? null;
   // The typed text ("12,") is kept as long as it stands for the value, which the form can also set.

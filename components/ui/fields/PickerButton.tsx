@@ -25,7 +25,13 @@ export function PickerButton({ label, valueText, icon, isInvalid, onPress }: Pic
   }
 
   return (
-    <Touchable aria-label={joinDetails(label, valueText)} onPress={openPicker} flexDirection="row" borderColor={isInvalid ? "$loss" : "transparent"} {...FIELD_LAYOUT}>
+    <Touchable
+      aria-label={joinDetails(label, valueText)}
+      onPress={openPicker}
+      flexDirection="row"
+      borderColor={isInvalid ? "$loss" : "transparent"}
+      {...FIELD_LAYOUT}
+    >
       <Text flex={1} fontSize={16} numberOfLines={1} color={valueText ? "$text" : "$textSecondary"}>
         {valueText ?? t("common.form.choose")}
       </Text>

@@ -6,7 +6,12 @@ import { OptionSheet, type Option } from "../OptionSheet";
 import { Field, type BoundFieldProps } from "./Field";
 import { PickerButton } from "./PickerButton";
 
-export function SelectField<Values extends FieldValues>({ control, name, options, ...labelProps }: BoundFieldProps<Values> & { options: Option<unknown>[] }) {
+export function SelectField<Values extends FieldValues>({
+  control,
+  name,
+  options,
+  ...labelProps
+}: BoundFieldProps<Values> & { options: Option<unknown>[] }) {
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -18,7 +23,14 @@ export function SelectField<Values extends FieldValues>({ control, name, options
         isInvalid={fieldState.invalid}
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={labelProps.label} options={options} value={field.value} onChange={field.onChange} />
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={labelProps.label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </Field>
   );
 }

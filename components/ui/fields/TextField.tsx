@@ -18,10 +18,17 @@ export function TextField<Values extends FieldValues>({
   ...inputProps
 }: BoundFieldProps<Values> & InputProps) {
   const { t } = useTranslation();
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
   const [isRevealed, setIsRevealed] = useState(false);
   const revealButton = (
-    <Touchable aria-label={t(isRevealed ? "common.form.hidePassword" : "common.form.showPassword")} onPress={() => setIsRevealed(!isRevealed)} hitSlop={12}>
+    <Touchable
+      aria-label={t(isRevealed ? "common.form.hidePassword" : "common.form.showPassword")}
+      onPress={() => setIsRevealed(!isRevealed)}
+      hitSlop={12}
+    >
       <Icon name={isRevealed ? "eye-off-outline" : "eye-outline"} color="textSecondary" />
     </Touchable>
   );

@@ -4,7 +4,19 @@ import { useController, type FieldValues } from "react-hook-form";
 import { ToggleRow, type ToggleRowProps } from "../ToggleRow";
 import type { FieldBinding } from "./Field";
 
-export function ToggleField<Values extends FieldValues>({ control, name, hint, ...rowProps }: FieldBinding<Values> & Omit<ToggleRowProps, "value" | "onChange">) {
+export function ToggleField<Values extends FieldValues>({
+  control,
+  name,
+  hint,
+  ...rowProps
+}: FieldBinding<Values> & Omit<ToggleRowProps, "value" | "onChange">) {
   const { field, fieldState } = useController({ control, name });
-  return <ToggleRow {...rowProps} hint={fieldState.error?.message ?? hint} value={field.value} onChange={field.onChange} />;
+  return (
+    <ToggleRow
+      {...rowProps}
+      hint={fieldState.error?.message ?? hint}
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
 }

@@ -1,0 +1,15 @@
+// Gives each test a French, online app whose requests reach the fake API.
+import { onlineManager } from "@tanstack/react-query";
+
+import { API_URL, fakeApi } from "./fakeApi";
+
+import { setApiUrl } from "@/api/address";
+import { i18n } from "@/locales/i18n";
+
+beforeEach(async () => {
+  fakeApi.reset();
+  globalThis.fetch = fakeApi.fetch as typeof fetch;
+  setApiUrl(API_URL);
+  onlineManager.setOnline(true);
+  await i18n.changeLanguage("fr");
+});
