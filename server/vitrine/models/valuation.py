@@ -63,7 +63,7 @@ class PriceEstimate(ConditionPrices, Base):
     cib_market_change: Mapped[int] = mapped_column(server_default="0")
     new_market_change: Mapped[int] = mapped_column(server_default="0")
 
-    # When a price was last computed or imported.
+    # When a median was last computed; before that, when the row was created.
     priced_at: Mapped[datetime.datetime] = mapped_column(server_default=func.now())
     # When any other column last changed.
     updated_at: Mapped[datetime.datetime] = mapped_column(index=True)

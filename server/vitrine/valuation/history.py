@@ -1,9 +1,12 @@
-"""Writes price history, and derives the 30-day market movement from it."""
+"""Writes and reads price history, and derives the 30-day market movement from it."""
 
 from datetime import date, datetime, timedelta
+from typing import Any
+from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
+    CompoundSelect,
     Select,
     Subquery,
     and_,
@@ -22,8 +25,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.core.clock import get_business_date
 from vitrine.models.valuation import Condition, PriceEstimate, PricePoint, PriceSource
+from vitrine.valuation.schemas import PriceHistoryResponse, PricePointResponse
 
 MARKET_CHANGE_WINDOW = timedelta(days=30)
+MAX_HISTORY_POINTS = 2000
 
 ESTIMATES = PriceEstimate.__table__.c
 POINTS = PricePoint.__table__.c
@@ -32,6 +37,31 @@ POINT_COLUMN_NAMES = [
     *(f"{condition}_source" for condition in Condition),
     "reference_name",
 ]
+
+
+async def get_price_history(
+    session: AsyncSession, game_id: UUID, now: datetime
+) -> PriceHistoryResponse:
+    """Return the past points, oldest first, followed by the current prices as today's."""
+    estimate = await session.get(PriceEstimate, game_id)
+    if estimate is None:
+        return PriceHistoryResponse(points=[])
+    today = get_business_date(now)
+    past_rows = await session.execute(
+        select(PricePoint.date, PricePoint.loose, PricePoint.cib, PricePoint.new)
+        .where(PricePoint.game_id == game_id, PricePoint.date < today)
+        .order_by(PricePoint.date.desc())
+        .limit(MAX_HISTORY_POINTS)
+    )
+    points = [PricePointResponse.model_validate(row) for row in reversed(past_rows.all())]
+    points.append(
+        PricePointResponse(date=today, loose=estimate.loose, cib=estimate.cib, new=estimate.new)
+    )
+    return PriceHistoryResponse(
+        points=points,
+        reference_name=estimate.reference_name,
+        reference_date=estimate.reference_date,
+    )
 
 
 async def record_price_points(session: AsyncSession, now: datetime) -> None:
@@ -48,6 +78,7 @@ async def record_price_points(session: AsyncSession, now: datetime) -> None:
         select(PriceEstimate.game_id, literal(get_business_date(now)), *prices)
         .outerjoin(last_point, true())
         .where(PriceEstimate.updated_at == now)
+        .where(func.coalesce(PriceEstimate.loose, PriceEstimate.cib, PriceEstimate.new) > 0)
         .where(tuple_(*prices).is_distinct_from(tuple_(*last_point.c)))
     )
     statement = insert(PricePoint).from_select(
@@ -61,9 +92,13 @@ async def record_price_points(session: AsyncSession, now: datetime) -> None:
     )
 
 
-async def refresh_market_changes(session: AsyncSession, now: datetime) -> None:
-    """Set each estimate's market changes to the sum of its price steps in the last 30 days."""
-    changes = _select_market_changes(get_business_date(now) - MARKET_CHANGE_WINDOW).subquery()
+async def refresh_market_changes(
+    session: AsyncSession, now: datetime, game_id: UUID | None = None
+) -> None:
+    """Set the market changes of `game_id`, or of every game, to its last 30 days of steps."""
+    start_date = get_business_date(now) - MARKET_CHANGE_WINDOW
+    game_ids = _select_moved_games(start_date) if game_id is None else [game_id]
+    changes = _select_market_changes(PricePoint.game_id.in_(game_ids), start_date).subquery()
     new_values = {f"{condition}_market_change": changes.c[condition] for condition in Condition}
     await session.execute(
         update(PriceEstimate)
@@ -74,20 +109,26 @@ async def refresh_market_changes(session: AsyncSession, now: datetime) -> None:
     )
 
 
-def _select_market_changes(start_date: date) -> Select[*tuple[object, ...]]:
-    game_ids = union(
+def _select_moved_games(start_date: date) -> CompoundSelect[UUID]:
+    """Return the games with a recent point, and those whose last one just left the window."""
+    return union(
         select(PricePoint.game_id).where(PricePoint.date > start_date),
         select(PriceEstimate.game_id).where(
             or_(*(ESTIMATES[f"{condition}_market_change"] != 0 for condition in Condition))
         ),
     )
+
+
+def _select_market_changes(
+    is_in_scope: ColumnElement[bool], start_date: date
+) -> Select[*tuple[Any, ...]]:
     steps = (
         select(
             PricePoint.game_id,
             PricePoint.date,
             *(_build_market_step(condition).label(condition) for condition in Condition),
         )
-        .where(PricePoint.game_id.in_(game_ids))
+        .where(is_in_scope)
         .subquery()
     )
     return select(
