@@ -74,7 +74,7 @@ class XpEntry(Base):
     __tablename__ = "xp_entries"
     __table_args__ = (
         UniqueConstraint("user_id", "cause", "cause_key"),
-        Index(None, "user_id", "id"),
+        Index(None, "user_id", "created_at", "id"),
         Index(None, "set_id", postgresql_where=text("set_id IS NOT NULL")),
     )
 

@@ -45,7 +45,7 @@ async def list_xp_entries(
         .outerjoin(game_set, game_set.id == XpEntry.set_id)
         .where(XpEntry.user_id == user_id)
     )
-    rows, next_cursor = await fetch_page(session, statement, [XpEntry.id], page)
+    rows, next_cursor = await fetch_page(session, statement, [XpEntry.created_at, XpEntry.id], page)
     items = [XpEntryResponse.model_validate(row) for row in rows]
     return CursorPage(items=items, next_cursor=next_cursor)
 

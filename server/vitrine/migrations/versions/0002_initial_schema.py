@@ -855,7 +855,10 @@ def upgrade() -> None:
         postgresql_where=sa.text("set_id IS NOT NULL"),
     )
     op.create_index(
-        op.f("xp_entries_user_id_id_index"), "xp_entries", ["user_id", "id"], unique=False
+        op.f("xp_entries_user_id_created_at_id_index"),
+        "xp_entries",
+        ["user_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "listings",
