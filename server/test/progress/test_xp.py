@@ -17,15 +17,15 @@ async def game(session):
     return await create_game(session)
 
 
+def build_copy_body(game, copy_id):
+    parts = {"hasBox": False, "hasManual": False, "hasMedia": True}
+    return {"id": copy_id, "gameId": str(game.id), "condition": "loose", "region": "PAL", **parts}
+
+
 async def add_copy(client, game, copy_id=None):
-    body = {
-        "id": copy_id or str(uuid4()),
-        "gameId": str(game.id),
-        "condition": "loose",
-        "region": "PAL",
-    }
-    (await client.post("/copies", json=body)).raise_for_status()
-    return body["id"]
+    copy_id = copy_id or str(uuid4())
+    (await client.post("/copies", json=build_copy_body(game, copy_id))).raise_for_status()
+    return copy_id
 
 
 async def get_progress(client):
@@ -85,10 +85,7 @@ async def test_add_replayed_after_a_delete_gains_no_xp(client, game):
     copy_id = await add_copy(client, game)
     await client.delete(f"/copies/{copy_id}")
 
-    await client.post(
-        "/copies",
-        json={"id": copy_id, "gameId": str(game.id), "condition": "loose", "region": "PAL"},
-    )
+    await client.post("/copies", json=build_copy_body(game, copy_id))
 
     assert (await get_progress(client))["xp"] == 0
 

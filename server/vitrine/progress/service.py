@@ -26,7 +26,7 @@ async def record_added_copies(
     if not copy_ids:
         return
     progress = await ledger.lock_progress(session, user_id)
-    is_added = Copy.id == _bind_ids(copy_ids)
+    is_added = _build_copy_filter(copy_ids)
     causes = select(cast(Copy.id, Text), Copy.game_id, ledger.NO_ID).where(is_added)
     await ledger.grant_xp(session, progress, XpCause.COPY, causes, now)
     await _recount_games(session, progress, select(Copy.game_id).where(is_added), now)
@@ -39,7 +39,7 @@ async def record_deleted_copies(
     if not copy_ids:
         return
     progress = await ledger.lock_progress(session, user_id)
-    is_deleted = Copy.id == _bind_ids(copy_ids)
+    is_deleted = _build_copy_filter(copy_ids)
     cause_keys = select(cast(Copy.id, Text)).where(is_deleted)
     await ledger.revoke_xp(session, progress, XpCause.COPY, cause_keys)
     await _recount_games(session, progress, select(Copy.game_id).where(is_deleted), now)
@@ -88,8 +88,8 @@ def build_level(xp: int) -> LevelResponse:
     )
 
 
-def _bind_ids(ids: Collection[UUID]) -> ColumnElement[UUID]:
-    return any_(literal(list(ids), ARRAY(Uuid)))
+def _build_copy_filter(copy_ids: Collection[UUID]) -> ColumnElement[bool]:
+    return Copy.id == any_(literal(list(copy_ids), ARRAY(Uuid)))
 
 
 def _select_cause(cause_key: str, game_id: UUID) -> Select[str, UUID, UUID]:

@@ -37,8 +37,8 @@ class PriceRow:
     title: str
     console: str
     region: Region | None
-    # Cents of EUR; null where the file has no price.
-    prices: dict[Condition, int | None]
+    # Cents of EUR by condition; null where the file has no price.
+    prices: dict[str, int | None]
 
 
 def read_price_file(path: Path, exchange_rate: Decimal) -> list[PriceRow]:
@@ -92,7 +92,7 @@ def _build_row(line_number: int, cells: dict[str, str], exchange_rate: Decimal) 
         title=cells.get("title", ""),
         console=cells.get("console", ""),
         region=region,
-        prices={name: parse_price(cells.get(name, ""), exchange_rate) for name in Condition},
+        prices={name.value: parse_price(cells.get(name, ""), exchange_rate) for name in Condition},
     )
 
 

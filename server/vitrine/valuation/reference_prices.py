@@ -123,7 +123,7 @@ def _match_row(row: PriceRow, by_barcode: CandidateIndex, by_title: CandidateInd
 async def _store_prices(
     session: AsyncSession, rows_by_game: dict[UUID, PriceRow], reference: Reference, now: datetime
 ) -> int:
-    statement = insert(PriceEstimate.__table__)
+    statement = insert(PriceEstimate).execution_options(render_nulls=True)
     new_values: dict[str, ColumnElement[Any]] = {
         "reference_name": statement.excluded.reference_name,
         "reference_date": statement.excluded.reference_date,
