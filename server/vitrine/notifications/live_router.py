@@ -11,6 +11,7 @@ from pydantic import ValidationError
 from vitrine.accounts.access_tokens import decode_login_id, get_login_user
 from vitrine.context import ServerContext
 from vitrine.core.errors import UnauthorizedError
+from vitrine.core.schemas import ErrorResponse
 from vitrine.notifications.live_events import LiveEventListener
 from vitrine.notifications.schemas import LiveCredentials, LiveEvent, LiveEventType
 from vitrine.web.dependencies import Context
@@ -31,6 +32,12 @@ async def run_listener(app: FastAPI) -> AsyncIterator[None]:
 
 
 router = APIRouter(lifespan=run_listener)
+
+
+@router.get("/live", status_code=426, responses={"1XX": {"model": LiveEvent}})
+async def require_websocket_upgrade() -> ErrorResponse:
+    """Open this path as a WebSocket, send `{accessToken}`, then read one event per message."""
+    return ErrorResponse(code="upgrade_required", detail="/live is a WebSocket")
 
 
 @router.websocket("/live")
