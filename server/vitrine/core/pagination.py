@@ -11,9 +11,9 @@ from pydantic import TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Row, Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import QueryableAttribute
 
 from vitrine.core.errors import InvalidInputError
+from vitrine.core.sql import SqlColumn
 
 DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
@@ -28,7 +28,7 @@ class PageRequest:
 async def fetch_page(
     session: AsyncSession,
     statement: Select[*tuple[Any, ...]],
-    sort_columns: Sequence[QueryableAttribute[Any]],
+    sort_columns: Sequence[SqlColumn],
     page: PageRequest,
     *,
     descending: bool = True,
