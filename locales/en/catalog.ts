@@ -3,5 +3,97 @@ import type { catalog as french } from "../fr/catalog";
 import type { Translation } from "../types";
 
 export const catalog: Translation<typeof french> = {
-  errors: {},
+  fields: {
+    title: "Title",
+    console: "Console",
+    region: "Region",
+    releaseYear: "Release year",
+    barcode: "Barcode",
+  },
+  filters: { allConsoles: "All consoles", allRegions: "All regions" },
+  regions: { PAL: "Europe, Australia", NTSC: "North America", JAP: "Japan" },
+  tags: { private: "Private entry", downloadOnly: "Download only" },
+  search: {
+    placeholder: "Search for a game",
+    popular: "The classics",
+    approximate: "No exact title. These come closest.",
+    barcodeTitle: "Barcode {{barcode}}",
+    barcodeMessage: "We don’t know it yet. Find the game to link the two.",
+    emptyTitle: "No game found",
+    emptyMessage:
+      "Try a single word of the title. If the catalog lacks the game, create its entry.",
+    emptyFilteredMessage: "It may exist on another console or in another region.",
+    clearFilters: "Clear filters",
+    create: "Create a game",
+    offlineNotice: "Offline: search covers only your games and downloaded consoles.",
+    offlineEmptyTitle: "Nothing found offline",
+    offlineEmptyMessage:
+      "The whole catalog returns with the network. Download your consoles before the next flea market.",
+    openOfflineCatalog: "Offline catalog",
+    saveForLater: "Save for later",
+    savedForLater: "Saved. Find it in your collection once you are back online.",
+  },
+  game: {
+    cover: "Cover of {{title}}",
+    add: "Add to my collection",
+    addAnother: "Add another copy",
+    ownedElsewhere: "Owned in {{regions}}",
+    ownedCopies_one: "Your copy",
+    ownedCopies_other: "Your {{count}} copies",
+    addedOn: "Added on {{date}}",
+    otherReleases: "Other releases",
+    offlineNotice: "Offline: these are the last saved prices.",
+    status: {
+      pending:
+        "Only you can see this entry. You can sell the game once a moderator has approved it.",
+      rejected:
+        "This entry was not accepted into the catalog. It stays in your collection, but the game cannot be listed for sale.",
+    },
+  },
+  barcode: {
+    question: "Is this the game you scanned? It will be recognized next time.",
+    attach: "Link to this game",
+    attached: "Linked to this game: your next scan will recognize it.",
+    confirmed: "Linked to this game for every collector. Thank you!",
+    detach: "Undo the link",
+  },
+  prices: {
+    marketplace_one: "Median of {{count}} sale",
+    marketplace_other: "Median of {{count}} sales",
+    previousSales: "Based on older sales",
+    reference: "Reference price",
+    updated: "updated {{time}}",
+    lowConfidence: "Low confidence",
+    overThirtyDays: "{{change}} over 30 days",
+    unknown:
+      "A price appears after three sales on Vitrine. Until then, you can enter your own estimate when you add a copy.",
+    historyUnavailable: "The history is unavailable for now.",
+    showSales: "See the sales",
+    salesTitle: "Latest sales · {{condition}}",
+    salesNote: "Item prices without shipping, from the orders completed in the last 90 days.",
+    moreSales: "Older sales",
+  },
+  create: {
+    title: "Create a game",
+    intro:
+      "Add it to your collection right away. Its entry stays private until a moderator approves it.",
+    titleHint: "As written on the box.",
+    similarGames: "Already in the catalog?",
+    submit: "Create the entry",
+    created: "Entry created",
+    alreadyExists: "This game was already in the catalog",
+    offline: "Creating an entry needs a connection.",
+    invalidYear: "Enter a year from {{min}} to {{max}}.",
+    invalidBarcode: "A barcode has 8 to 14 digits.",
+    invalidTitle: "Enter the game’s title.",
+  },
+  errors: {
+    game_not_found: "This game is not, or is no longer, in the catalog.",
+    console_not_found: "This console is not in the catalog.",
+    game_duplicate: "This game is already in the catalog: merge the two entries.",
+    game_not_pending: "This entry has already been reviewed.",
+    game_merge_same: "Choose another entry to merge into.",
+    game_merge_private: "An entry can only merge into a game of the public catalog.",
+    barcode_claim_not_found: "This barcode has already been reviewed.",
+  },
 };
