@@ -41,6 +41,7 @@ def serve_dev_api(
                 create_temporary_database(settings.database_url)
             )
             settings.media_directory = Path(stack.enter_context(TemporaryDirectory()))
+            settings.indexes_all_demo_covers = False
         else:
             migrate_database(settings.database_url)
         # A phone on the same network must reach the API; tests need loopback only.

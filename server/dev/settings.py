@@ -19,3 +19,5 @@ class DevSettings(ServerSettings):
     # Tests sign up many users from one address.
     bcrypt_cost: int = 4
     auth_requests_per_address_per_hour: int = 100_000
+    # False indexes only the games of the sample photos, which spares a test server 25 s of CPU.
+    indexes_all_demo_covers: bool = True
