@@ -71,6 +71,15 @@ def test_work_key_links_different_titles():
     assert translation.work_id == game.work_id
 
 
+def test_two_american_games_never_become_one_work():
+    game, other_game = merge_releases(
+        build_release("ActRaiser", Region.NTSC, work_key="wrong"),
+        build_release("SimCity", Region.NTSC, work_key="wrong"),
+    )
+
+    assert other_game.work_id != game.work_id
+
+
 def test_american_title_finds_the_japanese_release():
     _, japanese_game = merge_releases(
         build_release("Ape Escape", Region.NTSC, work_key="ape"),

@@ -6,6 +6,7 @@ import pytest
 from test.builders.catalog_sources import build_dat_record, write_dat_file
 from vitrine.catalog.release import CatalogSourceError
 from vitrine.catalog.sources import generic_csv, libretro, madb, mame, playstation_titles
+from vitrine.catalog.sources.serials import split_serials
 from vitrine.models.catalog import Region
 
 N64_LIST = "Nintendo - Nintendo 64"
@@ -20,6 +21,18 @@ def read_releases(source, path):
 def test_wrong_directory_is_refused_by_name(source, tmp_path):
     with pytest.raises(CatalogSourceError, match=tmp_path.name):
         source.list_batches(tmp_path)
+
+
+@pytest.mark.parametrize(
+    ("field", "expected_serials"),
+    [
+        ("SCUS-94163 / SCUS-94164 (disc 2)", ("SCUS-94163", "SCUS-94164")),
+        ("SNSP-AR-FRA/SFRA", ("SNSP-AR-FRA",)),
+        ("00000000-00", ()),
+    ],
+)
+def test_serial_field_yields_only_what_identifies_a_game(field, expected_serials):
+    assert split_serials(field) == expected_serials
 
 
 def test_libretro_joins_the_year_by_crc(tmp_path):

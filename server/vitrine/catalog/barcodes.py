@@ -9,10 +9,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.schemas import BarcodeClaimResponse, GameResponse
-from vitrine.catalog.service import bind_ids, get_games, is_visible_to, list_games
+from vitrine.catalog.service import get_games, is_visible_to, list_games
 from vitrine.core.errors import NotFoundError
 from vitrine.core.pagination import PageRequest, fetch_page
 from vitrine.core.schemas import CursorPage
+from vitrine.core.sql import match_any
 from vitrine.models.accounts import Role, User
 from vitrine.models.catalog import Barcode, BarcodeClaim, Game, GameStatus
 from vitrine.models.change_tracking import CURRENT_TRANSACTION_ID
@@ -45,7 +46,7 @@ async def add_own_barcodes(
     game_by_id = {game.id: game for game in games}
     for game_id, gtin in await session.execute(
         select(BarcodeClaim.game_id, BarcodeClaim.gtin).where(
-            BarcodeClaim.user_id == user_id, BarcodeClaim.game_id == bind_ids(game_by_id)
+            BarcodeClaim.user_id == user_id, match_any(BarcodeClaim.game_id, game_by_id)
         )
     ):
         game_by_id[game_id].barcodes.append(gtin)

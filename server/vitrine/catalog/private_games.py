@@ -5,8 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text, any_, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.barcodes import confirm_barcode
@@ -17,6 +16,7 @@ from vitrine.catalog.service import is_visible_to
 from vitrine.catalog.store import load_console_merge, lock_catalog, store_words
 from vitrine.catalog.text import build_search_keys, build_title_key
 from vitrine.core.errors import ConflictError, InvalidInputError, NotFoundError
+from vitrine.core.sql import match_any
 from vitrine.models.catalog import BarcodeClaim, Game, GameStatus, Region
 
 
@@ -38,7 +38,7 @@ async def create_private_games(
     title_keys = [build_title_key(new_game.title) for new_game in new_games]
     namesakes = await session.scalars(
         select(Game)
-        .where(Game.title_key == any_(literal(title_keys, ARRAY(Text))), is_visible_to(user_id))
+        .where(match_any(Game.title_key, title_keys), is_visible_to(user_id))
         .order_by(Game.status == GameStatus.APPROVED)
     )
     game_by_identity = {(game.console_id, game.title_key, game.region): game for game in namesakes}

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vitrine.catalog.prices import build_game_prices
 from vitrine.catalog.schemas import ConsoleResponse, GameDetailResponse, GameResponse
 from vitrine.core.errors import NotFoundError
+from vitrine.core.sql import match_any
 from vitrine.media.service import get_thumbnail_url
 from vitrine.models.accounts import Role, User
 from vitrine.models.catalog import Barcode, Console, Game, GameRedirect, GameStatus
@@ -35,7 +36,7 @@ async def get_games(session: AsyncSession, game_ids: Collection[UUID]) -> dict[U
         select(Game, Console, PriceEstimate, barcodes.scalar_subquery())
         .join(Console, Console.id == Game.console_id)
         .outerjoin(PriceEstimate, PriceEstimate.game_id == Game.id)
-        .where(Game.id == bind_ids(game_ids))
+        .where(match_any(Game.id, game_ids))
     )
     return {row.Game.id: _build_response(*row) for row in rows}
 
@@ -73,7 +74,7 @@ async def resolve_game_ids(session: AsyncSession, game_ids: Collection[UUID]) ->
     """Map each of `game_ids` to its current id, which differs for a game that was merged."""
     redirects = await session.execute(
         select(GameRedirect.merged_id, GameRedirect.game_id).where(
-            GameRedirect.merged_id == bind_ids(game_ids)
+            match_any(GameRedirect.merged_id, game_ids)
         )
     )
     return {game_id: game_id for game_id in game_ids} | dict(redirects.tuples().all())

@@ -22,12 +22,23 @@ def link_works(games: Mapping[UUID, MergedGame], work_keys: Iterable[tuple[str, 
     for key, game in links:
         first_game = first_game_by_key.setdefault(key, game)
         kept_id, dropped_id = sorted((first_game.work_id, game.work_id))
-        if kept_id != dropped_id:
+        if kept_id != dropped_id and _can_unite(
+            releases_by_work_id[kept_id], releases_by_work_id[dropped_id]
+        ):
             for moved_game in releases_by_work_id.pop(dropped_id):
                 moved_game.work_id = kept_id
                 releases_by_work_id[kept_id].append(moved_game)
     for releases in releases_by_work_id.values():
         _share_names(releases)
+
+
+def _can_unite(releases: list[MergedGame], other_releases: list[MergedGame]) -> bool:
+    """Only PAL has language variants: two American or two Japanese games are two works.
+
+    This also stops one wrong link in a source from chaining unrelated games.
+    """
+    regions, other_regions = ({game.region for game in work} for work in (releases, other_releases))
+    return (regions & other_regions).isdisjoint({Region.NTSC, Region.JAP})
 
 
 def _share_names(releases: list[MergedGame]) -> None:

@@ -45,12 +45,16 @@ def _build_releases(
     name = software.findtext("description", "")
     if not is_retail_name(name) or software.findtext("publisher") in _NON_RETAIL_PUBLISHERS:
         return
-    parsed = parse_release_name(name)
+    # The Neo Geo list follows arcade naming, which puts " / " between a game's two titles.
+    parsed = parse_release_name(name.replace(" / ", " ~ ") if list_name == "neogeo" else name)
     info = {element.get("name"): element.get("value", "") for element in software.iter("info")}
     serials = split_serials(info.get("serial", ""))
     alternative_title = parse_release_name(info.get("alt_title", "")).title
     # No-Intro and Redump list a console's whole library, so an unmatched row is a spelling variant.
     is_supplement = console.kind != ConsoleKind.COMPUTER and bool(console.libretro_lists)
+    parent_name = software.get("cloneof") or software.get("name")
+    # Computer lists also use `cloneof` to group unrelated disks, such as a magazine's issues.
+    work_key = None if console.kind == ConsoleKind.COMPUTER else f"{list_name}:{parent_name}"
     for region in parsed.regions:
         yield Release(
             title=parsed.title,
@@ -60,7 +64,7 @@ def _build_releases(
             barcodes=extract_barcodes(info.get("barcode") or info.get("gtin", "")),
             serials=(*serials, *list_product_codes(console.slug, serials)),
             aliases=(*parsed.aliases, alternative_title),
-            work_key=f"{list_name}:{software.get('cloneof') or software.get('name')}",
+            work_key=work_key,
             list_name=None if is_supplement else list_name,
             is_sold_in_france=parsed.is_sold_in_france and region is Region.PAL,
             is_supplement=is_supplement or parsed.is_reissue,

@@ -14,8 +14,10 @@ _CODE_PATTERN_BY_CONSOLE = {
 
 def split_serials(field: str) -> tuple[str, ...]:
     """Return the serials of a field such as "SLES-00868 / SLES-10868 (disc 2)"."""
-    parts = re.split(r"[,/;~]", re.sub(r"\(.*?\)", "", field))
-    return tuple(part.strip() for part in parts if part.strip())
+    first, *others = (part.strip() for part in re.split("[,/;~]", re.sub(r"\(.*?\)", "", field)))
+    # A bare word after a separator is a market suffix that many games share: "SNSP-AR-FRA/SFRA".
+    serials = (first, *(part for part in others if not part.isalpha()))
+    return tuple(serial for serial in serials if serial.strip("0- "))
 
 
 def list_product_codes(console_id: str, serials: tuple[str, ...]) -> tuple[str, ...]:
