@@ -49,3 +49,11 @@ async def test_editing_the_note_leaves_the_listing_active(client, session, user)
     )
 
     assert (response.json()["note"], response.json()["listed"]) == ("Étagère 2", True)
+
+
+async def test_a_listed_copy_names_its_listing(client, session, user):
+    listing = await create_listing(session, user)
+
+    copy = (await client.get(f"/copies/{listing.copy_id}")).json()
+
+    assert copy["listingId"] == str(listing.id)

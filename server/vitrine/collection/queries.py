@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, select
+from sqlalchemy import ColumnElement, Row, Select, and_, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.barcodes import add_own_barcodes
@@ -15,6 +15,7 @@ from vitrine.core.pagination import PageRequest, fetch_page
 from vitrine.core.schemas import CursorPage
 from vitrine.models.catalog import Game
 from vitrine.models.collection import Copy
+from vitrine.models.listings import Listing, ListingStatus
 from vitrine.models.valuation import PriceEstimate, PricePoint
 from vitrine.valuation.copy_value import (
     COPY_HAS_LOW_CONFIDENCE,
@@ -36,9 +37,13 @@ def build_not_found_error(copy_id: UUID) -> NotFoundError:
 
 
 def select_valued_copies() -> Select[*tuple[Any, ...]]:
+    live_listing_id = select(Listing.id).where(
+        Listing.copy_id == Copy.id, Listing.status != ListingStatus.WITHDRAWN
+    )
     return (
         select(
             *Copy.__table__.columns,
+            case((Copy.listed, live_listing_id.scalar_subquery())).label("listing_id"),
             COPY_VALUE.label("value"),
             COPY_USES_OWN_ESTIMATE.label("uses_own_estimate"),
             COPY_HAS_LOW_CONFIDENCE.label("is_low_confidence"),

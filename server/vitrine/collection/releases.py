@@ -8,9 +8,10 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from vitrine.catalog.service import bind_ids, is_visible_to, resolve_game_ids
+from vitrine.catalog.service import is_visible_to, resolve_game_ids
 from vitrine.collection.schemas import CopyFields
 from vitrine.core.errors import NotFoundError
+from vitrine.core.sql import match_any
 from vitrine.models.catalog import Game, Region
 
 
@@ -23,7 +24,7 @@ async def choose_game_ids(
     rows = await session.execute(
         select(chosen.id, Game.region, Game.id)
         .join(Game, Game.work_id == chosen.work_id)
-        .where(chosen.id == bind_ids(set(current_ids.values())), is_visible_to(owner_id))
+        .where(match_any(chosen.id, set(current_ids.values())), is_visible_to(owner_id))
         .ext(distinct_on(chosen.id, Game.region))
         .order_by(chosen.id, Game.region, Game.id != chosen.id, Game.popularity.desc(), Game.id)
     )

@@ -82,6 +82,7 @@ class CopyResponse(CopyFields):
     owner_id: UUID
     game: GameResponse
     listed: bool
+    listing_id: UUID | None
     created_at: datetime.datetime
     value: int | None = Field(description="Null when neither the catalog nor the owner has a price")
     uses_own_estimate: bool

@@ -10,11 +10,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.barcodes import attach_barcode
-from vitrine.catalog.service import bind_ids, get_visible_game
+from vitrine.catalog.service import get_visible_game
 from vitrine.collection.queries import build_not_found_error, is_in_collection
 from vitrine.collection.releases import choose_game_ids
 from vitrine.collection.schemas import CopyCreateRequest, CopyDraft, CopyFields, CopyUpdateRequest
 from vitrine.core.errors import ConflictError, InvalidInputError
+from vitrine.core.sql import match_any
 from vitrine.media.service import require_owned_media
 from vitrine.models.accounts import User
 from vitrine.models.collection import Copy
@@ -138,7 +139,7 @@ async def delete_copies(
     """Erase the unlisted copies among `copy_ids`, and return their ids."""
     statement = (
         update(Copy)
-        .where(Copy.id == bind_ids(copy_ids), is_in_collection(owner_id), ~Copy.listed)
+        .where(match_any(Copy.id, copy_ids), is_in_collection(owner_id), ~Copy.listed)
         .values(removed_at=now, note="", photo_urls=[], purchase_price=None, purchase_date=None)
         .returning(Copy.id)
     )
