@@ -19,6 +19,14 @@ async def raise_gateway_error(method_name):
     raise PaymentGatewayError(f"{method_name} failed")
 
 
+def build_failing_hook(failing_method_name, error_type=PaymentGatewayError):
+    async def fail_method(method_name):
+        if method_name == failing_method_name:
+            raise error_type(f"{method_name} failed")
+
+    return fail_method
+
+
 class FakeProvider(SimulatedPaymentProvider):
     """Adds what only a bank or the provider's own staff can cause."""
 
