@@ -48,6 +48,11 @@ async def anonymize_user_orders(session: AsyncSession, user_id: UUID) -> None:
         .where(Dispute.order_id.in_(select(Order.id).where(is_buyer)))
         .values(description="", photo_urls=[])
     )
+    await session.execute(
+        update(Dispute)
+        .where(Dispute.order_id.in_(select(Order.id).where(_is_party(user_id))))
+        .values(explanation=None)
+    )
     await session.execute(update(Rating).where(Rating.rater_id == user_id).values(comment=None))
 
 
