@@ -5,6 +5,7 @@ import Constants from "expo-constants";
 import { useEffect } from "react";
 
 import { AREAS } from "./areas";
+import { useDeferredLink } from "./linking";
 
 import { api } from "@/stores/api";
 import { useProfile } from "@/stores/profile";
@@ -41,6 +42,7 @@ function useQueryPersistence(userId: string): void {
 }
 
 export function SignedInRuntime() {
+  useDeferredLink();
   useProfileRefresh();
   useQueryPersistence(useProfile().id);
   return Object.entries(AREAS).map(([name, { Runtime }]) => Runtime && <Runtime key={name} />);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { PhotoGridPicker } from "./PhotoGridPicker";
 import { Text } from "./ui";
@@ -23,6 +23,7 @@ function PhotoForm({ initialUrls = [] }: { initialUrls?: string[] }) {
 async function addPhoto(source: string) {
   fireEvent.press(screen.getByRole("button", { name: "Ajouter une photo" }));
   fireEvent.press(await screen.findByRole("button", { name: source }));
+  await act(async () => {});
 }
 
 test("a picked photo is uploaded", async () => {

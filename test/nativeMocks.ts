@@ -12,6 +12,8 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+jest.mock("react-native-modal", () => require("./InstantModal").InstantModal);
+
 // Under Jest, MMKV keeps its data in memory and never calls Nitro.
 jest.mock("react-native-nitro-modules", () => ({}));
 
@@ -29,7 +31,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 80 }),
 }));
 
-// React Navigation and react-native-modal still use InteractionManager, whose deprecation notice
+// React Navigation still uses InteractionManager, whose deprecation notice
 // would be printed for every test file.
 const printWarning = console.warn;
 console.warn = (message, ...details) => {

@@ -26,6 +26,7 @@ export function Text({ variant = "body", bold, numeric, ...textProps }: TextProp
       color="$text"
       fontFamily="$body"
       textAlign="left"
+      aria-level={textProps.role === "heading" ? 2 : undefined}
       maxFontSizeMultiplier={1.6}
       {...VARIANTS[variant]}
       {...(bold && BOLD_STYLE)}
