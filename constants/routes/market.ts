@@ -1,12 +1,13 @@
 // Parameters of the market screens.
 export type MarketRoutes = {
   ListingDetail: { listingId: string };
-  ListingForm: { copyId?: string; listingId?: string };
+  ListingForm: { copyId: string } | { listingId: string };
   MyListings: undefined;
   GameListings: { gameId: string };
   SellerProfile: { userId: string };
   ThreadList: undefined;
-  Thread: { threadId?: string; listingId?: string };
+  /** `buyerId` defaults to the user; a seller passes the buyer of their order. */
+  Thread: { threadId: string } | { listingId: string; buyerId?: string };
   NotificationList: undefined;
 };
 
