@@ -77,6 +77,14 @@ async def set_user_role(session: AsyncSession, email: str, role: Role) -> User:
     return user
 
 
+async def store_suspension(
+    session: AsyncSession, user_id: UUID, *, suspended_at: datetime | None, reason: str | None
+) -> None:
+    user = await get_user(session, user_id)
+    user.suspended_at, user.suspension_reason = suspended_at, reason
+    await publish_live_event(session, user_id, LiveEventType.ACCOUNT)
+
+
 async def replace_password(
     session: AsyncSession,
     settings: ServerSettings,
