@@ -1,6 +1,6 @@
 """Assembles the caller's profile from accounts, progress and orders."""
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.accounts.schemas import ProfileResponse
@@ -11,13 +11,17 @@ from vitrine.models.orders import (
     PayoutAccount,
     PayoutStatus,
 )
+from vitrine.models.progress import UserProgress
+from vitrine.progress.rules import compute_level
 
 
 async def build_profile(session: AsyncSession, user: User) -> ProfileResponse:
     payout_status = select(PayoutAccount.status).where(PayoutAccount.user_id == user.id)
+    xp = select(UserProgress.xp).where(UserProgress.user_id == user.id)
     result = await session.execute(
         select(
             payout_status.scalar_subquery().label("payout_status"),
+            func.coalesce(xp.scalar_subquery(), 0).label("xp"),
             USER_RATING_AVERAGE.label("rating_avg"),
             USER_RATING_COUNT.label("rating_count"),
         )
@@ -29,8 +33,8 @@ async def build_profile(session: AsyncSession, user: User) -> ProfileResponse:
         id=user.id,
         display_name=user.display_name,
         country=user.country,
-        level=1,
-        xp=0,
+        level=compute_level(standing.xp),
+        xp=standing.xp,
         rating_avg=standing.rating_avg or 0,
         rating_count=standing.rating_count,
         payout_status=standing.payout_status or PayoutStatus.NONE,

@@ -66,7 +66,10 @@ DECISION_TEXTS = {
         is_contestable=True,
     ),
     DecisionAction.LIFT_SUSPENSION: _define_text(
-        fr=("Suspension levée", "Vous pouvez de nouveau acheter, vendre et republier vos annonces."),
+        fr=(
+            "Suspension levée",
+            "Vous pouvez de nouveau acheter, vendre et republier vos annonces.",
+        ),
         en=("Suspension lifted", "You can buy, sell and publish your listings again."),
     ),
     DecisionAction.EXCLUDE_SALE: _define_text(

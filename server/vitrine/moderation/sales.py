@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from vitrine.catalog.service import get_games
-from vitrine.core.errors import ConflictError
 from vitrine.core.pagination import PageRequest, fetch_page
 from vitrine.core.schemas import CursorPage
 from vitrine.core.settings import ServerSettings
