@@ -7,9 +7,14 @@ from vitrine.accounts import (
     auth_router,
     federation_router,
     pages_router,
+    personal_data_router,
     profile_router,
 )
 
 router = APIRouter(tags=["accounts"])
-for module in (auth_router, federation_router, profile_router, pages_router, about_router):
-    router.include_router(module.router)
+router.include_router(auth_router.router)
+router.include_router(federation_router.router)
+router.include_router(profile_router.router)
+router.include_router(personal_data_router.router)
+router.include_router(pages_router.router)
+router.include_router(about_router.router)

@@ -12,7 +12,7 @@ from vitrine.core.language import Language
 from vitrine.core.schemas import ApiModel
 from vitrine.models.accounts import Role
 from vitrine.models.notifications import NotificationCategory
-from vitrine.models.orders import PayoutStatus
+from vitrine.models.orders import OrderStatus, PayoutStatus
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 200
@@ -153,6 +153,15 @@ class BlockedUserResponse(ApiModel):
     id: UUID
     display_name: str
     blocked_at: datetime
+
+
+class BlockingOrder(ApiModel):
+    """An order that prevents deletion. With a final `status`, its refund or payout is pending."""
+
+    id: UUID
+    status: OrderStatus
+    is_sale: bool
+    game_title: str
 
 
 class CatalogCredit(ApiModel):

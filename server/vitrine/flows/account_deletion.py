@@ -1,0 +1,57 @@
+"""Deletes an account. Foreign keys erase or anonymize its rows in every other table."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vitrine.accounts.logins import end_user_logins
+from vitrine.accounts.schemas import BlockingOrder
+from vitrine.core.errors import ConflictError
+from vitrine.listings.lifecycle import withdraw_seller_listings
+from vitrine.media.cleanup import mark_owner_media_deleted
+from vitrine.models.accounts import User
+from vitrine.models.catalog import Game, GameStatus
+from vitrine.models.collection import Copy
+from vitrine.models.orders import Order
+from vitrine.moderation.decision_log import erase_explanations
+from vitrine.orders.account_closure import anonymize_user_orders, list_unfinished_order_ids
+
+
+async def list_blocking_orders(session: AsyncSession, user_id: UUID) -> list[BlockingOrder]:
+    rows = await session.execute(
+        select(
+            Order.id,
+            Order.status,
+            (Order.seller_id.is_not_distinct_from(user_id)).label("is_sale"),
+            Game.title.label("game_title"),
+        )
+        .join(Game)
+        .where(Order.id.in_(await list_unfinished_order_ids(session, user_id)))
+        .order_by(Order.created_at)
+    )
+    return [BlockingOrder.model_validate(row) for row in rows]
+
+
+async def delete_account(session: AsyncSession, user_id: UUID, now: datetime) -> None:
+    # Listings are locked before the user, as checkout does. Once both locks are held no order can
+    # be created, so the check stays true. A refusal rolls the withdrawals back.
+    await withdraw_seller_listings(session, user_id, now)
+    await session.execute(select(User.id).where(User.id == user_id).with_for_update())
+    if order_ids := await list_unfinished_order_ids(session, user_id):
+        raise ConflictError("unfinished_orders", f"{len(order_ids)} orders are unfinished")
+
+    await erase_explanations(session, user_id)
+    await anonymize_user_orders(session, user_id)
+    await mark_owner_media_deleted(session, user_id, now, kept_urls=[])
+    await end_user_logins(session, user_id)
+    await session.execute(delete(Copy).where(Copy.owner_id == user_id))
+    await session.execute(
+        delete(Game).where(
+            Game.creator_id == user_id,
+            Game.status != GameStatus.APPROVED,
+            ~exists().where(Copy.game_id == Game.id),
+        )
+    )
+    await session.execute(delete(User).where(User.id == user_id))

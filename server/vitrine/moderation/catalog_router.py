@@ -1,0 +1,69 @@
+"""Moderators' routes: the games, barcodes and box photos that users contribute."""
+
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from vitrine.accounts.dependencies import Moderator
+from vitrine.catalog import barcodes
+from vitrine.catalog.schemas import BarcodeClaimResponse, Gtin
+from vitrine.core.schemas import CursorPage
+from vitrine.flows import contribution_merge
+from vitrine.moderation import contributions
+from vitrine.moderation.schemas import ContributionDecisionRequest, GameMergeRequest, PendingGame
+from vitrine.web.dependencies import Context, Now, Paging, Session
+
+router = APIRouter()
+
+
+@router.get("/games")
+async def list_pending_games(
+    moderator: Moderator, session: Session, page: Paging
+) -> CursorPage[PendingGame]:
+    return await contributions.list_pending_games(session, moderator.id, page)
+
+
+@router.post("/games/{game_id}/decision", status_code=204)
+async def decide_pending_game(
+    game_id: UUID,
+    body: ContributionDecisionRequest,
+    moderator: Moderator,
+    context: Context,
+    session: Session,
+    now: Now,
+) -> None:
+    await contributions.decide_game(session, context.settings, moderator.id, game_id, body, now)
+
+
+@router.post("/games/{game_id}/merge", status_code=204)
+async def merge_pending_game(
+    game_id: UUID,
+    body: GameMergeRequest,
+    moderator: Moderator,
+    context: Context,
+    session: Session,
+    now: Now,
+) -> None:
+    await contribution_merge.merge_pending_game(
+        session, context.settings, moderator.id, game_id, body.target_game_id, now
+    )
+
+
+@router.get("/barcodes")
+async def list_barcode_claims(session: Session, page: Paging) -> CursorPage[BarcodeClaimResponse]:
+    return await barcodes.list_barcode_claims(session, page)
+
+
+@router.post("/games/{game_id}/barcodes/{gtin}/decision", status_code=204)
+async def decide_barcode_claim(
+    game_id: UUID,
+    gtin: Gtin,
+    body: ContributionDecisionRequest,
+    moderator: Moderator,
+    context: Context,
+    session: Session,
+    now: Now,
+) -> None:
+    await contributions.decide_barcode(
+        session, context.settings, moderator.id, game_id, gtin, body, now
+    )

@@ -1,0 +1,102 @@
+"""The queue of games that users created, and rulings on games and barcodes."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vitrine.catalog.barcodes import confirm_barcode, reject_barcode
+from vitrine.catalog.private_games import approve_game, reject_game
+from vitrine.catalog.service import get_games
+from vitrine.core.pagination import PageRequest, fetch_page
+from vitrine.core.schemas import CursorPage
+from vitrine.core.settings import ServerSettings
+from vitrine.models.accounts import User
+from vitrine.models.catalog import BarcodeClaim, Game, GameStatus
+from vitrine.models.moderation import Decision, DecisionAction
+from vitrine.moderation.decision_log import announce_decision, require_impartial
+from vitrine.moderation.schemas import ContributionDecisionRequest, PendingGame
+
+
+def is_game_pending_for(moderator_id: UUID) -> ColumnElement[bool]:
+    return (Game.status == GameStatus.PENDING) & (Game.creator_id != moderator_id)
+
+
+async def list_pending_games(
+    session: AsyncSession, moderator_id: UUID, page: PageRequest
+) -> CursorPage[PendingGame]:
+    claimed_barcodes = select(func.array_agg(BarcodeClaim.gtin)).where(
+        BarcodeClaim.game_id == Game.id
+    )
+    statement = (
+        select(Game.id, Game.updated_at, User.display_name, claimed_barcodes.label("gtins"))
+        .join(User)
+        .where(is_game_pending_for(moderator_id))
+    )
+    sort_columns = [Game.updated_at, Game.id]
+    rows, next_cursor = await fetch_page(session, statement, sort_columns, page, descending=False)
+    games = await get_games(session, [row.id for row in rows])
+    items = [
+        PendingGame(
+            id=row.id,
+            game=games[row.id],
+            creator_name=row.display_name,
+            claimed_barcodes=row.gtins or [],
+            created_at=row.updated_at,
+        )
+        for row in rows
+    ]
+    return CursorPage(items=items, next_cursor=next_cursor)
+
+
+async def decide_game(
+    session: AsyncSession,
+    settings: ServerSettings,
+    moderator_id: UUID,
+    game_id: UUID,
+    request: ContributionDecisionRequest,
+    now: datetime,
+) -> None:
+    game = await (approve_game if request.is_approved else reject_game)(session, game_id, now)
+    require_impartial(moderator_id, game.creator_id)
+    decision = Decision(
+        action=DecisionAction.APPROVE_GAME if request.is_approved else DecisionAction.REJECT_GAME,
+        explanation=request.explanation,
+        moderator_id=moderator_id,
+        subject_id=game.creator_id,
+        game_id=game.id,
+        created_at=now,
+    )
+    await announce_decision(session, settings, decision)
+
+
+async def decide_barcode(
+    session: AsyncSession,
+    settings: ServerSettings,
+    moderator_id: UUID,
+    game_id: UUID,
+    gtin: str,
+    request: ContributionDecisionRequest,
+    now: datetime,
+) -> None:
+    statement = select(BarcodeClaim.user_id).filter_by(game_id=game_id, gtin=gtin)
+    claimant_ids = (await session.scalars(statement)).all()
+    require_impartial(moderator_id, *claimant_ids)
+    if request.is_approved:
+        action = DecisionAction.APPROVE_BARCODE
+        await confirm_barcode(session, game_id, gtin)
+    else:
+        action = DecisionAction.REJECT_BARCODE
+        await reject_barcode(session, game_id, gtin)
+    for claimant_id in claimant_ids:
+        decision = Decision(
+            action=action,
+            explanation=request.explanation,
+            moderator_id=moderator_id,
+            subject_id=claimant_id,
+            game_id=game_id,
+            gtin=gtin,
+            created_at=now,
+        )
+        await announce_decision(session, settings, decision)
