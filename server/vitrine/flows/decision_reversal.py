@@ -21,6 +21,7 @@ from vitrine.moderation.decision_log import (
 from vitrine.moderation.notices import notify_subject
 from vitrine.moderation.reports import hide_if_often_reported, lock_subject
 from vitrine.orders.sales import set_sale_excluded
+from vitrine.valuation.estimates import recompute_estimates
 
 
 async def reverse_decision(
@@ -48,6 +49,7 @@ async def reverse_decision(
             await lift_suspension(session, decision.subject_id)
         case DecisionAction.INCLUDE_SALE if decision.order_id:
             await set_sale_excluded(session, moderator_id, decision.order_id, is_excluded=False)
+            await recompute_estimates(session, now, decision.game_id)
         case DecisionAction.REOPEN_REPORTS:
             # The reported user is told once the reopened case is decided.
             await _reopen_reports(session, settings, decision, now)

@@ -45,7 +45,7 @@ async def collect_personal_data(
         "exportedAt": now,
         "mediaBaseUrl": settings.public_url,
         "profile": await build_profile(session, user),
-        "marketplace": await export_user_orders(session, settings, user.id),
+        "marketplace": await export_user_orders(session, settings, user.id, now),
     }
     for owner_column in _list_owner_columns():
         data[to_camel(owner_column.table.name)] = await _fetch_rows(session, owner_column, user.id)

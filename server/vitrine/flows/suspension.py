@@ -13,8 +13,8 @@ from vitrine.orders.suspension import cancel_unshipped_orders, hold_payouts
 async def suspend_user(session: AsyncSession, user_id: UUID, reason: str, now: datetime) -> None:
     """The user stays signed in: they keep their collection, orders and exports."""
     await store_suspension(session, user_id, suspended_at=now, reason=reason)
-    await cancel_unshipped_orders(session, user_id, now)
     await withdraw_seller_listings(session, user_id, now)
+    await cancel_unshipped_orders(session, user_id, now)
     await hold_payouts(session, user_id)
 
 

@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
-from vitrine.models.moderation import Report
 from sqlalchemy import false, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.models.catalog import BarcodeClaim, Game, GameStatus
+from vitrine.models.moderation import Report
 from vitrine.models.orders import Dispute
 from vitrine.models.payments import Transfer, TransferStatus
 from vitrine.moderation.contributions import is_game_pending_for

@@ -19,6 +19,8 @@ from vitrine.moderation.decision_log import announce_decision, build_order_decis
 from vitrine.moderation.schemas import SaleResponse
 from vitrine.orders.sales import set_sale_excluded
 from vitrine.valuation.copy_value import build_catalog_value
+from vitrine.valuation.estimates import recompute_estimates
+from vitrine.valuation.sales import SALES_WINDOW
 
 UNUSUAL_PRICE_FACTOR = 2
 
@@ -78,6 +80,7 @@ async def exclude_sale(
     now: datetime,
 ) -> None:
     order = await set_sale_excluded(session, moderator_id, order_id, is_excluded=True)
+    await recompute_estimates(session, now, order.game_id)
     action = DecisionAction.EXCLUDE_SALE
     decision = build_order_decision(moderator_id, action, order, explanation, now)
     await announce_decision(session, settings, decision)
