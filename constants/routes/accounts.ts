@@ -2,4 +2,12 @@
 export type AccountsRoutes = {
   SignIn: undefined;
   SignUp: undefined;
+  ForgotPassword: { email?: string } | undefined;
+  ProfileForm: undefined;
+  AccountSecurity: undefined;
+  PasswordForm: undefined;
+  MailPreferences: undefined;
+  BlockedUsers: undefined;
+  AccountDeletion: undefined;
+  About: undefined;
 };

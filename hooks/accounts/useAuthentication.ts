@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 
 import { readData } from "@/api/client";
 import type { Schemas } from "@/api/types";
-import { apiClient, signInWithTokens } from "@/stores/api";
+import { api, apiClient, signInWithTokens } from "@/stores/api";
 import { endSession, sessionTokens } from "@/stores/session";
 
 export function useSignIn() {
@@ -27,4 +27,12 @@ export async function signOut(): Promise<void> {
   if (!refreshToken) return;
   // The token is no longer on the device, and expires by itself if this request fails.
   await apiClient.POST("/auth/sign-out", { body: { refreshToken } }).catch(() => {});
+}
+
+export function useRequestPasswordReset() {
+  return api.useMutation("post", "/auth/password-reset");
+}
+
+export function usePasswordReauthentication() {
+  return api.useMutation("post", "/auth/reauthenticate");
 }

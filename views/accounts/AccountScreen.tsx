@@ -1,13 +1,103 @@
-// The root of the accounts tab.
+// The Profil tab: the user's card, their way into orders and tools, and the settings.
 import { useTranslation } from "react-i18next";
 
-import { Screen, SkeletonRows } from "@/components/ui";
+import { SuspensionNotice, VerificationNotice } from "./AccountNotices";
+import { MarketRows } from "./MarketRows";
+import { ProfileCard } from "./ProfileCard";
+import { SettingsRows } from "./SettingsRows";
 
-export function AccountScreen() {
+import { CountRow } from "@/components/CountRow";
+import { Row, RowGroup, Screen, SectionHeader, Text } from "@/components/ui";
+import type { ScreenProps } from "@/constants/routes";
+import { signOut } from "@/hooks/accounts/useAuthentication";
+import { useQueueCounts } from "@/hooks/moderation/useQueues";
+import { api } from "@/stores/api";
+import { requestConfirmation } from "@/stores/confirmation";
+import { useProfile } from "@/stores/profile";
+import { invalidateRoutes } from "@/stores/queryClient";
+
+export function AccountScreen({ navigation }: ScreenProps<"ProfileTab">) {
   const { t } = useTranslation();
+  const profile = useProfile();
+  const summary = api.useQuery("get", "/collection/summary");
+
+  async function confirmSignOut() {
+    const isConfirmed = await requestConfirmation({
+      title: t("accounts.signOut.title"),
+      message: t("accounts.signOut.message"),
+      confirmLabel: t("accounts.signOut.label"),
+    });
+    if (isConfirmed) await signOut();
+  }
+
   return (
-    <Screen title={t("common.tabs.ProfileTab")} hasLargeTitle>
-      <SkeletonRows />
+    <Screen
+      title={t("common.tabs.ProfileTab")}
+      hasLargeTitle
+      onRefresh={() => invalidateRoutes("/me", "/collection/summary", "/moderation/counts")}
+    >
+      {profile.suspendedAt && <SuspensionNotice suspendedAt={profile.suspendedAt} />}
+      <ProfileCard
+        profile={profile}
+        summary={summary.data}
+        onOpenPublicProfile={() => navigation.navigate("SellerProfile", { userId: profile.id })}
+      />
+      {!profile.emailVerified && <VerificationNotice />}
+      {profile.role === "moderator" && !profile.suspendedAt && (
+        <ModerationRow onPress={() => navigation.navigate("ModerationQueue")} />
+      )}
+
+      <SectionHeader title={t("accounts.profile.marketSection")} />
+      <MarketRows />
+
+      <SectionHeader title={t("accounts.profile.collectionSection")} />
+      <RowGroup>
+        <Row
+          icon="cloud-download-outline"
+          title={t("accounts.profile.offlineCatalog")}
+          onPress={() => navigation.navigate("OfflineCatalog")}
+        />
+        <Row
+          icon="document-attach-outline"
+          title={t("accounts.profile.importCollection")}
+          onPress={() => navigation.navigate("CollectionImport")}
+        />
+        <Row
+          icon="share-outline"
+          title={t("accounts.profile.exportCollection")}
+          onPress={() => navigation.navigate("CollectionExport")}
+        />
+      </RowGroup>
+
+      <SectionHeader title={t("accounts.settings.title")} />
+      <SettingsRows />
+      <RowGroup>
+        <Row
+          icon="log-out-outline"
+          title={t("accounts.signOut.label")}
+          isDestructive
+          onPress={confirmSignOut}
+        />
+      </RowGroup>
+      <Text variant="secondary" textAlign="center">
+        {profile.email}
+      </Text>
     </Screen>
+  );
+}
+
+function ModerationRow({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  const counts = Object.values(useQueueCounts().data ?? {});
+  const totalCount = counts.reduce((sum, count) => sum + count, 0);
+  return (
+    <RowGroup>
+      <CountRow
+        icon="shield-checkmark-outline"
+        title={t("moderation.title")}
+        count={totalCount}
+        onPress={onPress}
+      />
+    </RowGroup>
   );
 }

@@ -1,0 +1,81 @@
+// Edits what other collectors see: the display name and the country.
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useMemo } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { displayNameSchema } from "./credentials";
+
+import {
+  Avatar,
+  Button,
+  Card,
+  ErrorNotice,
+  Screen,
+  SelectField,
+  TextField,
+  YStack,
+} from "@/components/ui";
+import type { ScreenProps } from "@/constants/routes";
+import { useUpdateProfile } from "@/hooks/accounts/useAccountSettings";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { listCountryOptions } from "@/locales/countries";
+import { useLanguage } from "@/locales/useFormat";
+import { useProfile } from "@/stores/profile";
+import { showToast } from "@/stores/toast";
+
+const profileSchema = z.object({ displayName: displayNameSchema, country: z.string() });
+
+export function ProfileFormScreen({ navigation }: ScreenProps<"ProfileForm">) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const countryOptions = useMemo(() => listCountryOptions(language), [language]);
+  const { displayName, country } = useProfile();
+  const updateProfile = useUpdateProfile();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: { displayName, country },
+  });
+  const typedName = useWatch({ control, name: "displayName" });
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+
+  function closeForm() {
+    showToast(t("accounts.profileForm.saved"));
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const submitForm = handleSubmit((body) => updateProfile.mutate(body, { onSuccess: closeForm }));
+
+  return (
+    <Screen
+      title={t("accounts.profileForm.title")}
+      footer={
+        <Button label={t("common.save")} isLoading={updateProfile.isPending} onPress={submitForm} />
+      }
+    >
+      <Card gap={14}>
+        <YStack alignItems="center" paddingVertical={8}>
+          <Avatar name={typedName.trim() || displayName} size={96} />
+        </YStack>
+        <TextField
+          control={control}
+          name="displayName"
+          label={t("accounts.fields.displayName")}
+          hint={t("accounts.signUp.displayNameHint")}
+          autoComplete="nickname"
+          autoCorrect={false}
+        />
+        <SelectField
+          control={control}
+          name="country"
+          label={t("accounts.fields.country")}
+          hint={t("accounts.profileForm.countryHint")}
+          options={countryOptions}
+        />
+      </Card>
+      <ErrorNotice error={updateProfile.error} />
+    </Screen>
+  );
+}
