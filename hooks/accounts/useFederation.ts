@@ -23,7 +23,6 @@ export function useIdentityProviders() {
 async function requestGrant(
   browser: Browser,
   provider: IdentityProvider,
-  requiresSignIn: boolean,
 ): Promise<Schemas["AuthorizationGrant"] | null> {
   const nonce = randomUUID();
   const authorization = await browser.authorize({
@@ -32,7 +31,6 @@ async function requestGrant(
     redirectUri: provider.redirectUri,
     scopes: SCOPES,
     nonce,
-    requiresSignIn,
   });
   return authorization && { ...authorization, providerId: provider.id, nonce };
 }
@@ -41,7 +39,7 @@ export function useFederatedSignIn() {
   const { browser } = useDevice();
   return useMutation({
     async mutationFn(provider: IdentityProvider) {
-      const grant = await requestGrant(browser, provider, false);
+      const grant = await requestGrant(browser, provider);
       if (!grant) return;
       const body = { ...grant, country: getDeviceCountry(), language: getLanguage() };
       await signInWithTokens(await readData(apiClient.POST("/auth/federated/sign-in", { body })));
@@ -54,7 +52,7 @@ export function useFederatedReauthentication() {
   const { browser } = useDevice();
   return useMutation({
     async mutationFn(provider: IdentityProvider) {
-      const grant = await requestGrant(browser, provider, true);
+      const grant = await requestGrant(browser, provider);
       if (grant) await apiClient.POST("/auth/federated/reauthenticate", { body: grant });
       return grant !== null;
     },

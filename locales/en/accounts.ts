@@ -62,9 +62,11 @@ export const accounts: Translation<typeof french> = {
     publicProfile: "View my public profile",
     sentence: {
       member: "Your display case has been open since <date>{{date}}</date>.",
-      empty: "Opened in <date>{{date}}</date>, your display case awaits <games>its first game</games>.",
+      empty:
+        "Opened in <date>{{date}}</date>, your display case awaits <games>its first game</games>.",
       unvalued_one: "Since <date>{{date}}</date>, you’ve collected <games>{{games}} game</games>.",
-      unvalued_other: "Since <date>{{date}}</date>, you’ve collected <games>{{games}} games</games>.",
+      unvalued_other:
+        "Since <date>{{date}}</date>, you’ve collected <games>{{games}} games</games>.",
       valued_one:
         "Since <date>{{date}}</date>, you’ve collected <games>{{games}} game</games>, worth <value>{{value}}</value>.",
       valued_other:

@@ -10,7 +10,7 @@ export const accounts = {
   signIn: {
     submit: "Se connecter",
     createAccount: "Créer un compte",
-    forgotPassword: "Mot de passe oublié ?",
+    forgotPassword: "Mot de passe oublié ?",
     withProvider: "Continuer avec {{provider}}",
   },
   signUp: {
@@ -23,13 +23,13 @@ export const accounts = {
   },
   signOut: {
     label: "Se déconnecter",
-    title: "Se déconnecter ?",
+    title: "Se déconnecter ?",
     message: "Vous retrouverez votre collection, ajouts en attente compris, à votre retour.",
   },
   reset: {
     title: "Mot de passe oublié",
     heading: "Ça arrive aux meilleurs",
-    message: "Indiquez votre adresse : vous recevrez un lien pour en choisir un nouveau.",
+    message: "Indiquez votre adresse : vous recevrez un lien pour en choisir un nouveau.",
     submit: "Envoyer le lien",
     sentTitle: "Regardez vos e-mails",
     sentMessage:
@@ -38,7 +38,7 @@ export const accounts = {
     notReceived: "Je n’ai rien reçu",
   },
   reauthentication: {
-    title: "C’est bien vous ?",
+    title: "C’est bien vous ?",
     message: "Cette action est sensible. Confirmez votre identité pour continuer.",
   },
   verification: {
@@ -51,7 +51,7 @@ export const accounts = {
   suspension: {
     title: "Compte suspendu depuis le {{date}}",
     message:
-      "Motif : {{reason}}\n\nVous ne pouvez plus acheter ni vendre. Votre collection, vos commandes et vos exports restent accessibles.",
+      "Motif : {{reason}}\n\nVous ne pouvez plus acheter ni vendre. Votre collection, vos commandes et vos exports restent accessibles.",
     contest: "Contester cette décision",
   },
   profile: {
@@ -59,9 +59,11 @@ export const accounts = {
     publicProfile: "Voir mon profil public",
     sentence: {
       member: "Votre vitrine est ouverte depuis <date>{{date}}</date>.",
-      empty: "Ouverte en <date>{{date}}</date>, votre vitrine attend <games>son premier jeu</games>.",
+      empty:
+        "Ouverte en <date>{{date}}</date>, votre vitrine attend <games>son premier jeu</games>.",
       unvalued_one: "Depuis <date>{{date}}</date>, vous avez réuni <games>{{games}} jeu</games>.",
-      unvalued_other: "Depuis <date>{{date}}</date>, vous avez réuni <games>{{games}} jeux</games>.",
+      unvalued_other:
+        "Depuis <date>{{date}}</date>, vous avez réuni <games>{{games}} jeux</games>.",
       valued_one:
         "Depuis <date>{{date}}</date>, vous avez réuni <games>{{games}} jeu</games>, estimé à <value>{{value}}</value>.",
       valued_other:
@@ -87,7 +89,8 @@ export const accounts = {
   },
   mail: {
     title: "Alertes par e-mail",
-    message: "Toutes vos alertes arrivent dans Vitrine. Choisissez celles à envoyer aussi à {{email}}.",
+    message:
+      "Toutes vos alertes arrivent dans Vitrine. Choisissez celles à envoyer aussi à {{email}}.",
     categories: {
       orders: { label: "Commandes", hint: "Paiements, envois, rappels et litiges" },
       messages: { label: "Messages", hint: "Quand un message reste non lu" },
@@ -114,7 +117,7 @@ export const accounts = {
     title: "Membres bloqués",
     block: "Bloquer",
     unblock: "Débloquer",
-    confirmTitle: "Bloquer {{name}} ?",
+    confirmTitle: "Bloquer {{name}} ?",
     confirmMessage:
       "Ce membre ne pourra plus vous écrire ni vous acheter de jeu, et vous ne verrez plus ses annonces. Vos commandes en cours continuent.",
     blocked: "Vous avez bloqué {{name}}",
@@ -122,7 +125,7 @@ export const accounts = {
     since: "Depuis le {{date}}",
     emptyTitle: "Personne n’est bloqué",
     emptyMessage:
-      "Bloquez un membre depuis son profil ou une conversation : il ne pourra plus vous écrire ni vous acheter de jeu.",
+      "Bloquez un membre depuis son profil ou une conversation : il ne pourra plus vous écrire ni vous acheter de jeu.",
   },
   deletion: {
     title: "Supprimer mon compte",
@@ -154,7 +157,7 @@ export const accounts = {
       cancelled: "remboursement en attente",
       refunded: "remboursement en attente",
     },
-    confirmTitle: "Supprimer votre compte ?",
+    confirmTitle: "Supprimer votre compte ?",
     confirmMessage: "Votre collection et vos photos seront perdues pour de bon.",
     done: "Votre compte a été supprimé",
   },
@@ -164,7 +167,7 @@ export const accounts = {
     terms: "Conditions d’utilisation",
     privacy: "Politique de confidentialité",
     contact: "Nous écrire",
-    addressCopied: "Adresse copiée : {{email}}",
+    addressCopied: "Adresse copiée : {{email}}",
     credits: "Sources du catalogue",
     freeReuse: "Réutilisation libre",
     creditsNote:
@@ -178,7 +181,7 @@ export const accounts = {
     identity_provider_unavailable: "Ce service de connexion ne répond pas. Réessayez plus tard.",
     identity_email_missing: "Ce service ne nous a pas transmis votre adresse e-mail.",
     identity_link_refused:
-      "Un compte existe déjà avec cette adresse. Connectez-vous avec son mot de passe, ou touchez « Mot de passe oublié ? ».",
+      "Un compte existe déjà avec cette adresse. Connectez-vous avec son mot de passe, ou touchez « Mot de passe oublié ? ».",
     identity_mismatch: "Ce n’est pas le compte avec lequel vous vous connectez à Vitrine.",
     unfinished_orders: "Une commande est encore en cours. Votre compte n’a pas été supprimé.",
     invalid_credentials: "Adresse e-mail ou mot de passe incorrect.",

@@ -32,7 +32,7 @@ export function AboutScreen() {
           Vitrine
         </Text>
         <Text variant="secondary" color="$text">
-          {t("accounts.about.version", { version: Constants.expoConfig?.version })}
+          {t("accounts.about.version", { version: Constants.expoConfig?.version ?? "" })}
         </Text>
       </Card>
       <QueryView query={about} skeleton={<SkeletonRows count={3} />}>
@@ -55,7 +55,11 @@ function AboutLinks({ about }: { about: Schemas["AboutResponse"] }) {
     <>
       <RowGroup>
         {termsUrl && (
-          <Row icon="reader-outline" title={t("accounts.about.terms")} {...getLinkProps(termsUrl)} />
+          <Row
+            icon="reader-outline"
+            title={t("accounts.about.terms")}
+            {...getLinkProps(termsUrl)}
+          />
         )}
         {privacyUrl && (
           <Row

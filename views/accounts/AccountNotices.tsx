@@ -9,7 +9,6 @@ import { useResendVerificationMail } from "@/hooks/accounts/useVerificationMail"
 import { useFormat } from "@/locales/useFormat";
 import { useProfile } from "@/stores/profile";
 
-
 export function SuspensionNotice({ suspendedAt }: { suspendedAt: string }) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
@@ -21,7 +20,7 @@ export function SuspensionNotice({ suspendedAt }: { suspendedAt: string }) {
       tone="red"
       icon="ban-outline"
       title={t("accounts.suspension.title", { date: formatDay(suspendedAt) })}
-      message={t("accounts.suspension.message", { reason: suspensionReason })}
+      message={t("accounts.suspension.message", { reason: suspensionReason ?? "" })}
       action={
         contactEmail
           ? { label: t("accounts.suspension.contest"), onPress: () => openMail(contactEmail) }

@@ -47,7 +47,11 @@ export function PasswordFormScreen({ navigation }: ScreenProps<"PasswordForm">) 
     <Screen
       title={t("accounts.fields.password")}
       footer={
-        <Button label={t("common.save")} isLoading={changePassword.isPending} onPress={submitForm} />
+        <Button
+          label={t("common.save")}
+          isLoading={changePassword.isPending}
+          onPress={submitForm}
+        />
       }
     >
       {hasPassword && (

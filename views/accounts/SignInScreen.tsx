@@ -5,9 +5,10 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { EMAIL_INPUT_PROPS, emailSchema, PASSWORD_INPUT_PROPS } from "./credentials";
+import { FederatedSignIn } from "./FederatedSignIn";
 import { WelcomeLayout } from "./WelcomeLayout";
 
-import { Button, ErrorNotice, TextField, YStack } from "@/components/ui";
+import { Button, ErrorNotice, TextField, TextLink, XStack, YStack } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useSignIn } from "@/hooks/accounts/useAuthentication";
 
@@ -16,7 +17,7 @@ const signInSchema = z.object({ email: emailSchema, password: z.string().min(1) 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
   const { t } = useTranslation();
   const signIn = useSignIn();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: "", password: "" },
   });
@@ -42,13 +43,20 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}
       />
+      <XStack justifyContent="flex-end" marginTop={-4}>
+        <TextLink
+          label={t("accounts.signIn.forgotPassword")}
+          onPress={() => navigation.navigate("ForgotPassword", { email: getValues("email") })}
+        />
+      </XStack>
       <ErrorNotice error={signIn.error} />
-      <YStack gap={4} marginTop={6}>
+      <YStack gap={8}>
         <Button
           label={t("accounts.signIn.submit")}
           isLoading={signIn.isPending}
           onPress={submitForm}
         />
+        <FederatedSignIn />
         <Button
           label={t("accounts.signIn.createAccount")}
           variant="plain"

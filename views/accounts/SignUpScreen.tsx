@@ -16,7 +16,17 @@ import {
 
 import { hasErrorCode } from "@/api/errors";
 import { ShelfIllustration } from "@/components/ShelfIllustration";
-import { Button, Card, Screen, SelectField, Text, TextField } from "@/components/ui";
+import {
+  Button,
+  Card,
+  Screen,
+  SelectField,
+  Text,
+  TextField,
+  TextLink,
+  XStack,
+} from "@/components/ui";
+import type { ScreenProps } from "@/constants/routes";
 import { useSignUp } from "@/hooks/accounts/useAuthentication";
 import { getDeviceCountry, listCountryOptions } from "@/locales/countries";
 import { getErrorMessage } from "@/locales/errorMessages";
@@ -30,7 +40,7 @@ const signUpSchema = z.object({
   country: z.string(),
 });
 
-export function SignUpScreen() {
+export function SignUpScreen({ navigation }: ScreenProps<"SignUp">) {
   const { t } = useTranslation();
   const language = useLanguage();
   const countryOptions = useMemo(() => listCountryOptions(language), [language]);
@@ -105,6 +115,9 @@ export function SignUpScreen() {
           options={countryOptions}
         />
       </Card>
+      <XStack justifyContent="center">
+        <TextLink label={t("accounts.signUp.legal")} onPress={() => navigation.navigate("About")} />
+      </XStack>
     </Screen>
   );
 }

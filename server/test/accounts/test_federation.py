@@ -13,7 +13,7 @@ from test.servers import run_node_server
 from vitrine.core.settings.accounts import OidcProviderSettings
 from vitrine.gateways.identity import IdentityGateway, IdentityProvider, create_identity_gateway
 
-REDIRECT_URI = "vitrine://sign-in"
+REDIRECT_URI = "vitrine://oidc-return"
 CLAIMS = {"sub": "42", "email": "Noa@example.com", "email_verified": True, "given_name": "Noa"}
 
 

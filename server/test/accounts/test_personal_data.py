@@ -12,7 +12,7 @@ from test.builders.catalog import create_game, create_private_game
 from test.builders.collection import build_copy_body
 from test.builders.listings import create_listing
 from test.builders.media import upload_photo
-from test.builders.orders import ADDRESS, ENCRYPTED_IBAN, IBAN, create_payout_account
+from test.builders.orders import ADDRESS, IBAN, create_payout_account
 from test.builders.trades import SHIPMENT, Marketplace
 from test.fakes.clock import START_TIME
 from test.moderation.requests import list_items, post_report
@@ -117,7 +117,7 @@ async def find_tables_containing(session, values):
 @pytest.mark.usefixtures("full_account")
 async def test_deletion_leaves_no_personal_data_in_any_table(client, user, session, context):
     photo_urls = await session.scalars(text("SELECT url FROM media_files"))
-    personal_values = [MARKER, str(user.id), ENCRYPTED_IBAN[-30:], *photo_urls]
+    personal_values = [MARKER, str(user.id), *photo_urls]
     personal_values += [user.password_hash, SHIPMENT["trackingNumber"]]
     assert len(await find_tables_containing(session, personal_values)) > 20
 

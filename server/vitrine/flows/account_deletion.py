@@ -9,13 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vitrine.accounts.logins import end_user_logins
 from vitrine.accounts.schemas import BlockingOrder
 from vitrine.core.errors import ConflictError
+from vitrine.flows.explanation_erasure import erase_explanations
 from vitrine.listings.lifecycle import withdraw_seller_listings
 from vitrine.media.cleanup import mark_owner_media_deleted
 from vitrine.models.accounts import User
 from vitrine.models.catalog import Game, GameStatus
 from vitrine.models.collection import Copy
 from vitrine.models.orders import Order
-from vitrine.moderation.decision_log import erase_explanations
 from vitrine.orders.account_closure import anonymize_user_orders, list_unfinished_order_ids
 
 

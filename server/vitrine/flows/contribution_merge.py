@@ -12,7 +12,6 @@ from vitrine.flows.game_merge import merge_games
 from vitrine.models.catalog import Game, GameStatus
 from vitrine.models.moderation import Decision, DecisionAction
 from vitrine.moderation.decision_log import announce_decision, require_impartial
-from vitrine.progress.service import record_changed_copies
 
 
 async def merge_pending_game(
@@ -30,7 +29,6 @@ async def merge_pending_game(
         raise ConflictError("game_not_pending", f"game {game_id} is not awaiting review")
     require_impartial(moderator_id, creator_id)
     await merge_games(session, game_id, target_id, now)
-    await record_changed_copies(session, creator_id, [target_id], now)
     decision = Decision(
         action=DecisionAction.MERGE_GAME,
         moderator_id=moderator_id,

@@ -3,17 +3,22 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.accounts.service import get_user
 from vitrine.core.errors import ConflictError, NotFoundError
 from vitrine.core.settings import ServerSettings
-from vitrine.flows.suspension import lift_suspension, suspend_user
+from vitrine.flows.suspension import suspend_user
 from vitrine.listings.lifecycle import hide_listing, lock_listing, unhide_listing
 from vitrine.models.listings import Listing
 from vitrine.models.moderation import Decision, DecisionAction, Report, ReportStatus
-from vitrine.moderation.decision_log import announce_decision, build_follow_up, record_decision, require_impartial
+from vitrine.moderation.decision_log import (
+    announce_decision,
+    build_follow_up,
+    record_decision,
+    require_impartial,
+)
 from vitrine.moderation.notices import notify_reporters
 from vitrine.moderation.report_queue import get_allowed_actions
 from vitrine.moderation.reports import lock_subject

@@ -13,7 +13,7 @@ from vitrine.moderation import contributions
 from vitrine.moderation.schemas import ContributionDecisionRequest, GameMergeRequest, PendingGame
 from vitrine.web.dependencies import Context, Now, Paging, Session
 
-router = APIRouter()
+router = APIRouter(prefix="/moderation")
 
 
 @router.get("/games")

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select, update
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -100,13 +100,6 @@ async def record_order_decision(
     """Log a ruling of which the orders domain notifies both parties itself."""
     decision = build_order_decision(moderator_id, action, order, explanation, now)
     await record_decision(session, decision)
-
-
-async def erase_explanations(session: AsyncSession, user_id: UUID) -> None:
-    """Erase the free text of the decisions about `user_id`, which may identify them."""
-    purchase_ids = select(Order.id).where(Order.buyer_id == user_id)
-    for is_about_user in (Decision.subject_id == user_id, Decision.order_id.in_(purchase_ids)):
-        await session.execute(update(Decision).where(is_about_user).values(explanation=""))
 
 
 async def list_decisions(

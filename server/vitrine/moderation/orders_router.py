@@ -16,7 +16,7 @@ from vitrine.orders import disputes, suspension
 from vitrine.orders.schemas import DisputeCaseResponse, HeldPayoutResponse
 from vitrine.web.dependencies import Context, Now, Paging, Session
 
-router = APIRouter()
+router = APIRouter(prefix="/moderation")
 
 
 @router.get("/disputes")

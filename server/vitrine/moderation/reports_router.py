@@ -20,7 +20,7 @@ from vitrine.moderation.schemas import (
 )
 from vitrine.web.dependencies import Context, Now, Paging, Session
 
-router = APIRouter()
+router = APIRouter(prefix="/moderation")
 
 
 @router.get("/counts")

@@ -12,9 +12,7 @@ from vitrine.web.rate_limits import RateLimit, enforce_rate_limit
 
 router = APIRouter(tags=["moderation"])
 for module in (reports_router, orders_router, catalog_router):
-    router.include_router(
-        module.router, prefix="/moderation", dependencies=[Depends(require_moderator)]
-    )
+    router.include_router(module.router, dependencies=[Depends(require_moderator)])
 
 
 @router.post("/reports", status_code=201)

@@ -9,7 +9,7 @@ class OidcProviderSettings(BaseModel):
     issuer: str
     client_id: str
     client_secret: SecretStr | None = None
-    # For a provider that requires its own scheme; the app's default is vitrine://sign-in.
+    # For a provider that requires its own scheme; the app's default is vitrine://oidc-return.
     redirect_uri: str | None = None
 
 
