@@ -1,4 +1,14 @@
-// Shows celebrations over any screen while a user is signed in.
+// Shows celebrations over any screen, and keeps the wishlist loaded for offline use.
+import { CelebrationCard } from "./CelebrationCard";
+
+import { useCelebrations } from "@/hooks/progress/useCelebrations";
+import { useWishlist } from "@/hooks/progress/useWishlist";
+
 export function ProgressRuntime() {
-  return null;
+  useWishlist();
+  const celebrations = useCelebrations();
+  const [firstCelebration] = celebrations;
+  return (
+    firstCelebration && <CelebrationCard key={firstCelebration.id} celebrations={celebrations} />
+  );
 }

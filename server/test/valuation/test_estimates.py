@@ -189,9 +189,11 @@ async def test_history_has_a_point_per_change_and_ends_today(session, context, c
 
 
 async def test_sales_list_shows_the_samples_and_names_nobody(session, client, user, game):
-    await create_order(session, user, user, game, amount=2500)
+    order = await create_order(session, user, user, game, amount=2500)
     await create_sales(session, game, [9000], has_manual=False)
 
     response = await client.get(f"/games/{game.id}/sales")
 
-    assert response.json()["items"] == [{"date": "2027-01-04", "condition": "cib", "price": 2500}]
+    assert response.json()["items"] == [
+        {"id": str(order.id), "date": "2027-01-04", "condition": "cib", "price": 2500}
+    ]

@@ -4,11 +4,11 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Text, Uuid, any_, cast, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Select, Text, cast, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.core.clock import get_business_date
+from vitrine.core.sql import match_any
 from vitrine.models.collection import Copy
 from vitrine.models.progress import SetMember, UserProgress, XpCause
 from vitrine.notifications.live_events import publish_live_event
@@ -26,7 +26,7 @@ async def record_added_copies(
     if not copy_ids:
         return
     progress = await ledger.lock_progress(session, user_id)
-    is_added = _build_copy_filter(copy_ids)
+    is_added = match_any(Copy.id, copy_ids)
     causes = select(cast(Copy.id, Text), Copy.game_id, ledger.NO_ID).where(is_added)
     await ledger.grant_xp(session, progress, XpCause.COPY, causes, now)
     await _recount_games(session, progress, select(Copy.game_id).where(is_added), now)
@@ -39,7 +39,7 @@ async def record_deleted_copies(
     if not copy_ids:
         return
     progress = await ledger.lock_progress(session, user_id)
-    is_deleted = _build_copy_filter(copy_ids)
+    is_deleted = match_any(Copy.id, copy_ids)
     cause_keys = select(cast(Copy.id, Text)).where(is_deleted)
     await ledger.revoke_xp(session, progress, XpCause.COPY, cause_keys)
     await _recount_games(session, progress, select(Copy.game_id).where(is_deleted), now)
@@ -86,10 +86,6 @@ def build_level(xp: int) -> LevelResponse:
         level_xp=compute_level_xp(level),
         next_level_xp=compute_level_xp(level + 1),
     )
-
-
-def _build_copy_filter(copy_ids: Collection[UUID]) -> ColumnElement[bool]:
-    return Copy.id == any_(literal(list(copy_ids), ARRAY(Uuid)))
 
 
 def _select_cause(cause_key: str, game_id: UUID) -> Select[str, UUID, UUID]:

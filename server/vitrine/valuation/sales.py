@@ -38,7 +38,7 @@ async def list_sales(
     page: PageRequest,
 ) -> CursorPage[SaleResponse]:
     statement = (
-        select(Order.completed_at, Order.condition, Order.amount)
+        select(Order.id, Order.completed_at, Order.condition, Order.amount)
         .join(Game, Game.id == Order.game_id)
         .where(Order.game_id == game_id, build_is_sample(now))
     )
@@ -47,7 +47,10 @@ async def list_sales(
     rows, next_cursor = await fetch_page(session, statement, [Order.completed_at, Order.id], page)
     items = [
         SaleResponse(
-            date=get_business_date(row.completed_at), condition=row.condition, price=row.amount
+            id=row.id,
+            date=get_business_date(row.completed_at),
+            condition=row.condition,
+            price=row.amount,
         )
         for row in rows
     ]

@@ -24,6 +24,7 @@ class PriceHistoryResponse(ApiModel):
 
 
 class SaleResponse(ApiModel):
+    id: UUID
     date: datetime.date
     condition: Condition
     price: int
@@ -50,6 +51,9 @@ class PortfolioCopy(ApiModel):
     copy_id: UUID
     game: GameResponse
     condition: Condition
+    has_box: bool
+    has_manual: bool
+    has_media: bool
     value: int | None
     market_change: int
     market_change_ratio: float | None

@@ -23,7 +23,7 @@ class WishlistItemResponse(ApiModel):
     game: GameResponse
     max_price: int | None
     condition: Condition | None
-    is_owned: bool
+    owned_count: int
     offer: OfferSummary | None = Field(description="Only the listings that meet the criteria")
     created_at: datetime
 

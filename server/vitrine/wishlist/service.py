@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, delete, exists, func, or_, select, update
+from sqlalchemy import and_, delete, func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -39,11 +39,16 @@ LISTING_MATCHES_WISH = and_(
 
 
 async def list_wishes(session: AsyncSession, user_id: UUID) -> list[WishlistItemResponse]:
-    is_owned = exists().where(
+    owned_count = select(func.count()).where(
         Copy.game_id == WishlistItem.game_id, Copy.owner_id == user_id, COPY_IS_OWNED
     )
     result = await session.execute(
-        select(WishlistItem, is_owned, func.min(Listing.price), func.count(Listing.id))
+        select(
+            WishlistItem,
+            owned_count.scalar_subquery(),
+            func.min(Listing.price),
+            func.count(Listing.id),
+        )
         .outerjoin(Listing, LISTING_MATCHES_WISH)
         .where(WishlistItem.user_id == user_id)
         .group_by(WishlistItem.user_id, WishlistItem.game_id)
@@ -56,13 +61,13 @@ async def list_wishes(session: AsyncSession, user_id: UUID) -> list[WishlistItem
             game=games[wish.game_id],
             max_price=wish.max_price,
             condition=wish.condition,
-            is_owned=owned,
+            owned_count=copy_count,
             offer=OfferSummary(game_id=wish.game_id, lowest_price=price, listing_count=count)
             if count
             else None,
             created_at=wish.created_at,
         )
-        for wish, owned, price, count in rows
+        for wish, copy_count, price, count in rows
     ]
 
 

@@ -1,0 +1,133 @@
+// The games that the user wishes for, with the listings that match. Readable offline.
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Schemas } from "@/api/types";
+import { ConditionTag } from "@/components/ConditionTag";
+import { GameRow } from "@/components/GameRow";
+import { OwnedTag } from "@/components/OwnedTag";
+import { WishSheet } from "@/components/progress/WishSheet";
+import {
+  EmptyState,
+  IconButton,
+  ItemList,
+  Notice,
+  QueryView,
+  Screen,
+  Tag,
+  XStack,
+  YStack,
+} from "@/components/ui";
+import type { ScreenProps } from "@/constants/routes";
+import { useWishActions, useWishlist } from "@/hooks/progress/useWishlist";
+import { useFormat } from "@/locales/useFormat";
+import { useIsOnline } from "@/stores/connection";
+
+type Wish = Schemas["WishlistItemResponse"];
+
+function WishTags({ wish: { offer, condition, maxPrice, ownedCount } }: { wish: Wish }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  return (
+    <>
+      {offer && (
+        <Tag
+          tone="blue"
+          label={t("progress.wishlist.offer", {
+            count: offer.listingCount,
+            price: formatPrice(offer.lowestPrice),
+          })}
+        />
+      )}
+      {condition && <ConditionTag condition={condition} />}
+      {maxPrice !== null && (
+        <Tag label={t("progress.wishlist.maxPriceTag", { price: formatPrice(maxPrice) })} />
+      )}
+      <OwnedTag count={ownedCount} />
+    </>
+  );
+}
+
+export function WishlistScreen({ navigation }: ScreenProps<"Wishlist">) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const wishlist = useWishlist();
+  const { saveWish, removeWish } = useWishActions();
+  const [editedWish, setEditedWish] = useState<Wish>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const wishes = wishlist.data?.items ?? [];
+  const searchAction = {
+    label: t("progress.wishlist.search"),
+    icon: "search",
+    onPress: () => navigation.navigate("CatalogSearch"),
+  } as const;
+
+  function editWish(wish: Wish) {
+    setEditedWish(wish);
+    setIsSheetOpen(true);
+  }
+
+  function renderWish(wish: Wish) {
+    const { game, offer } = wish;
+    const route = offer && isOnline ? "GameListings" : "GameDetail";
+    return (
+      <XStack alignItems="center" paddingRight={12}>
+        <YStack flex={1}>
+          <GameRow
+            game={game}
+            tags={<WishTags wish={wish} />}
+            trailing={null}
+            onPress={() => navigation.navigate(route, { gameId: game.id })}
+          />
+        </YStack>
+        <IconButton
+          icon="heart"
+          iconColor="accent"
+          backgroundColor="$tile"
+          label={t("progress.wishlist.editGame", { title: game.title })}
+          onPress={() => editWish(wish)}
+        />
+      </XStack>
+    );
+  }
+
+  const offlineNotice = !isOnline && wishes.length > 0 && (
+    <Notice icon="cloud-offline-outline" message={t("progress.wishlist.offline")} />
+  );
+  return (
+    <Screen
+      title={t("progress.wishlist.title")}
+      actions={wishes.length > 0 && <IconButton {...searchAction} />}
+      isScrollable={false}
+    >
+      <ItemList
+        items={wishes}
+        header={offlineNotice}
+        getKey={({ game }) => game.id}
+        renderItem={renderWish}
+        onRefresh={wishlist.refetch}
+        empty={
+          <QueryView query={wishlist}>
+            {() => (
+              <EmptyState
+                icon="heart"
+                title={t("progress.wishlist.emptyTitle")}
+                message={t("progress.wishlist.emptyMessage")}
+                action={searchAction}
+              />
+            )}
+          </QueryView>
+        }
+      />
+      {editedWish && (
+        <WishSheet
+          isOpen={isSheetOpen}
+          wish={editedWish}
+          onClose={() => setIsSheetOpen(false)}
+          onSave={(criteria) => saveWish(editedWish.game.id, criteria)}
+          onRemove={removeWish}
+        />
+      )}
+    </Screen>
+  );
+}
