@@ -1,0 +1,1 @@
+"""Box recognition from local image features. It uses no database, storage or web framework."""
