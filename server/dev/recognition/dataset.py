@@ -10,8 +10,6 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from pathlib import Path
 
-import cv2
-import faiss
 from rich.progress import track
 
 from vitrine.scans.recognition.evidence import Match, verify_references
@@ -38,11 +36,6 @@ class LabelledImage:
 
     def read_pixels(self) -> Pixels:
         return decode_image(self.path.read_bytes())
-
-
-def use_one_core() -> None:
-    cv2.setNumThreads(1)
-    faiss.omp_set_num_threads(1)
 
 
 def list_covers(data_directory: Path) -> list[LabelledImage]:

@@ -19,12 +19,12 @@ from dev.recognition.dataset import (
     extract_references,
     find_same_art,
     list_covers,
-    use_one_core,
 )
 from dev.recognition.simulator import simulate_other_edition, simulate_photo
 from vitrine.scans.recognition.evidence import Evidence, Match, measure_evidence, verify_references
 from vitrine.scans.recognition.features import Photo, Reference, extract_photo
 from vitrine.scans.recognition.ranking import MODEL_PATH
+from vitrine.scans.recognition.threads import use_one_core
 
 PHOTO_COUNT = 1500
 OTHER_EDITION_SHARE = 0.3
@@ -54,7 +54,9 @@ class Query:
 def simulate_query(covers: Sequence[LabelledImage], seed: int) -> Query:
     """Return a simulated photo of a random cover, with up to three others around it."""
     random = np.random.default_rng(seed)
-    cover_index, frame_index, *neighbor_indices = random.choice(len(covers), 5, replace=False).tolist()
+    cover_index, frame_index, *neighbor_indices = random.choice(
+        len(covers), 5, replace=False
+    ).tolist()
     cover = covers[cover_index].read_pixels()
     if random.random() < OTHER_EDITION_SHARE:
         cover = simulate_other_edition(cover, covers[frame_index].read_pixels(), random)
@@ -135,7 +137,9 @@ def _select_best_rows(
 ) -> tuple[NDArray[np.float64], NDArray[np.float64]]:
     """Return the best row of each title, and the expected one (zeros for "none of them")."""
     rows = np.column_stack([example.evidence, np.ones(len(example.evidence))])
-    best_rows = {example.title_keys[index]: rows[index] for index in np.argsort(rows @ coefficients)}
+    best_rows = {
+        example.title_keys[index]: rows[index] for index in np.argsort(rows @ coefficients)
+    }
     expected_row = best_rows.get(example.expected_title_key, np.zeros(len(coefficients)))
     return np.array(list(best_rows.values())), expected_row
 

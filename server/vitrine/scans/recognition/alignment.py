@@ -41,7 +41,10 @@ def align_reference(photo: Photo, reference: Reference) -> Alignment | None:
     is_consistent = _find_consistent_matches(
         photo.features.keypoints[photo_indices], reference.features.keypoints[reference_indices]
     )
-    photo_indices, reference_indices = photo_indices[is_consistent], reference_indices[is_consistent]
+    photo_indices, reference_indices = (
+        photo_indices[is_consistent],
+        reference_indices[is_consistent],
+    )
     if len(photo_indices) < MIN_INLIER_COUNT:
         return None
 

@@ -14,7 +14,12 @@ from vitrine.scans.recognition.evidence import Evidence, Match, measure_evidence
 
 MODEL_PATH = Path(__file__).with_name("confidence_model.json")
 
-_MAX_CENTER_OFFSET = 0.08
+CONFIDENCE_THRESHOLD = 0.5
+CANDIDATE_COUNT = 3
+
+# Below this confidence even the best title is a chance match.
+_MIN_BEST_CONFIDENCE = 0.01
+_MAX_CENTER_OFFSET = 0.04
 _OFF_CENTER_SCORE_LIMIT = -0.2
 
 
@@ -44,7 +49,7 @@ def load_confidence_model() -> ConfidenceModel:
 
 
 def rank_titles(matches: Sequence[Match], title_keys: Mapping[int, str]) -> list[RankedTitle]:
-    """Return the titles of `matches`, best first. Their confidences add up to less than 1."""
+    """Return the best titles of `matches`, in order. Their confidences add up to less than 1."""
     model = load_confidence_model()
     matches_by_title: dict[str, list[Match]] = defaultdict(list)
     scores: dict[str, float] = {}
@@ -58,10 +63,11 @@ def rank_titles(matches: Sequence[Match], title_keys: Mapping[int, str]) -> list
         scores[title_key] = max(score, scores.get(title_key, score))
 
     total_odds = 1 + sum(math.exp(score) for score in scores.values())
-    return [
+    titles = [
         RankedTitle(key, math.exp(scores[key]) / total_odds, _order_releases(matches_by_title[key]))
-        for key in sorted(scores, key=scores.__getitem__, reverse=True)
+        for key in sorted(scores, key=scores.__getitem__, reverse=True)[:CANDIDATE_COUNT]
     ]
+    return titles if titles and titles[0].confidence >= _MIN_BEST_CONFIDENCE else []
 
 
 def _order_releases(matches: Sequence[Match]) -> list[int]:
