@@ -85,7 +85,9 @@ def _draw_box(
     front = resize_long_side(cover, round(long_side))
     height, width = front.shape[:2]
     corners = np.array([(0, 0), (width, 0), (width, height), (0, height)], np.float32)
-    outline = _project_corners(corners - corners[2] / 2, random, severity) + np.float32(center)
+    outline = _project_corners(corners - corners[2] / 2, random, severity) + np.array(
+        center, np.float32
+    )
     transform = cv2.getPerspectiveTransform(corners, outline)
     cv2.polylines(scene, [outline.astype(np.int32)], True, (25, 25, 28), 8, cv2.LINE_AA)
     cv2.warpPerspective(front, transform, PHOTO_SIZE, scene, borderMode=cv2.BORDER_TRANSPARENT)

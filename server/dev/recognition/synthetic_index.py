@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from pathlib import Path
+from typing import Any, cast
 
 import faiss
 import numpy as np
@@ -27,7 +28,9 @@ def _add_random_features(
 ) -> None:
     """Fill each cell as densely as real descriptors do, so that queries meet the fullest ones."""
     cells = faiss.extract_index_ivf(index.faiss_index)
-    reduction = index.faiss_index.chain.at(0)
+    lists = cast(faiss.InvertedLists, cells.invlists)
+    # The type stubs declare a list, but faiss returns a C++ vector.
+    reduction = cast(Any, index.faiss_index).chain.at(0)
     densities = np.zeros(cells.nlist)
     for reference in references:
         descriptors = reference.features.descriptors[:INDEXED_FEATURE_COUNT].astype(np.float32)
@@ -44,7 +47,5 @@ def _add_random_features(
             len(references), cover_count, size
         )
         codes = random.integers(0, 256, (size, cells.code_size), np.uint8)
-        cells.invlists.add_entries(
-            cell_id, int(size), faiss.swig_ptr(feature_ids), faiss.swig_ptr(codes)
-        )
+        lists.add_entries(cell_id, int(size), faiss.swig_ptr(feature_ids), faiss.swig_ptr(codes))
     cells.ntotal = index.faiss_index.ntotal = feature_count

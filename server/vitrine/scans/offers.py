@@ -69,7 +69,7 @@ async def reject_box_photo_offer(session: AsyncSession, offer_id: UUID) -> BoxPh
 
 
 async def _remove_offer(session: AsyncSession, offer_id: UUID) -> BoxPhotoOffer:
-    offer = await session.scalar(
+    offer: BoxPhotoOffer | None = await session.scalar(
         delete(BoxPhotoOffer).where(BoxPhotoOffer.id == offer_id).returning(BoxPhotoOffer)
     )
     if offer is None:

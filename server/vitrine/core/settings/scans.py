@@ -2,11 +2,10 @@
 
 from pathlib import Path
 
-from pydantic import Field
-from pydantic_settings import BaseSettings
+from pydantic import BaseModel, Field
 
 
-class ScanSettings(BaseSettings):
+class ScanSettings(BaseModel):
     barcode_scans_per_hour: int = 3000
     photo_scans_per_hour: int = 600
     # Leaves a second of the app's 15 for the network.

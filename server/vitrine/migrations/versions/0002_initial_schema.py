@@ -42,6 +42,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("consoles_pkey")),
     )
     op.create_table(
+        "index_versions",
+        sa.Column("id", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("cell_bits", sa.Integer(), nullable=False),
+        sa.Column("reference_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("index_versions_pkey")),
+    )
+    op.create_table(
         "job_claims",
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("next_run_at", sa.DateTime(timezone=True), nullable=False),
@@ -455,6 +463,42 @@ def upgrade() -> None:
     )
     op.create_index(op.f("queued_mails_user_id_index"), "queued_mails", ["user_id"], unique=False)
     op.create_table(
+        "scan_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("barcode", "photo", name="scankind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("image_url", sa.Text(), nullable=True),
+        sa.Column("barcode", sa.Text(), nullable=True),
+        sa.Column(
+            "candidates",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="[]",
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "done", "failed", name="scanstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("scan_jobs_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("scan_jobs_pkey")),
+    )
+    op.create_index(
+        op.f("scan_jobs_created_at_index"),
+        "scan_jobs",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("image_url IS NOT NULL"),
+    )
+    op.create_index(op.f("scan_jobs_owner_id_index"), "scan_jobs", ["owner_id"], unique=False)
+    op.create_table(
         "user_blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
@@ -531,6 +575,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("gtin", "game_id", name=op.f("barcodes_pkey")),
     )
     op.create_index(op.f("barcodes_game_id_index"), "barcodes", ["game_id"], unique=False)
+    op.create_table(
+        "box_photo_offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("photo_url", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_id"],
+            ["games.id"],
+            name=op.f("box_photo_offers_game_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("box_photo_offers_user_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("box_photo_offers_pkey")),
+        sa.UniqueConstraint("photo_url", name=op.f("box_photo_offers_photo_url_key")),
+    )
+    op.create_index(
+        op.f("box_photo_offers_created_at_id_index"),
+        "box_photo_offers",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("box_photo_offers_game_id_index"), "box_photo_offers", ["game_id"], unique=False
+    )
+    op.create_index(
+        op.f("box_photo_offers_user_id_index"), "box_photo_offers", ["user_id"], unique=False
+    )
     op.create_table(
         "celebrations",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -755,6 +833,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("game_id", "date", name=op.f("price_points_pkey")),
     )
     op.create_index(op.f("price_points_date_index"), "price_points", ["date"], unique=False)
+    op.create_table(
+        "reference_images",
+        sa.Column("id", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("image_url", sa.Text(), nullable=True),
+        sa.Column("checksum", sa.Text(), nullable=False),
+        sa.Column("features", sa.LargeBinary(), nullable=False),
+        sa.Column("is_indexed", sa.Boolean(), server_default="false", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_id"],
+            ["games.id"],
+            name=op.f("reference_images_game_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("reference_images_pkey")),
+        sa.UniqueConstraint(
+            "game_id", "checksum", name=op.f("reference_images_game_id_checksum_key")
+        ),
+    )
+    op.create_index(
+        op.f("reference_images_id_index"),
+        "reference_images",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_indexed"),
+    )
     op.create_table(
         "set_members",
         sa.Column("set_id", sa.Uuid(), nullable=False),

@@ -71,7 +71,8 @@ def _correlate_locally(first: Pixels, second: Pixels) -> tuple[Plane, NDArray[np
     second_variance = _average_locally(second_plane**2) - second_mean**2
     covariance = _average_locally(first_plane * second_plane) - first_mean * second_mean
     correlations = covariance / np.sqrt((first_variance + 4) * (second_variance + 4))
-    return correlations, np.maximum(first_variance, second_variance) > _MIN_TEXTURE_VARIANCE
+    is_textured = np.maximum(first_variance, second_variance) > _MIN_TEXTURE_VARIANCE
+    return np.asarray(correlations, np.float32), is_textured
 
 
 def _correlate_colors(first: Pixels, second: Pixels, mask: NDArray[np.bool_]) -> float:

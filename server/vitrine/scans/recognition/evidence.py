@@ -89,4 +89,4 @@ def _measure_center_offset(photo: Photo, alignment: Alignment) -> float:
     """Return the distance from the photo's center to the box, over the photo's short side."""
     height, width = photo.image.shape[:2]
     signed_distance = cv2.pointPolygonTest(alignment.outline, (width / 2, height / 2), True)
-    return min(0.5, max(0.0, -signed_distance) / min(height, width))
+    return float(np.clip(-signed_distance / min(height, width), 0, 0.5))

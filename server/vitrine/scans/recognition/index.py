@@ -30,6 +30,7 @@ _PROBED_CELL_COUNT = 24
 _MAX_COMPARED_CODE_COUNT = 5000
 _NEIGHBOR_COUNT = 10
 _ANGLE_BIN_COUNT = 8
+_SCALE_BINS_PER_OCTAVE = 1.5
 
 # The 64-bit id of an indexed feature is this record, so the index needs no side table.
 FEATURE_RECORD = np.dtype(
@@ -58,17 +59,17 @@ class FeatureIndex:
     @classmethod
     def train(cls, samples: Sequence[Reference], cell_bits: int) -> Self:
         """Return an empty index whose quantizers are fitted to `samples`."""
-        descriptors = _collect_training_descriptors(samples)
-        faiss_index = faiss.index_factory(
-            DESCRIPTOR_LENGTH, f"PCA{_REDUCED_LENGTH},IMI2x{cell_bits},PQ{_CODE_LENGTH}np"
-        )
+        reduction = faiss.PCAMatrix(DESCRIPTOR_LENGTH, _REDUCED_LENGTH)
         # Gives every sub-quantizer an equal share of the variance.
-        faiss.downcast_VectorTransform(faiss_index.chain.at(0)).balanced_bins = _CODE_LENGTH
-        cells = faiss.downcast_index(faiss_index.index)
-        for quantizer in (cells.pq, faiss.downcast_index(cells.quantizer).pq):
+        reduction.balanced_bins = _CODE_LENGTH
+        cell_quantizer = faiss.MultiIndexQuantizer(_REDUCED_LENGTH, 2, cell_bits)
+        cells = faiss.IndexIVFPQ(cell_quantizer, _REDUCED_LENGTH, 4**cell_bits, _CODE_LENGTH, 8)
+        cells.quantizer_trains_alone = 1
+        for quantizer in (cells.pq, cell_quantizer.pq):
             quantizer.cp.niter = 10
             quantizer.cp.min_points_per_centroid = 1
-        faiss_index.train(descriptors)
+        faiss_index = faiss.IndexPreTransform(reduction, cells)
+        faiss_index.train(_collect_training_descriptors(samples))
         return cls(faiss_index)
 
     @classmethod
@@ -132,8 +133,9 @@ def _rank_by_votes(
     reference_ids = records["reference_id"].astype(np.int64)
 
     # Each neighbor votes in the two nearest bins of both dimensions.
-    angle_bins = (np.floor(rotations).astype(int) + [[0], [0], [1], [1]]) % _ANGLE_BIN_COUNT
-    scale_bins = (np.floor(log_scales * 1.5).astype(int) + [[0], [1], [0], [1]]) % 32
+    angle_steps, scale_steps = np.indices((2, 2)).reshape(2, 4, 1)
+    angle_bins = (np.floor(rotations).astype(int) + angle_steps) % _ANGLE_BIN_COUNT
+    scale_bins = (np.floor(log_scales * _SCALE_BINS_PER_OCTAVE).astype(int) + scale_steps) % 32
     bin_keys = (reference_ids << 8 | angle_bins << 5 | scale_bins).ravel()
     unique_keys, bin_indices = np.unique(bin_keys, return_inverse=True)
 
