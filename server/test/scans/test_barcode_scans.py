@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from test.builders.catalog import create_barcode, create_game
 from test.builders.collection import create_copy
-from test.builders.valuation import create_price_estimate
+from test.builders.valuation import create_estimate
 from test.fakes.clock import START_TIME
 from vitrine.models.scans import ScanJob
 
@@ -20,7 +20,7 @@ async def scan_barcode(client, code=BARCODE):
 
 
 async def test_barcode_gives_the_game_with_its_prices(client, session, game):
-    await create_price_estimate(session, game, loose=2000, cib=4500, new=9000)
+    await create_estimate(session, game)
 
     (candidate,) = (await scan_barcode(client))["candidates"]
 

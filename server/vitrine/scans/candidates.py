@@ -72,4 +72,4 @@ async def _count_owned_copies(
         .where(Copy.owner_id == user_id, Copy.game_id.in_(game_ids), COPY_IS_OWNED)
         .group_by(Copy.game_id)
     )
-    return dict(rows.tuples().all())
+    return dict(rows.all())

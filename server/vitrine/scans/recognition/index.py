@@ -64,7 +64,7 @@ class FeatureIndex:
         reduction.balanced_bins = _CODE_LENGTH
         cell_quantizer = faiss.MultiIndexQuantizer(_REDUCED_LENGTH, 2, cell_bits)
         cells = faiss.IndexIVFPQ(cell_quantizer, _REDUCED_LENGTH, 4**cell_bits, _CODE_LENGTH, 8)
-        cells.quantizer_trains_alone = 1
+        cells.quantizer_trains_alone = chr(1)  # A C++ char; a multi-index requires 1.
         for quantizer in (cells.pq, cell_quantizer.pq):
             quantizer.cp.niter = 10
             quantizer.cp.min_points_per_centroid = 1
