@@ -17,7 +17,9 @@ from vitrine.scans.recognition.features import (
     REFERENCE_LONG_SIDE,
     Photo,
     Reference,
+    deserialize_reference,
     extract_reference,
+    serialize_reference,
 )
 from vitrine.scans.recognition.images import Pixels, decode_image, resize_long_side
 from vitrine.scans.recognition.index import TRAINING_REFERENCE_COUNT, FeatureIndex, get_cell_bits
@@ -67,7 +69,11 @@ def list_photos(data_directory: Path, references: Iterable[LabelledImage]) -> li
 
 
 def extract_references(images: Sequence[LabelledImage]) -> list[Reference]:
-    return [extract_reference(image.read_pixels()) for image in track(images, "Reading covers")]
+    """Each reference goes through serialization, which is lossy, as it does in production."""
+    return [
+        deserialize_reference(serialize_reference(extract_reference(image.read_pixels())))
+        for image in track(images, "Reading covers")
+    ]
 
 
 def train_index(references: Sequence[Reference], capacity: int) -> FeatureIndex:

@@ -29,7 +29,8 @@ from vitrine.scans.recognition.threads import use_one_core
 PHOTO_COUNT = 1500
 OTHER_EDITION_SHARE = 0.3
 # Naming a wrong game costs more than asking the user to choose.
-UNINDEXED_WEIGHT = 2.0
+UNINDEXED_WEIGHT = 1.5
+LONE_TITLE_WEIGHT = 0.5
 REGULARIZATION = 0.05
 ITERATION_COUNT = 40
 
@@ -89,11 +90,13 @@ def drop_ambiguous_matches(
 def build_examples(
     cover_index: int, matches: Sequence[Match], title_keys: Mapping[int, str]
 ) -> list[Example]:
-    """Read one photo three ways: its cover is indexed, only other releases are, or none is."""
+    """Read one photo several ways: its cover is indexed, only other releases are, or none is."""
     expected = title_keys[cover_index]
     other_releases = [match for match in matches if match.reference_id != cover_index]
     other_titles = [match for match in matches if title_keys[match.reference_id] != expected]
-    cases = [(matches, 1.0), (other_titles, UNINDEXED_WEIGHT)]
+    # With one cover of a console in the index, nothing shows that its banner is not distinctive.
+    lone_title = sorted(other_titles, key=lambda match: len(match.photo_inliers))[-1:]
+    cases = [(matches, 1.0), (other_titles, UNINDEXED_WEIGHT), (lone_title, LONE_TITLE_WEIGHT)]
     if len(other_releases) > len(other_titles):
         cases.append((other_releases, 1.0))
     return [
