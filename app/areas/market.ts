@@ -1,11 +1,28 @@
 // The market screens and their deep links.
 import type { Area } from "./types";
 
+import { MarketScreen } from "@/views/market/feed/MarketScreen";
+import { ListingFormScreen } from "@/views/market/form/ListingFormScreen";
+import { GameListingsScreen } from "@/views/market/GameListingsScreen";
+import { ListingDetailScreen } from "@/views/market/listing/ListingDetailScreen";
 import { MarketRuntime } from "@/views/market/MarketRuntime";
-import { MarketScreen } from "@/views/market/MarketScreen";
+import { ThreadListScreen } from "@/views/market/messages/ThreadListScreen";
+import { ThreadScreen } from "@/views/market/messages/ThreadScreen";
+import { MyListingsScreen } from "@/views/market/MyListingsScreen";
+import { NotificationListScreen } from "@/views/market/NotificationListScreen";
+import { SellerProfileScreen } from "@/views/market/profile/SellerProfileScreen";
 
 export const marketArea: Area = {
   tabs: { MarketTab: { component: MarketScreen, path: "market" } },
-  screens: {},
+  screens: {
+    ListingDetail: { component: ListingDetailScreen, path: "listings/:listingId" },
+    ListingForm: { component: ListingFormScreen, path: "sell" },
+    MyListings: { component: MyListingsScreen, path: "my-listings" },
+    GameListings: { component: GameListingsScreen, path: "games/:gameId/listings" },
+    SellerProfile: { component: SellerProfileScreen, path: "users/:userId" },
+    ThreadList: { component: ThreadListScreen, path: "messages" },
+    Thread: { component: ThreadScreen, path: "threads/:threadId?" },
+    NotificationList: { component: NotificationListScreen, path: "notifications" },
+  },
   Runtime: MarketRuntime,
 };

@@ -75,7 +75,9 @@ export const market: Translation<typeof french> = {
     relist: "List it again",
     withdrawTitle: "Withdraw this listing?",
     withdrawMessage: "The game stays in your collection. You can list it again later.",
-    withdrawConfirm: "Withdraw",
+    withdraw: "Withdraw",
+    withdrawConfirm: "Withdraw the listing",
+    resume: "Resume checkout",
     withdrawn: "Listing withdrawn",
     statusNotices: {
       reserved:
@@ -111,8 +113,6 @@ export const market: Translation<typeof french> = {
     alreadyListedTitle: "This copy is already for sale",
     seeListing: "View the listing",
     setUpPayouts: "Set up payouts",
-    resendMail: "Send the e-mail again",
-    mailSent: "E-mail sent",
   },
   blockers: {
     marketplace_closed: {
@@ -174,11 +174,6 @@ export const market: Translation<typeof french> = {
     fromSeller: "After a purchase",
     see: "View profile",
     report: "Report this member",
-    block: "Block",
-    unblock: "Unblock",
-    blockTitle: "Block {{name}}?",
-    blockMessage:
-      "You will no longer see their listings, and they can no longer write to you or buy your games.",
     blockedNotice: "You have blocked {{name}}.",
   },
   threads: {

@@ -73,7 +73,9 @@ export const market = {
     relist: "Remettre en vente",
     withdrawTitle: "Retirer cette annonce ?",
     withdrawMessage: "Le jeu reste dans votre collection. Vous pourrez le remettre en vente.",
-    withdrawConfirm: "Retirer",
+    withdraw: "Retirer",
+    withdrawConfirm: "Retirer l’annonce",
+    resume: "Reprendre l’achat",
     withdrawn: "Annonce retirée",
     statusNotices: {
       reserved:
@@ -109,8 +111,6 @@ export const market = {
     alreadyListedTitle: "Cet exemplaire est déjà en vente",
     seeListing: "Voir l’annonce",
     setUpPayouts: "Configurer mes versements",
-    resendMail: "Renvoyer l’e-mail",
-    mailSent: "E-mail envoyé",
   },
   blockers: {
     marketplace_closed: {
@@ -172,11 +172,6 @@ export const market = {
     fromSeller: "Après un achat",
     see: "Voir le profil",
     report: "Signaler ce membre",
-    block: "Bloquer",
-    unblock: "Débloquer",
-    blockTitle: "Bloquer {{name}} ?",
-    blockMessage:
-      "Vous ne verrez plus ses annonces, et ce membre ne pourra plus vous écrire ni acheter vos jeux.",
     blockedNotice: "Vous avez bloqué {{name}}.",
   },
   threads: {

@@ -1,0 +1,31 @@
+// A listing on one line, with its status and price. It opens the listing.
+import { useNavigation } from "@react-navigation/native";
+
+import { ListingStatusTag } from "./ListingTags";
+
+import type { Schemas } from "@/api/types";
+import { GameRow } from "@/components/GameRow";
+import { Text } from "@/components/ui";
+import { useFormat } from "@/locales/useFormat";
+
+interface ListingRowProps {
+  listing: Pick<Schemas["ListingResponse"], "id" | "price" | "status">;
+  game: Schemas["GameResponse"];
+}
+
+export function ListingRow({ listing, game }: ListingRowProps) {
+  const navigation = useNavigation();
+  const { formatPrice } = useFormat();
+  return (
+    <GameRow
+      game={game}
+      tags={<ListingStatusTag status={listing.status} />}
+      trailing={
+        <Text bold numeric>
+          {formatPrice(listing.price)}
+        </Text>
+      }
+      onPress={() => navigation.navigate("ListingDetail", { listingId: listing.id })}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+// The field in which a message is written, and its send button.
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, TextInput } from "react-native";
+
+import { MAX_MESSAGE_LENGTH } from "../limits";
+
+import { IconButton, useColors, XStack } from "@/components/ui";
+import { fontFamilies, MIN_TOUCH_SIZE } from "@/tamagui.config";
+
+export function Composer({ onSend }: { onSend: (text: string) => void }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [text, setText] = useState("");
+  const placeholder = t("market.threads.placeholder");
+
+  function sendText() {
+    onSend(text.trim());
+    setText("");
+  }
+
+  return (
+    <XStack alignItems="flex-end" gap={8}>
+      <TextInput
+        aria-label={placeholder}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        value={text}
+        onChangeText={setText}
+        multiline
+        numberOfLines={text === "" ? 1 : undefined}
+        maxLength={MAX_MESSAGE_LENGTH}
+        maxFontSizeMultiplier={1.6}
+        style={[styles.input, { color: colors.text, backgroundColor: colors.field }]}
+      />
+      <IconButton
+        icon="arrow-up"
+        iconColor="surface"
+        label={t("market.threads.send")}
+        disabled={text.trim() === ""}
+        onPress={sendText}
+        width="$touch"
+        height="$touch"
+        backgroundColor="$gain"
+      />
+    </XStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: 120,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    fontFamily: fontFamilies.medium,
+    fontSize: 16,
+  },
+});

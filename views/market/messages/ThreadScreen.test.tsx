@@ -1,0 +1,91 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { ThreadScreen } from "./ThreadScreen";
+
+import { invalidateRoutes } from "@/stores/queryClient";
+import { buildMessage, buildThread } from "@/test/builders/listing";
+import { buildPage } from "@/test/builders/page";
+import { failWithNetworkError, fakeApi } from "@/test/fakeApi";
+import { renderScreen } from "@/test/render";
+
+async function renderThread(thread = buildThread(), profile = {}) {
+  await renderScreen(ThreadScreen, {
+    params: { threadId: thread.id },
+    profile,
+    api: {
+      "GET /threads/{id}": thread,
+      "GET /messages": buildPage([buildMessage()]),
+      "POST /messages": failWithNetworkError,
+      "POST /threads/{id}/read": null,
+    },
+  });
+  await screen.findByText("Bonjour !");
+}
+
+async function sendFailingMessage() {
+  fireEvent.changeText(screen.getByLabelText("Votre message"), "Toujours dispo ?");
+  fireEvent.press(screen.getByRole("button", { name: "Envoyer" }));
+  await screen.findByText("Non envoyé");
+}
+
+function getSentIds() {
+  return fakeApi.getRequests("POST /messages").map(({ body }) => (body as { id: string }).id);
+}
+
+test("marks an unread thread read up to its newest message", async () => {
+  await renderThread(buildThread({ unreadCount: 1 }));
+
+  await waitFor(() =>
+    expect(fakeApi.getRequests("POST /threads/thread-1/read")[0]?.body).toEqual({
+      messageId: "message-1",
+    }),
+  );
+});
+
+test("retries a failed message under the same id", async () => {
+  await renderThread();
+  await sendFailingMessage();
+
+  fireEvent.press(screen.getByText("Réessayer"));
+
+  await waitFor(() => expect(getSentIds()).toHaveLength(2));
+  expect(new Set(getSentIds()).size).toBe(1);
+});
+
+test("keeps a failed message after the app restarts", async () => {
+  const profile = { id: "restarting-user" };
+  await renderThread(buildThread(), profile);
+  await sendFailingMessage();
+  screen.unmount();
+
+  await renderThread(buildThread(), profile);
+
+  expect(screen.getByText("Toujours dispo ?")).toBeOnTheScreen();
+});
+
+test("shows a message once when it was stored despite the failure", async () => {
+  await renderThread();
+  await sendFailingMessage();
+  const storedMessage = buildMessage({ id: getSentIds()[0], text: "Toujours dispo ?" });
+  fakeApi.reply({ "GET /messages": buildPage([storedMessage]) });
+
+  void invalidateRoutes("/messages");
+
+  await waitFor(() => expect(screen.queryByText("Non envoyé")).not.toBeOnTheScreen());
+  expect(screen.getAllByText("Toujours dispo ?")).toHaveLength(1);
+});
+
+test("has no message field while a party blocks the other", async () => {
+  await renderThread(buildThread({ canSend: false }));
+
+  expect(screen.queryByLabelText("Votre message")).not.toBeOnTheScreen();
+});
+
+test("opens a new thread from a listing", async () => {
+  await renderScreen(ThreadScreen, {
+    params: { listingId: "listing-1" },
+    api: { "POST /threads": buildThread({ lastMessage: null }), "GET /messages": buildPage([]) },
+  });
+
+  expect(await screen.findByText("Écrivez à Léa")).toBeOnTheScreen();
+});
