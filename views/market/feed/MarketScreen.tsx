@@ -3,12 +3,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LISTING_GRID_PROPS } from "../ListingTile";
-import { MarketClosedState } from "../MarketClosedState";
 import { SellPrompt } from "../SellPrompt";
 import { FeedFilterBar } from "./FeedFilterBar";
 import { buildFeedQuery, hasAnyFilter, NO_FILTERS } from "./filters";
 
 import type { Schemas } from "@/api/types";
+import { MarketClosedState } from "@/components/market/MarketClosedState";
 import { EmptyState, IconButton, PagedList, Screen, SearchField, YStack } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useListingFeed } from "@/hooks/market/useListings";

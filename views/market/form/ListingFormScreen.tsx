@@ -2,11 +2,10 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-
-import { MarketClosedState } from "../MarketClosedState";
 import { PendingScreen } from "../PendingScreen";
 import { ListingForm } from "./ListingForm";
 
+import { MarketClosedState } from "@/components/market/MarketClosedState";
 import { EmptyState, Screen } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useListing } from "@/hooks/market/useListings";
