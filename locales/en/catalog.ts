@@ -25,6 +25,7 @@ export const catalog: Translation<typeof french> = {
     emptyFilteredMessage: "It may exist on another console or in another region.",
     clearFilters: "Clear filters",
     create: "Create a game",
+    createEntry: "Create its entry",
     offlineNotice: "Offline: search covers only your games and downloaded consoles.",
     offlineEmptyTitle: "Nothing found offline",
     offlineEmptyMessage:

@@ -22,6 +22,7 @@ export const catalog = {
     emptyFilteredMessage: "Il existe peut-être sur une autre console ou dans une autre région.",
     clearFilters: "Retirer les filtres",
     create: "Créer un jeu",
+    createEntry: "Créer sa fiche",
     offlineNotice: "Hors ligne : la recherche se limite à vos jeux et aux consoles téléchargées.",
     offlineEmptyTitle: "Rien trouvé hors ligne",
     offlineEmptyMessage:
