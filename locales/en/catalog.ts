@@ -58,22 +58,6 @@ export const catalog: Translation<typeof french> = {
     confirmed: "Linked to this game for every collector. Thank you!",
     detach: "Undo the link",
   },
-  prices: {
-    marketplace_one: "Median of {{count}} sale",
-    marketplace_other: "Median of {{count}} sales",
-    previousSales: "Based on older sales",
-    reference: "Reference price",
-    updated: "updated {{time}}",
-    lowConfidence: "Low confidence",
-    overThirtyDays: "{{change}} over 30 days",
-    unknown:
-      "A price appears after three sales on Vitrine. Until then, you can enter your own estimate when you add a copy.",
-    historyUnavailable: "The history is unavailable for now.",
-    showSales: "See the sales",
-    salesTitle: "Latest sales · {{condition}}",
-    salesNote: "Item prices without shipping, from the orders completed in the last 90 days.",
-    moreSales: "Older sales",
-  },
   create: {
     title: "Create a game",
     intro:

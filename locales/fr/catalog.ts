@@ -55,22 +55,6 @@ export const catalog = {
     confirmed: "Associé à ce jeu pour tous les collectionneurs. Merci !",
     detach: "Annuler l’association",
   },
-  prices: {
-    marketplace_one: "Médiane de {{count}} vente",
-    marketplace_other: "Médiane de {{count}} ventes",
-    previousSales: "D’après des ventes plus anciennes",
-    reference: "Cote de référence",
-    updated: "mise à jour {{time}}",
-    lowConfidence: "Cote indicative",
-    overThirtyDays: "{{change}} sur 30 jours",
-    unknown:
-      "La cote apparaît après trois ventes sur Vitrine. En attendant, vous pouvez estimer votre exemplaire en l’ajoutant.",
-    historyUnavailable: "L’historique est indisponible pour le moment.",
-    showSales: "Voir les ventes",
-    salesTitle: "Dernières ventes · {{condition}}",
-    salesNote: "Prix de l’article hors port, sur les commandes terminées des 90 derniers jours.",
-    moreSales: "Ventes plus anciennes",
-  },
   create: {
     title: "Créer un jeu",
     intro:

@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Iterable
+from functools import lru_cache
 from itertools import pairwise
 
 _ROMAN_NUMERALS = "i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx"
@@ -66,6 +67,7 @@ def split_title_words(title: str) -> list[str]:
     ]
 
 
+@lru_cache(maxsize=1024)
 def build_title_key(title: str) -> str:
     """Return a key that is equal for two spellings of one title, and empty for a blank one."""
     return "".join(split_title_words(title))
@@ -94,5 +96,6 @@ def normalize_serial(serial: str) -> str:
 
 def clean_title(title: str) -> str:
     """Return `title` without trademark signs, control characters or repeated spaces."""
-    printable = (character if character.isprintable() else " " for character in title)
-    return " ".join(_TRADEMARK_SIGNS.sub("", "".join(printable)).split())
+    if not title.isprintable():
+        title = "".join(character if character.isprintable() else " " for character in title)
+    return " ".join(_TRADEMARK_SIGNS.sub("", title).split())

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from functools import lru_cache
 
 from vitrine.catalog.text import clean_title
 from vitrine.models.catalog import Region
@@ -63,6 +64,8 @@ class ReleaseName:
     is_reissue: bool
 
 
+# A list repeats a name for each of its disks and tracks.
+@lru_cache(maxsize=1024)
 def parse_release_name(name: str) -> ReleaseName:
     tags = _list_tags(name)
     markets = {market.strip().lower() for tag in tags for market in tag.split(",")}
@@ -87,6 +90,7 @@ def restore_title(title: str) -> str:
     return title if ": " in title else title.replace(" - ", ": ", 1)
 
 
+@lru_cache(maxsize=1024)
 def is_retail_name(name: str) -> bool:
     """Return False for prototypes, demos, hacks, homebrew, add-ons and other non-games."""
     if any(_NON_RETAIL_TAG.search(tag) for tag in _list_tags(name)):

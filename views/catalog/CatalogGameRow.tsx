@@ -1,0 +1,39 @@
+// A catalog game in a list, with its main price and whether the user already owns it.
+import { useTranslation } from "react-i18next";
+
+import { GameTags } from "./GameTags";
+import { getMainCondition } from "./mainCondition";
+
+import { GameRow } from "@/components/GameRow";
+import { Text, YStack } from "@/components/ui";
+import { useOwnership } from "@/hooks/collection/useOwnedCopies";
+import { useFormat } from "@/locales/useFormat";
+import type { Game } from "@/sync/types";
+import { joinDetails } from "@/utils/text";
+
+export function CatalogGameRow({ game, onPress }: { game: Game; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  const ownership = useOwnership(game);
+  const condition = getMainCondition(game.prices);
+  const price = game.prices[condition];
+  const priceLabel =
+    price === null ? undefined : (
+      <YStack alignItems="flex-end">
+        <Text bold numeric>
+          {formatPrice(price)}
+        </Text>
+        <Text variant="secondary">{t(`common.conditions.${condition}`)}</Text>
+      </YStack>
+    );
+
+  return (
+    <GameRow
+      game={game}
+      subtitle={joinDetails(game.console, game.region, game.releaseYear)}
+      tags={<GameTags game={game} ownership={ownership} />}
+      trailing={priceLabel}
+      onPress={onPress}
+    />
+  );
+}
