@@ -4,14 +4,21 @@ from datetime import datetime, timedelta
 from random import Random
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.accounts import get_demo_user_id
 from dev.demo.catalog import ACCEPTANCE_GAME_TITLE
+from vitrine.catalog.cover_art.painter import paint_cover
 from vitrine.catalog.popularity import refresh_popularity
+from vitrine.collection.snapshots import DAILY_HISTORY, take_snapshots
 from vitrine.context import ServerContext
-from vitrine.models.catalog import Game, Region
+from vitrine.core.clock import get_business_date
+from vitrine.gateways.storage import StorageGateway
+from vitrine.media.service import write_image
+from vitrine.models.catalog import Console, Game, Region
 from vitrine.models.collection import Copy, WearGrade
+from vitrine.models.media import MediaFile
 from vitrine.models.valuation import Condition, PriceEstimate
 
 GAME_COUNTS = {
@@ -26,6 +33,8 @@ GAME_COUNTS = {
 }
 DUPLICATE_SHARE = 0.06
 FOREIGN_RELEASE_SHARE = 0.3
+PHOTO_SIDE = 560
+HISTORY_DAY_COUNT = 364
 
 # Camille's latest additions, newest first, so that the first screen shows familiar games.
 FEATURED_TITLES = [
@@ -94,6 +103,38 @@ def _build_collection(
     ]
 
 
+async def _add_duplicate_photos(
+    session: AsyncSession, storage: StorageGateway, now: datetime
+) -> None:
+    """Give one of each of Camille's duplicates a photo, so that it can be listed at once."""
+    owner_id = get_demo_user_id("camille")
+    duplicate_ids = (
+        select(Copy.game_id)
+        .where(Copy.owner_id == owner_id)
+        .group_by(Copy.game_id)
+        .having(func.count() > 1)
+    )
+    rows = await session.execute(
+        select(Copy, Game, Console)
+        .join(Game, Game.id == Copy.game_id)
+        .join(Console)
+        .where(Copy.owner_id == owner_id, Game.id.in_(duplicate_ids))
+        .order_by(Copy.created_at)
+    )
+    for copy, game, console in {row.Game.id: row for row in rows}.values():
+        cover = paint_cover(game.id, game.title, console.id, console.name, PHOTO_SIDE)
+        copy.photo_urls = [write_image(storage, cover)]
+        session.add(MediaFile(url=copy.photo_urls[0], owner_id=owner_id, created_at=now))
+
+
+async def _take_past_snapshots(session: AsyncSession, now: datetime) -> None:
+    """Take only the snapshots that the API serves: daily for a month, and Sundays before."""
+    today = get_business_date(now)
+    for day in (today - timedelta(days=age) for age in range(1, HISTORY_DAY_COUNT + 1)):
+        if day >= today - DAILY_HISTORY or day.isoweekday() == 7:
+            await take_snapshots(session, day)
+
+
 async def load_demo_collections(context: ServerContext) -> None:
     now = context.gateways.clock.get_now()
     async with context.sessions.begin() as session:
@@ -107,4 +148,6 @@ async def load_demo_collections(context: ServerContext) -> None:
         for name in GAME_COUNTS:
             session.add_all(_build_collection(name, priced_games, now))
         await session.flush()
+        await _add_duplicate_photos(session, context.gateways.storage, now)
+        await _take_past_snapshots(session, now)
         await refresh_popularity(session)

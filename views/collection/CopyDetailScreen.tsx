@@ -1,0 +1,108 @@
+// One copy: its value and history, what the owner recorded, and the way to sell it.
+import { useTranslation } from "react-i18next";
+
+import { CopyRow, StatusTag } from "./CopyRow";
+import { CopyFactsCard } from "./detail/CopyFactsCard";
+import { CopyPhotos } from "./detail/CopyPhotos";
+import { CopyValueCard } from "./detail/CopyValueCard";
+import { FailedAddCard } from "./FailedAddCard";
+import { MissingCopyScreen } from "./MissingCopyScreen";
+import { findSaleBlocker, useCopyActions } from "./useCopyActions";
+
+import { ConditionTag } from "@/components/ConditionTag";
+import { GameCover } from "@/components/GameCover";
+import {
+  Button,
+  IconButton,
+  Row,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  Text,
+  XStack,
+  YStack,
+} from "@/components/ui";
+import type { ScreenProps } from "@/constants/routes";
+import { useOwnedCopy, useOwnership } from "@/hooks/collection/useOwnedCopies";
+import { useIsOnline } from "@/stores/connection";
+import type { OwnedCopy } from "@/sync/types";
+import { joinDetails } from "@/utils/text";
+
+const MAX_OTHER_COPY_COUNT = 10;
+
+export function CopyDetailScreen({ route, navigation }: ScreenProps<"CopyDetail">) {
+  const { t } = useTranslation();
+  const copy = useOwnedCopy(route.params.copyId);
+  const gameCopies = useOwnership(copy?.game).copies;
+  const { buildSaleAction, editCopy } = useCopyActions();
+  if (!copy) return <MissingCopyScreen />;
+
+  const saleBlocker = findSaleBlocker(copy);
+  const otherCopies = gameCopies.filter(({ id }) => id !== copy.id).slice(0, MAX_OTHER_COPY_COUNT);
+  return (
+    <Screen
+      actions={
+        <IconButton icon="create-outline" label={t("common.edit")} onPress={() => editCopy(copy)} />
+      }
+      footer={
+        <>
+          <Button {...buildSaleAction(copy)} disabled={saleBlocker !== null} />
+          {saleBlocker && (
+            <Text variant="secondary" textAlign="center">
+              {t(`collection.detail.${saleBlocker}`)}
+            </Text>
+          )}
+        </>
+      }
+    >
+      <CopyHeading copy={copy} />
+      <FailedAddCard copy={copy} onDiscard={navigation.goBack} />
+      <CopyValueCard copy={copy} onEdit={() => editCopy(copy)} />
+      <SectionHeader title={t("collection.detail.copy")} />
+      {copy.photoUrls.length > 0 && <CopyPhotos urls={copy.photoUrls} />}
+      <CopyFactsCard copy={copy} />
+      {otherCopies.length > 0 && (
+        <>
+          <SectionHeader title={t("collection.detail.otherCopies")} />
+          <RowGroup>
+            {otherCopies.map((otherCopy) => (
+              <CopyRow
+                key={otherCopy.id}
+                copy={otherCopy}
+                onPress={() => navigation.push("CopyDetail", { copyId: otherCopy.id })}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      <RowGroup>
+        <Row
+          icon="game-controller-outline"
+          title={t("collection.actions.showGame")}
+          onPress={() => navigation.navigate("GameDetail", { gameId: copy.gameId })}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
+
+function CopyHeading({ copy }: { copy: OwnedCopy }) {
+  const { game } = copy;
+  // The thumbnail is already in the image cache, from the list.
+  const coverUrl = useIsOnline() ? game.coverUrl : game.thumbnailUrl;
+  return (
+    <YStack alignItems="center" gap={2}>
+      <GameCover url={coverUrl} width={220} height={160} />
+      <Text variant="subtitle" role="heading" textAlign="center" marginTop={10}>
+        {game.title}
+      </Text>
+      <Text variant="secondary" textAlign="center">
+        {joinDetails(game.console, copy.region, game.releaseYear)}
+      </Text>
+      <XStack gap={4} marginTop={4}>
+        <ConditionTag {...copy} />
+        <StatusTag copy={copy} />
+      </XStack>
+    </YStack>
+  );
+}

@@ -1,0 +1,92 @@
+// The collection as a list or a shelf, under its value and its filters.
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CopyRow } from "../CopyRow";
+import { useGameCountLabel } from "../useGameCountLabel";
+import { hasActiveFilter, NO_FILTERS, sumValues } from "./copyFilters";
+import { CopyMenu } from "./CopyMenu";
+import { NoMatchState } from "./EmptyStates";
+import { FilterBar } from "./FilterBar";
+import { SavedLookupList } from "./SavedLookupList";
+import { SHELF_COLUMN_COUNT, ShelfTile } from "./ShelfTile";
+import { SyncStatus } from "./SyncStatus";
+import { useCopyList, useListPreferences } from "./useCopyList";
+import { ValueCard } from "./ValueCard";
+
+import { ItemList, Text, TextLink, XStack } from "@/components/ui";
+import { useDevice } from "@/device/context";
+import { useFormat } from "@/locales/useFormat";
+import type { OwnedCopy } from "@/sync/types";
+import { joinDetails } from "@/utils/text";
+
+interface CopyListProps {
+  copies: OwnedCopy[];
+  onRefresh: () => Promise<unknown>;
+}
+
+export function CopyList({ copies, onRefresh }: CopyListProps) {
+  const navigation = useNavigation();
+  const { playHaptic } = useDevice();
+  const isShelf = useListPreferences((preferences) => preferences.isShelf);
+  const { filters, setFilters, visibleCopies, countDuplicates } = useCopyList(copies);
+  // The copy outlives `isOpen`, since the menu runs its action after it has closed.
+  const [menu, setMenu] = useState<{ copy: OwnedCopy; isOpen: boolean } | null>(null);
+  const CopyItem = isShelf ? ShelfTile : CopyRow;
+  const clearFilters = () => setFilters(NO_FILTERS);
+
+  function openMenu(copy: OwnedCopy) {
+    playHaptic("light");
+    setMenu({ copy, isOpen: true });
+  }
+
+  return (
+    <>
+      <ItemList
+        items={visibleCopies}
+        getKey={(copy) => copy.id}
+        layout={isShelf ? "cards" : "rows"}
+        columnCount={isShelf ? SHELF_COLUMN_COUNT : 1}
+        renderItem={(copy) => (
+          <CopyItem
+            copy={copy}
+            duplicateCount={countDuplicates(copy)}
+            onPress={() => navigation.navigate("CopyDetail", { copyId: copy.id })}
+            onLongPress={() => openMenu(copy)}
+          />
+        )}
+        header={
+          <>
+            {/* Search results take the card's place, so that they show above the keyboard. */}
+            {filters.text === "" && <ValueCard copies={copies} />}
+            <SyncStatus copies={copies} />
+            {filters.text === "" && <SavedLookupList />}
+            <FilterBar copies={copies} filters={filters} onChange={setFilters} />
+            {hasActiveFilter(filters) && visibleCopies.length > 0 && (
+              <MatchSummary copies={visibleCopies} onClear={clearFilters} />
+            )}
+          </>
+        }
+        empty={<NoMatchState filters={filters} onClear={clearFilters} />}
+        onRefresh={onRefresh}
+      />
+      {menu && <CopyMenu {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />}
+    </>
+  );
+}
+
+function MatchSummary({ copies, onClear }: { copies: OwnedCopy[]; onClear: () => void }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const getGameCountLabel = useGameCountLabel();
+  const totalValue = sumValues(copies);
+  return (
+    <XStack alignItems="center" justifyContent="space-between" gap={12} paddingHorizontal={2}>
+      <Text variant="secondary" flexShrink={1}>
+        {joinDetails(getGameCountLabel(copies.length), totalValue > 0 && formatMoney(totalValue))}
+      </Text>
+      <TextLink label={t("collection.filters.clear")} onPress={onClear} />
+    </XStack>
+  );
+}

@@ -1,0 +1,128 @@
+// The filters, sort orders and totals of the collection list.
+import { createGameMatcher } from "@/sync/gameSearch";
+import type { Game, OwnedCopy } from "@/sync/types";
+import { foldText } from "@/utils/text";
+
+export const COPY_SORTS = [
+  "newest",
+  "title",
+  "console",
+  "highestValue",
+  "lowestValue",
+  "rise",
+] as const;
+
+export type CopySort = (typeof COPY_SORTS)[number];
+
+/** `complete` has all three parts; the others name the part that is missing. */
+export type Completion = "complete" | "box" | "manual" | "media";
+
+export interface CopyFilters {
+  text: string;
+  consoleId: string | null;
+  region: OwnedCopy["region"] | null;
+  condition: OwnedCopy["condition"] | null;
+  completion: Completion | null;
+  isDuplicatesOnly: boolean;
+}
+
+export const NO_FILTERS: CopyFilters = {
+  text: "",
+  consoleId: null,
+  region: null,
+  condition: null,
+  completion: null,
+  isDuplicatesOnly: false,
+};
+
+export function hasActiveFilter(filters: CopyFilters): boolean {
+  return Object.values(filters).some(Boolean);
+}
+
+export type CountDuplicates = (copy: OwnedCopy) => number;
+
+/** Returns a function that gives how many of `copies` share a copy's game and region. */
+export function createDuplicateCounter(copies: OwnedCopy[]): CountDuplicates {
+  const getKey = (copy: OwnedCopy) => `${copy.gameId} ${copy.region}`;
+  const counts = new Map<string, number>();
+  for (const key of copies.map(getKey)) counts.set(key, (counts.get(key) ?? 0) + 1);
+  return (copy) => counts.get(getKey(copy)) ?? 0;
+}
+
+function hasCompletion({ hasBox, hasManual, hasMedia }: OwnedCopy, completion: Completion) {
+  if (completion === "complete") return hasBox && hasManual && hasMedia;
+  return !{ box: hasBox, manual: hasManual, media: hasMedia }[completion];
+}
+
+export function filterCopies(
+  copies: OwnedCopy[],
+  filters: CopyFilters,
+  countDuplicates: CountDuplicates,
+): OwnedCopy[] {
+  const { text, consoleId, region, condition, completion, isDuplicatesOnly } = filters;
+  const matchesGame = createGameMatcher(text);
+  const foldedText = foldText(text.trim());
+  const matchesText = (copy: OwnedCopy) =>
+    matchesGame(copy.game) ||
+    [copy.note, copy.edition].some((field) => field && foldText(field).includes(foldedText));
+  return copies.filter(
+    (copy) =>
+      (!consoleId || copy.game.consoleId === consoleId) &&
+      (!region || copy.region === region) &&
+      (!condition || copy.condition === condition) &&
+      (!completion || hasCompletion(copy, completion)) &&
+      (!isDuplicatesOnly || countDuplicates(copy) > 1) &&
+      matchesText(copy),
+  );
+}
+
+/** The 30-day movement of the copy's price, or null when it did not move. */
+export function getChangeRatio({ value, marketChange }: OwnedCopy): number | null {
+  const startValue = (value ?? 0) - marketChange;
+  return marketChange !== 0 && startValue > 0 ? marketChange / startValue : null;
+}
+
+// localeCompare calls into the platform for each pair on Hermes, which is too slow for a long list.
+const titleKeys = new WeakMap<Game, string>();
+
+/** Ignores case, accents and a leading article, and orders "Tekken 2" before "Tekken 10". */
+function getTitleKey(game: Game): string {
+  const titleKey =
+    titleKeys.get(game) ??
+    foldText(game.title)
+      .replace(/^(the |les? |la |l['’])/, "")
+      .replace(/\d+/g, (digits) => digits.padStart(6, "0"));
+  titleKeys.set(game, titleKey);
+  return titleKey;
+}
+
+const SORT_KEYS: Record<CopySort, (copy: OwnedCopy) => string | number> = {
+  newest: (copy) => -Date.parse(copy.createdAt),
+  title: () => 0,
+  console: (copy) => copy.game.console.toLowerCase(),
+  highestValue: (copy) => -(copy.value ?? -Infinity),
+  lowestValue: (copy) => copy.value ?? Infinity,
+  rise: (copy) => -(getChangeRatio(copy) ?? 0),
+};
+
+function compareKeys(first: string | number, second: string | number): number {
+  return Number(first > second) - Number(first < second);
+}
+
+/** Ties are ordered by title, which keeps duplicates together. A copy with no value is last. */
+export function sortCopies(copies: OwnedCopy[], sort: CopySort): OwnedCopy[] {
+  return copies
+    .map((copy) => ({ copy, key: SORT_KEYS[sort](copy), titleKey: getTitleKey(copy.game) }))
+    .sort(
+      (first, second) =>
+        compareKeys(first.key, second.key) ||
+        compareKeys(first.titleKey, second.titleKey) ||
+        compareKeys(first.copy.gameId, second.copy.gameId) ||
+        compareKeys(first.copy.id, second.copy.id),
+    )
+    .map(({ copy }) => copy);
+}
+
+export function sumValues(copies: OwnedCopy[]): number {
+  return copies.reduce((total, copy) => total + (copy.value ?? 0), 0);
+}

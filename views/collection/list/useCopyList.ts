@@ -1,0 +1,43 @@
+// The copies to show for the current filters, and the list's remembered layout and order.
+import { useDeferredValue, useMemo, useState } from "react";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+import {
+  type CopySort,
+  createDuplicateCounter,
+  filterCopies,
+  NO_FILTERS,
+  sortCopies,
+} from "./copyFilters";
+
+import { deviceStorage, toStringStorage } from "@/stores/storage";
+import type { OwnedCopy } from "@/sync/types";
+
+interface ListPreferences {
+  isShelf: boolean;
+  sort: CopySort;
+}
+
+export const useListPreferences = create<ListPreferences>()(
+  persist((): ListPreferences => ({ isShelf: false, sort: "newest" }), {
+    name: "collectionList",
+    storage: createJSONStorage(() => toStringStorage(deviceStorage)),
+  }),
+);
+
+export function useCopyList(copies: OwnedCopy[]) {
+  const [filters, setFilters] = useState(NO_FILTERS);
+  // The search field stays responsive while a long list catches up.
+  const appliedFilters = useDeferredValue(filters);
+  const chosenSort = useListPreferences((preferences) => preferences.sort);
+  // Duplicates are compared side by side, which the order of addition would prevent.
+  const sort = appliedFilters.isDuplicatesOnly && chosenSort === "newest" ? "title" : chosenSort;
+  const sortedCopies = useMemo(() => sortCopies(copies, sort), [copies, sort]);
+  const countDuplicates = useMemo(() => createDuplicateCounter(copies), [copies]);
+  const visibleCopies = useMemo(
+    () => filterCopies(sortedCopies, appliedFilters, countDuplicates),
+    [sortedCopies, appliedFilters, countDuplicates],
+  );
+  return { filters, setFilters, visibleCopies, countDuplicates };
+}
