@@ -1,6 +1,8 @@
 // The native app's identity, permissions and config plugins.
 import type { ExpoConfig } from "expo/config";
 
+import systemText from "./locales/system/en.json";
+
 const APPLICATION_ID = process.env.VITRINE_APPLICATION_ID ?? "app.vitrine";
 
 const config: ExpoConfig = {
@@ -16,7 +18,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: { ...systemText.ios, CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APPLICATION_ID,

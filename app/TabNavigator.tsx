@@ -17,8 +17,11 @@ const TABS: { name: keyof TabRoutes; icon: IconName; activeIcon: IconName }[] = 
   { name: "ProfileTab", icon: "person-circle-outline", activeIcon: "person-circle" },
 ];
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const { tabBarStyle } = descriptors[state.routes[state.index]?.key ?? ""]?.options ?? {};
+  // A screen hides the bar with `navigation.setOptions({ tabBarStyle: { display: "none" } })`.
+  if (tabBarStyle && "display" in tabBarStyle && tabBarStyle.display === "none") return null;
 
   function selectTab(index: number, name: string) {
     // `useScrollToTop` listens to this event.

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Tag } from "./ui";
 
 import type { Condition } from "@/constants/conditions";
+import { findMissingPart } from "@/utils/missingPart";
 
 const TONES = { loose: "neutral", cib: "green", new: "purple" } as const;
 
@@ -12,13 +13,6 @@ interface ConditionTagProps {
   hasBox?: boolean;
   hasManual?: boolean;
   hasMedia?: boolean;
-}
-
-function findMissingPart({ condition, hasBox, hasManual, hasMedia }: ConditionTagProps) {
-  if (hasMedia === false) return "media";
-  if (condition !== "cib") return null;
-  if (hasBox === false) return "box";
-  return hasManual === false ? "manual" : null;
 }
 
 export function ConditionTag(props: ConditionTagProps) {

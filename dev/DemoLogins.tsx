@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import logins from "./logins.json";
 import { devOverrides } from "./overrides";
 
-import { Button } from "@/components/ui";
+import { Button, useColors } from "@/components/ui";
 import { useSignIn } from "@/hooks/accounts/useAuthentication";
 import { useSessionStore } from "@/stores/session";
 import { showErrorToast } from "@/stores/toast";
@@ -13,12 +13,14 @@ import { showErrorToast } from "@/stores/toast";
 export function DemoLogins() {
   const isSignedOut = useSessionStore((session) => session.status === "signedOut");
   const { bottom } = useSafeAreaInsets();
+  const { page } = useColors();
   const signIn = useSignIn();
   if (!isSignedOut || devOverrides.hidesDevControls) return null;
   return (
     <ScrollView
       horizontal
-      style={styles.bar}
+      showsHorizontalScrollIndicator={false}
+      style={[styles.bar, { backgroundColor: page }]}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + 8 }]}
     >
       {logins.map(({ label, email, password }) => (
@@ -27,7 +29,7 @@ export function DemoLogins() {
           label={label}
           icon="flask-outline"
           size="small"
-          variant="secondary"
+          backgroundColor="$blueTint"
           onPress={() => signIn.mutate({ email, password }, { onError: showErrorToast })}
         />
       ))}
@@ -36,6 +38,6 @@ export function DemoLogins() {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, backgroundColor: "#171717" },
+  bar: { flexGrow: 0 },
   content: { gap: 8, padding: 8 },
 });

@@ -64,7 +64,7 @@ function CameraPreview({ ref, mode, onBarcodeScanned, style }: CameraPreviewProp
   return (
     <View style={[styles.table, style]} testID={isDecoding ? "camera-decoding" : "camera"}>
       {mode === "photo" && photoUri && (
-        <Image source={photoUri} accessibilityLabel="" contentFit="contain" style={styles.photo} />
+        <Image source={photoUri} accessibilityLabel="" contentFit="cover" style={styles.photo} />
       )}
     </View>
   );
@@ -85,5 +85,12 @@ export const camera: Camera = {
 
 const styles = StyleSheet.create({
   table: { backgroundColor: "#3A2F25", boxShadow: "inset 0 0 160px rgba(0, 0, 0, 0.8)" },
-  photo: { position: "absolute", top: "20%", left: "18%", width: "64%", height: "36%" },
+  photo: {
+    position: "absolute",
+    top: "17%",
+    left: "12%",
+    width: "76%",
+    height: "48%",
+    borderRadius: 20,
+  },
 });
