@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 import httpx2
-from fastapi import APIRouter, Form, Request
+from fastapi import APIRouter, Form, Request, Response
 from fastapi.responses import HTMLResponse, RedirectResponse
 from jinja2 import ChoiceLoader, Environment, FileSystemLoader, PackageLoader
 
@@ -46,11 +46,15 @@ def create_payment_stand_in(settings: ServerSettings) -> tuple[PaymentGateway, A
         payment_ref: str,
         choice: Annotated[Literal["pay", "refuse", "abandon"], Form()],
         request: Request,
-    ) -> RedirectResponse:
+        is_popup: Annotated[bool, Form()] = False,
+    ) -> Response:
         if is_payment_open(payment_ref) and choice == "pay":
             await deliver_webhook(request, provider.capture_payment(payment_ref))
         elif is_payment_open(payment_ref) and choice == "refuse":
             await deliver_webhook(request, provider.refuse_payment(payment_ref))
+        if is_popup:
+            # A browser has no app to return to: closing the popup ends the session instead.
+            return HTMLResponse("<script>window.close()</script>")
         return RedirectResponse(PAYMENT_RETURN_PATH, status_code=303)
 
     return provider, router

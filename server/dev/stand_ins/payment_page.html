@@ -2,7 +2,8 @@
 {% block title %}Paiement de test{% endblock %}
 {% block content %}
 <p class="secondary">Paiement de test : aucune somme n’est débitée.</p>
-<form method="post">
+<form method="post" onsubmit="this.is_popup.value = window.opener !== null">
+  <input type="hidden" name="is_popup" value="false" />
   {% if payment %}
   <h1>{{ amount }}</h1>
   <p>{{ payment.description }}</p>
