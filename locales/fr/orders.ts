@@ -89,7 +89,8 @@ export const orders = {
     buyer: {
       tab: "Achats",
       emptyTitle: "Aucun achat pour l’instant",
-      emptyMessage: "Le jeu qui vous manque dort peut-être sur l’étagère d’un autre collectionneur.",
+      emptyMessage:
+        "Le jeu qui vous manque dort peut-être sur l’étagère d’un autre collectionneur.",
     },
     seller: {
       tab: "Ventes",
@@ -234,7 +235,10 @@ export const orders = {
         title: "Aucune commission",
         detail: "Seuls les frais de paiement sont déduits : {{rate}} + {{fixedCost}}.",
       },
-      privacy: { title: "Un IBAN confidentiel", detail: "Chiffré, et jamais montré aux acheteurs." },
+      privacy: {
+        title: "Un IBAN confidentiel",
+        detail: "Chiffré, et jamais montré aux acheteurs.",
+      },
     },
   },
   errors: {

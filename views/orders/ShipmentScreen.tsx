@@ -6,15 +6,7 @@ import { z } from "zod";
 
 import { AddressCard } from "./AddressCard";
 
-import {
-  Button,
-  Card,
-  ErrorNotice,
-  Notice,
-  Screen,
-  SelectField,
-  TextField,
-} from "@/components/ui";
+import { Button, Card, ErrorNotice, Notice, Screen, SelectField, TextField } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useOrder, useUpdateOrder } from "@/hooks/orders/useOrders";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";

@@ -71,7 +71,11 @@ export function AddressFields({ form }: { form: UseFormReturn<AddressValues, unk
         inputMode="tel"
         isOptional
       />
-      <TextField {...bindField("relayPoint")} hint={t("orders.address.relayPointHint")} isOptional />
+      <TextField
+        {...bindField("relayPoint")}
+        hint={t("orders.address.relayPointHint")}
+        isOptional
+      />
     </Card>
   );
 }

@@ -35,7 +35,8 @@ function useOpenCapturedOrder(order: Order | undefined, allowLeaving: () => void
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { playHaptic } = useDevice();
-  const capturedOrderId = order?.paidAt || (order?.closedAt && order.refundStatus) ? order.id : null;
+  const capturedOrderId =
+    order?.paidAt || (order?.closedAt && order.refundStatus) ? order.id : null;
 
   const openOrder = useEffectEvent((orderId: string) => {
     if (order?.status === "paid") {
