@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { PhotoViewer } from "./PhotoViewer";
+import { PhotoViewer } from "./market/PhotoViewer";
 import { Touchable, XStack } from "./ui";
 
 import { resolveApiUrl } from "@/api/address";

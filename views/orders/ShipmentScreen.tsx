@@ -27,7 +27,7 @@ export function ShipmentScreen({ route, navigation }: ScreenProps<"OrderShipment
   const { t } = useTranslation();
   const address = useOrder(route.params.orderId).data?.address;
   const updateOrder = useUpdateOrder(route.params.orderId);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm<z.input<typeof shipmentSchema>>({
     resolver: zodResolver(shipmentSchema),
     defaultValues: {
       carrier: address?.relayPoint ? "mondial_relay" : "colissimo",

@@ -81,7 +81,7 @@ export function CheckoutForm({ listing, checkout, terms }: CheckoutFormProps) {
 
   // Remembered, because the server stops naming the order once its reservation has expired.
   const [lastOrderId, setLastOrderId] = useState(checkout.pendingOrderId);
-  const orderQuery = useOrder(listing.orderId ?? lastOrderId);
+  const orderQuery = useOrder(lastOrderId ?? listing.orderId);
   const order = orderQuery.data;
   const savedAddress = order?.address ?? checkout.lastAddress;
   const payListing = usePayListing((reservedOrder) => {

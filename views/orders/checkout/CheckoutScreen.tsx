@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { OrderSkeleton } from "../OrderSkeleton";
 import { CheckoutForm } from "./CheckoutForm";
 
-import { MarketClosedState } from "@/components/MarketClosedState";
+import { MarketClosedState } from "@/components/market/MarketClosedState";
 import { QueryView, Screen } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useListing } from "@/hooks/market/useListings";

@@ -20,7 +20,7 @@ export function BankAccountCard({ account }: { account: Schemas["PayoutAccountRe
       <Text
         variant="subtitle"
         numeric
-        aria-label={t("orders.payouts.ibanEnding", { last4: account.ibanLast4 })}
+        aria-label={t("orders.payouts.ibanEnding", { last4: account.ibanLast4 ?? "" })}
       >
         •••• •••• {account.ibanLast4}
       </Text>

@@ -11,7 +11,7 @@ import { PayoutGuide } from "./PayoutGuide";
 
 import { hasErrorCode } from "@/api/errors";
 import type { Schemas } from "@/api/types";
-import { MarketClosedState } from "@/components/MarketClosedState";
+import { MarketClosedState } from "@/components/market/MarketClosedState";
 import { Button, Card, QueryView, Screen, SkeletonRows, Text, TextField } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useMarketplaceTerms } from "@/hooks/orders/useMarketplaceTerms";
