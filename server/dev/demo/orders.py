@@ -83,8 +83,10 @@ async def load_demo_orders(context: ServerContext) -> None:
         session.add_all(_build_payout_account(context.settings, name, now) for name in SELLER_NAMES)
         await load_demo_sales(session, context.settings, now)
         for demo_order in DEMO_ORDERS:
-            order = await _add_order(session, context.settings, demo_order, now - demo_order.age)
-            await _advance_order(session, order, demo_order.status)
+            order = await add_demo_order(
+                session, context.settings, demo_order, now - demo_order.age
+            )
+            await advance_demo_order(session, order, demo_order.status)
         await _settle_history(session, now)
 
 
@@ -99,7 +101,7 @@ def _build_payout_account(settings: ServerSettings, name: str, now: datetime) ->
     )
 
 
-async def _add_order(
+async def add_demo_order(
     session: AsyncSession, settings: ServerSettings, demo_order: DemoOrder, created_at: datetime
 ) -> Order:
     listing = await _add_listing(session, demo_order, created_at - timedelta(days=2))
@@ -142,7 +144,7 @@ async def _add_listing(session: AsyncSession, demo_order: DemoOrder, now: dateti
     return listing
 
 
-async def _advance_order(session: AsyncSession, order: Order, status: OrderStatus) -> None:
+async def advance_demo_order(session: AsyncSession, order: Order, status: OrderStatus) -> None:
     """Replay the order's history through the real status changes, up to `status`."""
     if status == OrderStatus.PENDING_PAYMENT or order.buyer_id is None:
         return
