@@ -1,0 +1,49 @@
+// Prepares sellers and listings through the API.
+import { expect } from "@playwright/test";
+
+import { addCopy, findAcceptanceGame } from "./copies";
+import { API_URL } from "./environment";
+import { createUser, type TestUser } from "./users";
+
+import { readData } from "@/api/client";
+import { uploadPhoto } from "@/api/media";
+import type { Schemas } from "@/api/types";
+
+const IBAN = "FR7630006000011234567890189";
+
+async function findVerificationUrl(email: string) {
+  const response = await fetch(`${API_URL}/dev/mail/messages?recipient=${email}`);
+  const { items }: { items: { text: string }[] } = await response.json();
+  return items[0]?.text.match(/http\S+token=\S+/)?.[0];
+}
+
+export async function verifyEmail({ email }: TestUser) {
+  await expect.poll(() => findVerificationUrl(email), { timeout: 30_000 }).toBeDefined();
+  const { pathname, searchParams } = new URL((await findVerificationUrl(email))!);
+  await fetch(API_URL + pathname, { method: "POST", body: searchParams });
+}
+
+/** A new user who can publish: their address is verified and their payout account is active. */
+export async function createSeller(displayName = "Sacha") {
+  const seller = await createUser(displayName);
+  await verifyEmail(seller);
+  await seller.api.PUT("/me/payout-account", { body: { holderName: displayName, iban: IBAN } });
+  return seller;
+}
+
+/** Adds a complete copy of the acceptance game, with the game's cover as its photo. */
+export async function addCopyWithPhoto(user: TestUser) {
+  const game = await findAcceptanceGame(user);
+  const cover = await (await fetch(API_URL + game.coverUrl)).blob();
+  return addCopy(user, { gameId: game.id, photoUrls: [await uploadPhoto(user.api, cover)] });
+}
+
+/** Publishes a new copy at 30 € + 5 € shipping. */
+export async function publishListing(
+  seller: TestUser,
+  fields: Partial<Schemas["CreateListingRequest"]> = {},
+) {
+  const { id: copyId, photoUrls } = await addCopyWithPhoto(seller);
+  const body = { copyId, photoUrls, price: 3000, shippingCost: 500, ...fields };
+  return readData(seller.api.POST("/listings", { body }));
+}
