@@ -1,18 +1,18 @@
 // A bottom sheet. It closes on a downward drag of its header, a press outside, or Android's back.
 import { XStack, YStack } from "@tamagui/stacks";
-import { useMemo, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, PanResponder, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
+import { SheetHandle } from "./SheetHandle";
 import { Text } from "./Text";
+import { useDragToDismiss } from "./useDragToDismiss";
 
 import { CARD_GAP, PAGE_MARGIN } from "@/tamagui.config";
-
-const DISMISS_DISTANCE = 80;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -27,23 +27,6 @@ export interface SheetProps {
   /** Keeps the full height whatever the content, so that filtering a list moves nothing. */
   isTall?: boolean;
   children: ReactNode;
-}
-
-function useDragToDismiss(onDismiss: () => void) {
-  const [offset] = useState(() => new Animated.Value(0));
-  const { panHandlers } = useMemo(
-    () =>
-      PanResponder.create({
-        onStartShouldSetPanResponder: () => true,
-        onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
-        onPanResponderEnd: (_, { dy }) => {
-          if (dy > DISMISS_DISTANCE) onDismiss();
-          else Animated.spring(offset, { toValue: 0, useNativeDriver: false }).start();
-        },
-      }),
-    [offset, onDismiss],
-  );
-  return { offset, panHandlers };
 }
 
 export function Sheet({
@@ -84,14 +67,7 @@ export function Sheet({
             backgroundColor="$surface"
           >
             <View {...panHandlers}>
-              <YStack
-                alignSelf="center"
-                width={38}
-                height={5}
-                marginVertical={8}
-                borderRadius="$round"
-                backgroundColor="$field"
-              />
+              <SheetHandle />
               <XStack alignItems="center" gap={12} paddingHorizontal="$gutter">
                 <Text variant="heading" role="heading" flex={1} numberOfLines={2}>
                   {title}
