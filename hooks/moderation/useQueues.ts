@@ -1,4 +1,5 @@
 // What moderators read: the queues, their evidence and the decision log.
+import type { Schemas } from "@/api/types";
 import { api } from "@/stores/api";
 import { cursorPagingOptions } from "@/stores/queryClient";
 
@@ -7,6 +8,10 @@ const queueOptions = { ...cursorPagingOptions, staleTime: 0 };
 
 export function useQueueCounts() {
   return api.useQuery("get", "/moderation/counts", undefined, { staleTime: 0 });
+}
+
+export function countWaitingItems(counts: Schemas["QueueCounts"]): number {
+  return Object.values(counts).reduce((sum, count) => sum + count, 0);
 }
 
 export function useReportQueue() {
@@ -27,6 +32,15 @@ export function useGameQueue() {
 
 export function useBarcodeQueue() {
   return api.useInfiniteQuery("get", "/moderation/barcodes", {}, queueOptions);
+}
+
+/** The games that `gtin` already resolves to. */
+export function useBarcodeGames(gtin: string) {
+  return api.useQuery("get", "/games/barcode/{code}", { params: { path: { code: gtin } } });
+}
+
+export function usePhotoQueue() {
+  return api.useInfiniteQuery("get", "/moderation/photos", {}, queueOptions);
 }
 
 /** The recent sales of `gameId`, or without it those that look unusual. */

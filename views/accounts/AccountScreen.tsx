@@ -10,8 +10,8 @@ import { CountRow } from "@/components/CountRow";
 import { Row, RowGroup, Screen, SectionHeader, Text } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { signOut } from "@/hooks/accounts/useAuthentication";
-import { useQueueCounts } from "@/hooks/moderation/useQueues";
-import { api } from "@/stores/api";
+import { useValuation } from "@/hooks/collection/useValuation";
+import { countWaitingItems, useQueueCounts } from "@/hooks/moderation/useQueues";
 import { requestConfirmation } from "@/stores/confirmation";
 import { useProfile } from "@/stores/profile";
 import { invalidateRoutes } from "@/stores/queryClient";
@@ -19,7 +19,7 @@ import { invalidateRoutes } from "@/stores/queryClient";
 export function AccountScreen({ navigation }: ScreenProps<"ProfileTab">) {
   const { t } = useTranslation();
   const profile = useProfile();
-  const summary = api.useQuery("get", "/collection/summary");
+  const summary = useValuation()?.summary;
 
   async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
@@ -34,12 +34,12 @@ export function AccountScreen({ navigation }: ScreenProps<"ProfileTab">) {
     <Screen
       title={t("common.tabs.ProfileTab")}
       hasLargeTitle
-      onRefresh={() => invalidateRoutes("/me", "/collection/summary", "/moderation/counts")}
+      onRefresh={() => invalidateRoutes("/me", "/copies", "/moderation/counts")}
     >
       {profile.suspendedAt && <SuspensionNotice suspendedAt={profile.suspendedAt} />}
       <ProfileCard
         profile={profile}
-        summary={summary.data}
+        summary={summary}
         onOpenPublicProfile={() => navigation.navigate("SellerProfile", { userId: profile.id })}
       />
       {!profile.emailVerified && <VerificationNotice />}
@@ -88,14 +88,13 @@ export function AccountScreen({ navigation }: ScreenProps<"ProfileTab">) {
 
 function ModerationRow({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
-  const counts = Object.values(useQueueCounts().data ?? {});
-  const totalCount = counts.reduce((sum, count) => sum + count, 0);
+  const counts = useQueueCounts().data;
   return (
     <RowGroup>
       <CountRow
         icon="shield-checkmark-outline"
         title={t("moderation.title")}
-        count={totalCount}
+        count={counts ? countWaitingItems(counts) : 0}
         onPress={onPress}
       />
     </RowGroup>

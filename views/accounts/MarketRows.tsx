@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next";
 
 import { CountRow } from "@/components/CountRow";
 import { Row, RowGroup } from "@/components/ui";
-import { api } from "@/stores/api";
+import { useUnreadCounts } from "@/hooks/market/useUnreadCounts";
 import { useProfile } from "@/stores/profile";
 
 export function MarketRows() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { payoutStatus } = useProfile();
-  const unread = { orderCount: 0, messageCount: 0 };
+  const unread = useUnreadCounts();
   return (
     <RowGroup>
       <CountRow

@@ -1,9 +1,10 @@
 // The top of the Profil tab: who the user is, and their collection in one sentence.
 import { Trans, useTranslation } from "react-i18next";
 
+import type { Profile, Schemas } from "@/api/types";
 import { Avatar, Card, Text, TextLink, XStack, YStack } from "@/components/ui";
 import { useFormat } from "@/locales/useFormat";
-import type { Profile, Schemas } from "@/api/types";
+import { useListingText } from "@/locales/useListingText";
 import { joinDetails } from "@/utils/text";
 
 interface ProfileCardProps {
@@ -28,7 +29,8 @@ function getSentenceKey(summary: ProfileCardProps["summary"]) {
 export function ProfileCard({ profile, summary, onOpenPublicProfile }: ProfileCardProps) {
   const { t } = useTranslation();
   const { formatMonth, formatNumber, formatPrice } = useFormat();
-  const { displayName, level, ratingAvg, ratingCount } = profile;
+  const { describeRating } = useListingText();
+  const { displayName, level, ratingCount } = profile;
   const copyCount = summary?.copyCount ?? 0;
   return (
     <Card gap={14}>
@@ -41,7 +43,7 @@ export function ProfileCard({ profile, summary, onOpenPublicProfile }: ProfileCa
           <Text variant="secondary">
             {joinDetails(
               t("accounts.profile.level", { level }),
-              ratingCount > 0 && `★ ${formatNumber(ratingAvg, 1)} (${ratingCount})`,
+              ratingCount > 0 && describeRating(profile),
             )}
           </Text>
           <TextLink label={t("accounts.profile.publicProfile")} onPress={onOpenPublicProfile} />

@@ -11,6 +11,8 @@ from vitrine.core.schemas import CursorPage
 from vitrine.flows import contribution_merge
 from vitrine.moderation import contributions
 from vitrine.moderation.schemas import ContributionDecisionRequest, GameMergeRequest, PendingGame
+from vitrine.scans import offers
+from vitrine.scans.schemas import BoxPhotoOfferResponse
 from vitrine.web.dependencies import Context, Now, Paging, Session
 
 router = APIRouter(prefix="/moderation")
@@ -67,3 +69,20 @@ async def decide_barcode_claim(
     await contributions.decide_barcode(
         session, context.settings, moderator.id, game_id, gtin, body, now
     )
+
+
+@router.get("/photos")
+async def list_offered_photos(session: Session, page: Paging) -> CursorPage[BoxPhotoOfferResponse]:
+    return await offers.list_box_photo_offers(session, page)
+
+
+@router.post("/photos/{offer_id}/decision", status_code=204)
+async def decide_offered_photo(
+    offer_id: UUID,
+    body: ContributionDecisionRequest,
+    moderator: Moderator,
+    context: Context,
+    session: Session,
+    now: Now,
+) -> None:
+    await contributions.decide_photo(context, session, moderator.id, offer_id, body, now)

@@ -1,4 +1,4 @@
-"""The queue of games that users created, and rulings on games and barcodes."""
+"""The queue of games that users created, and rulings on games, barcodes and box photos."""
 
 from datetime import datetime
 from uuid import UUID
@@ -9,14 +9,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vitrine.catalog.barcodes import confirm_barcode, reject_barcode
 from vitrine.catalog.private_games import approve_game, reject_game
 from vitrine.catalog.service import get_games
+from vitrine.context import ServerContext
 from vitrine.core.pagination import PageRequest, fetch_page
 from vitrine.core.schemas import CursorPage
 from vitrine.core.settings import ServerSettings
 from vitrine.models.accounts import User
 from vitrine.models.catalog import BarcodeClaim, Game, GameStatus
 from vitrine.models.moderation import Decision, DecisionAction
+from vitrine.models.scans import BoxPhotoOffer
 from vitrine.moderation.decision_log import announce_decision, require_impartial
 from vitrine.moderation.schemas import ContributionDecisionRequest, PendingGame
+from vitrine.scans.offers import approve_box_photo_offer, reject_box_photo_offer
 
 
 def is_game_pending_for(moderator_id: UUID) -> ColumnElement[bool]:
@@ -100,3 +103,28 @@ async def decide_barcode(
             created_at=now,
         )
         await announce_decision(session, settings, decision)
+
+
+async def decide_photo(
+    context: ServerContext,
+    session: AsyncSession,
+    moderator_id: UUID,
+    offer_id: UUID,
+    request: ContributionDecisionRequest,
+    now: datetime,
+) -> None:
+    author_id = await session.scalar(select(BoxPhotoOffer.user_id).filter_by(id=offer_id))
+    require_impartial(moderator_id, author_id)
+    if request.is_approved:
+        offer = await approve_box_photo_offer(context, session, offer_id, now)
+    else:
+        offer = await reject_box_photo_offer(session, offer_id)
+    decision = Decision(
+        action=DecisionAction.APPROVE_PHOTO if request.is_approved else DecisionAction.REJECT_PHOTO,
+        explanation=request.explanation,
+        moderator_id=moderator_id,
+        subject_id=offer.user_id,
+        game_id=offer.game_id,
+        created_at=now,
+    )
+    await announce_decision(session, context.settings, decision)

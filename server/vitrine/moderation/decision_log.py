@@ -17,9 +17,9 @@ from vitrine.models.listings import Listing, ListingStatus
 from vitrine.models.moderation import Decision, DecisionAction, Report
 from vitrine.models.orders import Order
 from vitrine.moderation.notices import notify_subject
-from vitrine.moderation.schemas import DecisionResponse
+from vitrine.moderation.schemas import DecisionResponse, ReversalAction
 
-REVERSAL_ACTIONS = {
+REVERSAL_ACTIONS: dict[DecisionAction, ReversalAction] = {
     DecisionAction.HIDE_LISTING: DecisionAction.UNHIDE_LISTING,
     DecisionAction.DISMISS_REPORTS: DecisionAction.REOPEN_REPORTS,
     DecisionAction.SUSPEND_USER: DecisionAction.LIFT_SUSPENSION,

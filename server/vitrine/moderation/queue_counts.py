@@ -2,13 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import false, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.models.catalog import BarcodeClaim, Game, GameStatus
 from vitrine.models.moderation import Report
 from vitrine.models.orders import Dispute
 from vitrine.models.payments import Transfer, TransferStatus
+from vitrine.models.scans import BoxPhotoOffer
 from vitrine.moderation.contributions import is_game_pending_for
 from vitrine.moderation.report_queue import is_case_for
 from vitrine.moderation.schemas import QueueCounts
@@ -24,7 +25,7 @@ async def count_queues(session: AsyncSession, moderator_id: UUID) -> QueueCounts
             count.where(Transfer.status == TransferStatus.HELD).label("payouts"),
             count.where(is_game_pending_for(moderator_id)).label("games"),
             public_claims.where(Game.status == GameStatus.APPROVED).label("barcodes"),
-            count.where(false()).label("photos"),
+            count.select_from(BoxPhotoOffer).label("photos"),
         )
     )
     return QueueCounts.model_validate(result.one())

@@ -24,6 +24,12 @@ Explanation = Annotated[OptionalText, StringConstraints(min_length=1)]
 ReportAction = Literal[
     DecisionAction.HIDE_LISTING, DecisionAction.DISMISS_REPORTS, DecisionAction.SUSPEND_USER
 ]
+ReversalAction = Literal[
+    DecisionAction.UNHIDE_LISTING,
+    DecisionAction.REOPEN_REPORTS,
+    DecisionAction.LIFT_SUSPENSION,
+    DecisionAction.INCLUDE_SALE,
+]
 
 
 class ReportRequest(ApiModel):
@@ -143,7 +149,7 @@ class DecisionResponse(ApiModel):
     created_at: datetime
     reversed_at: datetime | None
     # What reversing this decision would do; null if it cannot be reversed now.
-    reversal_action: DecisionAction | None
+    reversal_action: ReversalAction | None
 
 
 class QueueCounts(ApiModel):

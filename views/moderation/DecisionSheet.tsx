@@ -1,0 +1,133 @@
+// Collects the explanation of a decision, which the people concerned will read, and sends it.
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { MAX_TEXT_LENGTH } from "./limits";
+
+import {
+  Button,
+  ErrorNotice,
+  Icon,
+  SegmentedField,
+  Sheet,
+  Text,
+  TextField,
+  Touchable,
+  YStack,
+} from "@/components/ui";
+import type { ButtonProps } from "@/components/ui/Button";
+import { useSendDecision } from "@/hooks/moderation/decisions";
+import type { moderation } from "@/locales/fr/moderation";
+import { showToast } from "@/stores/toast";
+
+export interface DecisionPrompt {
+  /** Names the text under `moderation.prompts`. */
+  key: keyof (typeof moderation)["prompts"];
+  variant: ButtonProps["variant"];
+  /** A yes-or-no question that must be answered too. */
+  question?: string;
+  send: (explanation: string, answer: boolean | undefined) => Promise<unknown>;
+}
+
+interface DecisionSheetProps {
+  prompt: DecisionPrompt;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+function buildSchema(hasQuestion: boolean) {
+  return z.object({
+    explanation: z.string().trim().min(1).max(MAX_TEXT_LENGTH),
+    answer: hasQuestion ? z.boolean() : z.boolean().optional(),
+  });
+}
+
+export function DecisionSheet({ prompt, isOpen, onClose }: DecisionSheetProps) {
+  const { t } = useTranslation();
+  const text = t(`moderation.prompts.${prompt.key}`, { returnObjects: true });
+  const sendDecision = useSendDecision();
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(buildSchema(prompt.question !== undefined)),
+    defaultValues: { explanation: "" },
+  });
+
+  function closeAfterDecision() {
+    showToast(t("moderation.review.decided"));
+    onClose();
+  }
+
+  const submitForm = handleSubmit(({ explanation, answer }) =>
+    sendDecision.mutate(() => prompt.send(explanation, answer), { onSuccess: closeAfterDecision }),
+  );
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={text.label}
+      footer={
+        <Button
+          label={t("moderation.review.confirm")}
+          variant={prompt.variant === "danger" ? "danger" : "primary"}
+          isLoading={sendDecision.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <YStack gap={14}>
+        <Text color="$textSecondary">{text.consequence}</Text>
+        {prompt.question && (
+          <SegmentedField
+            control={control}
+            name="answer"
+            label={prompt.question}
+            options={[
+              { value: true, label: t("moderation.review.yes") },
+              { value: false, label: t("moderation.review.no") },
+            ]}
+          />
+        )}
+        <TextField
+          control={control}
+          name="explanation"
+          label={t("moderation.review.explanation")}
+          multiline
+        />
+        <YStack gap={6}>
+          {Object.values<string>(text.suggestions).map((suggestion) => (
+            <Suggestion
+              key={suggestion}
+              text={suggestion}
+              onPress={() => setValue("explanation", suggestion, { shouldValidate: true })}
+            />
+          ))}
+        </YStack>
+        <ErrorNotice error={sendDecision.error} />
+      </YStack>
+    </Sheet>
+  );
+}
+
+function Suggestion({ text, onPress }: { text: string; onPress: () => void }) {
+  return (
+    <Touchable
+      onPress={onPress}
+      flexDirection="row"
+      alignItems="center"
+      gap={8}
+      minHeight="$touch"
+      paddingHorizontal={12}
+      paddingVertical={6}
+      borderWidth={1}
+      borderColor="$field"
+      borderRadius="$control"
+    >
+      <Icon name="return-up-back-outline" size={16} color="link" />
+      <Text variant="secondary" color="$text" flex={1}>
+        {text}
+      </Text>
+    </Touchable>
+  );
+}

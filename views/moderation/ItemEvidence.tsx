@@ -1,0 +1,46 @@
+// A listed or sold item as its seller described it: game, price, photos and text.
+import type { ReactNode } from "react";
+
+import { EvidencePhotos } from "./EvidencePhotos";
+
+import type { Schemas } from "@/api/types";
+import { ConditionTag } from "@/components/ConditionTag";
+import { GameRow } from "@/components/GameRow";
+import { RowGroup, Text, YStack } from "@/components/ui";
+import { ROW_PADDING } from "@/components/ui/Row";
+import { useFormat } from "@/locales/useFormat";
+
+interface ItemEvidenceProps {
+  item: Schemas["ReportedListing"] | Schemas["OrderResponse"];
+  price: number;
+  tag?: ReactNode;
+}
+
+export function ItemEvidence({ item, price, tag }: ItemEvidenceProps) {
+  const { formatPrice } = useFormat();
+  const { game, description, photoUrls, condition, hasBox, hasManual, hasMedia } = item;
+  return (
+    <RowGroup>
+      <GameRow
+        game={{ ...game, region: item.region }}
+        tags={
+          <>
+            <ConditionTag {...{ condition, hasBox, hasManual, hasMedia }} />
+            {tag}
+          </>
+        }
+        trailing={
+          <Text bold numeric>
+            {formatPrice(price)}
+          </Text>
+        }
+      />
+      {(photoUrls.length > 0 || description !== "") && (
+        <YStack gap={10} padding={ROW_PADDING}>
+          <EvidencePhotos photoUrls={photoUrls} />
+          {description ? <Text color="$textSecondary">{description}</Text> : null}
+        </YStack>
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,48 @@
+// The queue of box photos that users offered after a scan failed to recognize them.
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+
+import { ReviewQueue } from "./ReviewQueue";
+
+import type { Schemas } from "@/api/types";
+import { GameCover } from "@/components/GameCover";
+import { GameRow } from "@/components/GameRow";
+import { Card, Notice, RowGroup } from "@/components/ui";
+import { decidePhoto } from "@/hooks/moderation/decisions";
+import { usePhotoQueue } from "@/hooks/moderation/useQueues";
+import { PAGE_MARGIN } from "@/tamagui.config";
+
+export function PhotoReviewScreen() {
+  return (
+    <ReviewQueue
+      queue="photos"
+      query={usePhotoQueue()}
+      getId={({ id }) => id}
+      renderItem={(offer) => <PhotoOfferView {...offer} />}
+      approve={({ id }) => decidePhoto(id, { isApproved: true })}
+      getPrompts={({ id }) => [
+        {
+          key: "reject_photo",
+          variant: "secondary",
+          send: (explanation) => decidePhoto(id, { isApproved: false, explanation }),
+        },
+      ]}
+    />
+  );
+}
+
+function PhotoOfferView({ game, photoUrl }: Schemas["BoxPhotoOfferResponse"]) {
+  const { t } = useTranslation();
+  const width = useWindowDimensions().width - 4 * PAGE_MARGIN;
+  return (
+    <>
+      <Card>
+        <GameCover url={photoUrl} width={width} label={t("moderation.photos.offered")} />
+      </Card>
+      <RowGroup>
+        <GameRow game={game} />
+      </RowGroup>
+      <Notice tone="blue" message={t("moderation.photos.notice")} />
+    </>
+  );
+}

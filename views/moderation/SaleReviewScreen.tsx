@@ -1,0 +1,108 @@
+// Recent sales that look unusual, or all those of one game, which a moderator can exclude.
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { GameFinder } from "./GameFinder";
+import { useDecisionPrompt } from "./useDecisionPrompt";
+
+import type { Schemas } from "@/api/types";
+import { ConditionTag } from "@/components/ConditionTag";
+import { GameRow } from "@/components/GameRow";
+import { EmptyState, PagedList, Pill, PillBar, Screen, Sheet, Text, YStack } from "@/components/ui";
+import { excludeSale } from "@/hooks/moderation/decisions";
+import { useCountedSales } from "@/hooks/moderation/useQueues";
+import { useFormat } from "@/locales/useFormat";
+import { joinDetails } from "@/utils/text";
+
+export function SaleReviewScreen() {
+  const { t } = useTranslation();
+  const [game, setGame] = useState<Schemas["GameResponse"] | null>(null);
+  const [isFinderOpen, setIsFinderOpen] = useState(false);
+  const sales = useCountedSales(game?.id);
+  const { openPrompt, promptSheet } = useDecisionPrompt();
+
+  function promptExclusion(orderId: string) {
+    const send = (explanation: string) => excludeSale(orderId, explanation);
+    openPrompt(orderId, { key: "exclude_sale", variant: "primary", send });
+  }
+
+  function selectGame(selectedGame: Schemas["GameResponse"]) {
+    setGame(selectedGame);
+    setIsFinderOpen(false);
+  }
+
+  const header = (
+    <>
+      <PillBar>
+        <Pill
+          label={t("moderation.sales.unusual")}
+          isActive={!game}
+          onPress={() => setGame(null)}
+        />
+        <Pill
+          label={game?.title ?? t("moderation.sales.byGame")}
+          isActive={game !== null}
+          hasChevron
+          onPress={() => setIsFinderOpen(true)}
+        />
+      </PillBar>
+      <Text variant="secondary">
+        {t(game ? "moderation.sales.gameHint" : "moderation.sales.unusualHint")}
+      </Text>
+    </>
+  );
+  return (
+    <Screen title={t("moderation.sales.title")} isScrollable={false}>
+      <PagedList
+        query={sales}
+        header={header}
+        getKey={(sale) => sale.id}
+        renderItem={(sale) => <SaleRow sale={sale} onPress={() => promptExclusion(sale.id)} />}
+        empty={
+          <EmptyState
+            icon="trending-up-outline"
+            title={t("moderation.sales.emptyTitle")}
+            message={t("moderation.sales.emptyMessage")}
+          />
+        }
+      />
+      <Sheet
+        isOpen={isFinderOpen}
+        onClose={() => setIsFinderOpen(false)}
+        title={t("moderation.sales.byGame")}
+        isTall
+      >
+        <GameFinder onSelect={selectGame} />
+      </Sheet>
+      {promptSheet}
+    </Screen>
+  );
+}
+
+function SaleRow({ sale, onPress }: { sale: Schemas["SaleResponse"]; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { formatDay, formatPrice } = useFormat();
+  const parties = [sale.sellerName, sale.buyerName].map(
+    (name) => name ?? t("moderation.deletedAccount"),
+  );
+  return (
+    <GameRow
+      game={sale.game}
+      subtitle={joinDetails(parties.join(" → "), formatDay(sale.completedAt))}
+      tags={<ConditionTag condition={sale.condition} />}
+      onPress={onPress}
+      trailing={
+        <YStack alignItems="flex-end">
+          <Text bold numeric>
+            {formatPrice(sale.amount)}
+          </Text>
+          {sale.estimate !== null && (
+            <Text variant="secondary" numeric>
+              {t("moderation.sales.estimate", { price: formatPrice(sale.estimate) })}
+            </Text>
+          )}
+        </YStack>
+      }
+    />
+  );
+}
