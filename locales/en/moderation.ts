@@ -288,8 +288,6 @@ export const moderation: Translation<typeof french> = {
     own_case: "This case involves you: another moderator must decide it.",
     moderator_required: "This page is for moderators only.",
     already_decided: "Someone else has just decided this case.",
-    game_not_pending: "Someone else has just reviewed this game.",
-    game_duplicate: "This game is already in the catalog: merge it.",
     action_not_allowed: "This decision no longer applies to this case.",
     not_reversible: "This decision has no effect left to reverse.",
     cannot_report_self: "You can’t report yourself.",

@@ -283,8 +283,6 @@ export const moderation = {
     own_case: "Ce dossier vous concerne : un autre modérateur doit le trancher.",
     moderator_required: "Cette page est réservée à la modération.",
     already_decided: "Ce dossier vient d’être tranché par quelqu’un d’autre.",
-    game_not_pending: "Ce jeu vient d’être examiné par quelqu’un d’autre.",
-    game_duplicate: "Ce jeu existe déjà au catalogue : fusionnez-le.",
     action_not_allowed: "Cette décision ne s’applique plus à ce dossier.",
     not_reversible: "Cette décision n’a plus d’effet à annuler.",
     cannot_report_self: "Vous ne pouvez pas vous signaler vous-même.",

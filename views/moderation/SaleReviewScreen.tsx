@@ -79,7 +79,7 @@ export function SaleReviewScreen() {
   );
 }
 
-function SaleRow({ sale, onPress }: { sale: Schemas["SaleResponse"]; onPress: () => void }) {
+function SaleRow({ sale, onPress }: { sale: Schemas["CountedSale"]; onPress: () => void }) {
   const { t } = useTranslation();
   const { formatDay, formatPrice } = useFormat();
   const parties = [sale.sellerName, sale.buyerName].map(

@@ -11,7 +11,7 @@ from vitrine.messages.schemas import MessageResponse
 from vitrine.models.moderation import DecisionAction
 from vitrine.moderation import evidence, sales
 from vitrine.moderation.decision_log import record_order_decision
-from vitrine.moderation.schemas import ExplainedRequest, PayoutDecisionRequest, SaleResponse
+from vitrine.moderation.schemas import CountedSale, ExplainedRequest, PayoutDecisionRequest
 from vitrine.orders import disputes, suspension
 from vitrine.orders.schemas import DisputeCaseResponse, HeldPayoutResponse
 from vitrine.web.dependencies import Context, Now, Paging, Session
@@ -57,7 +57,7 @@ async def list_counted_sales(
     page: Paging,
     now: Now,
     game_id: Annotated[UUID | None, Query(alias="gameId")] = None,
-) -> CursorPage[SaleResponse]:
+) -> CursorPage[CountedSale]:
     """List the recent sales of `gameId`, or without it the recent sales that look unusual."""
     return await sales.list_sales(session, game_id, page, now)
 

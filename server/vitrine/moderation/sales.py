@@ -16,7 +16,7 @@ from vitrine.models.moderation import DecisionAction
 from vitrine.models.orders import Order, OrderStatus
 from vitrine.models.valuation import PriceEstimate
 from vitrine.moderation.decision_log import announce_decision, build_order_decision
-from vitrine.moderation.schemas import SaleResponse
+from vitrine.moderation.schemas import CountedSale
 from vitrine.orders.sales import set_sale_excluded
 from vitrine.valuation.copy_value import build_catalog_value
 from vitrine.valuation.estimates import recompute_estimates
@@ -27,7 +27,7 @@ UNUSUAL_PRICE_FACTOR = 2
 
 async def list_sales(
     session: AsyncSession, game_id: UUID | None, page: PageRequest, now: datetime
-) -> CursorPage[SaleResponse]:
+) -> CursorPage[CountedSale]:
     """List the counted sales of `game_id`, or without it the unusual ones, newest first."""
     buyer, seller = aliased(User), aliased(User)
     estimate = build_catalog_value(Order)
@@ -50,7 +50,7 @@ async def list_sales(
     )
     rows, next_cursor = await fetch_page(session, statement, [Order.completed_at, Order.id], page)
     games = await get_games(session, {row.game_id for row in rows})
-    items = [SaleResponse(**row._asdict(), game=games[row.game_id]) for row in rows]
+    items = [CountedSale(**row._asdict(), game=games[row.game_id]) for row in rows]
     return CursorPage(items=items, next_cursor=next_cursor)
 
 

@@ -125,7 +125,7 @@ class PendingGame(ApiModel):
     created_at: datetime
 
 
-class SaleResponse(ApiModel):
+class CountedSale(ApiModel):
     """A completed order that valuations read, unless it is excluded."""
 
     id: UUID
