@@ -14,16 +14,17 @@ from vitrine.models.catalog import Game, Region
 from vitrine.models.collection import Copy
 from vitrine.models.listings import LISTING_IS_ACTIVE, Listing
 from vitrine.models.orders import Order, OrderStatus
-from vitrine.models.progress import Celebration, XpEntry
+from vitrine.models.progress import Badge, BadgeCode, Celebration, XpEntry
 from vitrine.models.valuation import Condition, PriceEstimate
 from vitrine.models.wishlist import WishlistItem
-from vitrine.progress.service import record_added_copies, record_sale, record_scan
+from vitrine.progress.service import record_added_copies, record_scan
 from vitrine.progress.set_builder import rebuild_sets
 from vitrine.valuation.estimates import recompute_estimates
 
 # The share of prices that have enough sales; the others show as low confidence.
 SOLD_SHARES = {Condition.LOOSE: 0.9, Condition.CIB: 0.9, Condition.NEW: 0.1}
-RECENT_SALE_COUNT = 2
+# Old enough that complete sets have left the overview.
+SET_AGE = timedelta(days=12)
 SCAN_COUNT = 4
 WISH_COUNT = 6
 
@@ -33,7 +34,7 @@ async def load_demo_progress(context: ServerContext) -> None:
     async with context.sessions.begin() as session:
         await _load_anonymous_sales(session, now)
         await recompute_estimates(session, now)
-        await rebuild_sets(session, now)
+        await rebuild_sets(session, now - SET_AGE)
         await _load_xp(session, now)
         await _load_wishlist(session, now)
         await session.execute(delete(Celebration))
@@ -102,15 +103,14 @@ async def _load_xp(session: AsyncSession, now: datetime) -> None:
     for copy in reversed(latest_copies.all()):
         await record_scan(session, camille_id, copy.game_id, copy.created_at - timedelta(minutes=1))
 
-    for seller_id in (camille_id, get_demo_user_id("lea")):
-        sales = await session.scalars(
-            select(Order)
-            .where(Order.seller_id == seller_id, Order.status == OrderStatus.COMPLETED)
-            .order_by(Order.completed_at.desc())
-            .limit(RECENT_SALE_COUNT)
+    for index, code in enumerate(reversed(BadgeCode)):
+        await session.execute(
+            update(Badge)
+            .where(
+                Badge.code == code, Badge.code.not_in([BadgeCode.FIRST_SCAN, BadgeCode.FIRST_SALE])
+            )
+            .values(earned_at=now - timedelta(weeks=3 * index))
         )
-        for sale in sales.all():
-            await record_sale(session, seller_id, sale.id, sale.game_id, sale.updated_at)
 
 
 async def _load_wishlist(session: AsyncSession, now: datetime) -> None:

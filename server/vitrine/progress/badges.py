@@ -2,10 +2,9 @@
 
 from collections.abc import Collection
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Select, bindparam, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.models.catalog import Game, Region
@@ -28,37 +27,49 @@ from vitrine.progress.schemas import BadgeResponse
 
 LAST_RETRO_YEAR = 1989
 
-_COPIES = select(Copy.id).where(Copy.owner_id == bindparam("user_id"), COPY_IS_OWNED)
-_ENTRIES = select(XpEntry.id).where(XpEntry.user_id == bindparam("user_id"))
-_SET_ENTRIES = _ENTRIES.join(GameSet).where(XpEntry.cause == XpCause.SET)
+_COPY_GAME = select(Game).where(Game.id == Copy.game_id)
+_CONSOLE_ID = _COPY_GAME.with_only_columns(Game.console_id).scalar_subquery()
+_RELEASE_YEAR = _COPY_GAME.with_only_columns(Game.release_year).scalar_subquery()
 
-# The value of a metric is the number of rows of its statement.
-_METRIC_ROWS: dict[Metric, Select[Any]] = {
-    Metric.COPIES: _COPIES,
-    Metric.CONSOLES: _COPIES.join(Game).with_only_columns(Game.console_id).distinct(),
-    Metric.REGIONS: _COPIES.with_only_columns(Copy.region).distinct(),
-    Metric.JAPANESE_COPIES: _COPIES.where(Copy.region == Region.JAP),
-    Metric.COMPLETE_COPIES: _COPIES.where(
+# Aggregates over the user's owned copies.
+_COPY_METRICS: dict[Metric, ColumnElement[int]] = {
+    Metric.COPIES: func.count(),
+    Metric.CONSOLES: func.count(_CONSOLE_ID.distinct()),
+    Metric.REGIONS: func.count(Copy.region.distinct()),
+    Metric.JAPANESE_COPIES: func.count().filter(Copy.region == Region.JAP),
+    Metric.COMPLETE_COPIES: func.count().filter(
         Copy.condition == Condition.CIB, Copy.has_box, Copy.has_manual
     ),
-    Metric.SEALED_COPIES: _COPIES.where(Copy.condition == Condition.NEW),
-    Metric.RETRO_COPIES: _COPIES.join(Game).where(Game.release_year <= LAST_RETRO_YEAR),
-    Metric.PHOTOGRAPHED_COPIES: _COPIES.where(func.cardinality(Copy.photo_urls) > 0),
-    Metric.SCANS: _ENTRIES.where(XpEntry.cause == XpCause.SCAN),
-    Metric.SALES: _ENTRIES.where(XpEntry.cause == XpCause.SALE),
-    Metric.COMPLETED_SERIES: _SET_ENTRIES.where(GameSet.kind == SetKind.SERIES),
-    Metric.COMPLETED_FULL_SETS: _SET_ENTRIES.where(GameSet.kind == SetKind.FULL_SET),
+    Metric.SEALED_COPIES: func.count().filter(Copy.condition == Condition.NEW),
+    Metric.RETRO_COPIES: func.count().filter(_RELEASE_YEAR <= LAST_RETRO_YEAR),
+    Metric.PHOTOGRAPHED_COPIES: func.count().filter(func.cardinality(Copy.photo_urls) > 0),
+}
+
+# Aggregates over the user's ledger.
+_LEDGER_METRICS: dict[Metric, ColumnElement[int]] = {
+    Metric.SCANS: func.count().filter(XpEntry.cause == XpCause.SCAN),
+    Metric.SALES: func.count().filter(XpEntry.cause == XpCause.SALE),
+    Metric.COMPLETED_SERIES: func.count().filter(GameSet.kind == SetKind.SERIES),
+    Metric.COMPLETED_FULL_SETS: func.count().filter(GameSet.kind == SetKind.FULL_SET),
 }
 
 
-def _build_metric_value(metric: Metric) -> ScalarSelect[int]:
-    """Count no further than the metric's highest target."""
-    highest_target = max(rule.target for rule in BADGE_RULES.values() if rule.metric == metric)
-    rows = _METRIC_ROWS[metric].limit(highest_target).subquery()
-    return select(func.count()).select_from(rows).scalar_subquery()
-
-
-_METRIC_VALUES = {metric: _build_metric_value(metric) for metric in Metric}
+async def _measure_metrics(
+    session: AsyncSession, user_id: UUID, metrics: Collection[Metric]
+) -> dict[str, int]:
+    copies = select().select_from(Copy).where(Copy.owner_id == user_id, COPY_IS_OWNED)
+    entries = (
+        select()
+        .outerjoin_from(XpEntry, GameSet)
+        .where(XpEntry.user_id == user_id)
+        .where(XpEntry.cause.in_([XpCause.SCAN, XpCause.SALE, XpCause.SET]))
+    )
+    values: dict[str, int] = {}
+    for rows, aggregates in ((copies, _COPY_METRICS), (entries, _LEDGER_METRICS)):
+        columns = [value.label(name.value) for name, value in aggregates.items() if name in metrics]
+        if columns:
+            values |= (await session.execute(rows.add_columns(*columns))).one()._asdict()
+    return values
 
 
 async def award_badges(
@@ -76,11 +87,8 @@ async def award_badges(
     }
     if not open_rules:
         return
-    metrics = sorted({rule.metric for rule in open_rules.values()})
-    result = await session.execute(
-        select(*(_METRIC_VALUES[metric] for metric in metrics)), {"user_id": progress.user_id}
-    )
-    progress.metrics = progress.metrics | dict(zip(metrics, result.one(), strict=True))
+    metrics = {rule.metric for rule in open_rules.values()}
+    progress.metrics = progress.metrics | await _measure_metrics(session, progress.user_id, metrics)
     for code, rule in open_rules.items():
         if progress.metrics[rule.metric] >= rule.target:
             session.add(Badge(owner_id=progress.user_id, code=code, earned_at=now))

@@ -3,11 +3,11 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, select
-from sqlalchemy.orm import aliased
 
 from vitrine.models.accounts import UserBlock
 from vitrine.models.listings import LISTING_IS_ACTIVE, Listing
 from vitrine.models.progress import SetMember
+from vitrine.progress.ownership import IS_SLOT_VARIANT, Variant, build_has_rows
 
 
 def build_is_offered_to(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
@@ -29,15 +29,13 @@ def build_is_offered_to(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElem
 
 def select_slot_listings(user_id: UUID) -> Select[UUID, int]:
     """Return the game id and price of the offers for any variant of the row's `SetMember`."""
-    variant = aliased(SetMember)
     return (
         select(Listing.game_id, Listing.price)
-        .join(variant, variant.game_id == Listing.game_id)
-        .where(variant.set_id == SetMember.set_id, variant.work_id == SetMember.work_id)
-        .where(build_is_offered_to(user_id))
+        .join_from(Variant, Listing, Listing.game_id == Variant.game_id)
+        .where(IS_SLOT_VARIANT, build_is_offered_to(user_id))
         .correlate(SetMember)
     )
 
 
 def build_slot_is_for_sale(user_id: UUID) -> ColumnElement[bool]:
-    return select_slot_listings(user_id).exists()
+    return build_has_rows(select_slot_listings(user_id))

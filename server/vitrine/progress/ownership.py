@@ -1,6 +1,7 @@
 """What counts as owned, and the stored count of owned games per user and set."""
 
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, delete, exists, func, literal, select, tuple_
@@ -15,16 +16,22 @@ from vitrine.progress.rules import COMPLETE_PERCENTAGE
 # A box or a manual without its cartridge or disc does not count.
 COPY_IS_OWNED = and_(Copy.removed_at.is_(None), Copy.has_media)
 
+# The language variants of the enclosing statement's `SetMember`, itself included.
+Variant = aliased(SetMember, name="variant")
+IS_SLOT_VARIANT = and_(Variant.set_id == SetMember.set_id, Variant.work_id == SetMember.work_id)
+
+
+def build_has_rows(statement: Select[*tuple[Any, ...]]) -> ColumnElement[bool]:
+    """Like EXISTS, but always run per row: PostgreSQL may answer EXISTS by hashing every set."""
+    return statement.with_only_columns(func.count()).scalar_subquery() > 0
+
 
 def build_slot_is_owned(user_id: UUID) -> ColumnElement[bool]:
     """Return the condition that the user owns any language variant of the row's `SetMember`."""
-    variant = aliased(SetMember)
-    return exists().where(
-        variant.set_id == SetMember.set_id,
-        variant.work_id == SetMember.work_id,
-        Copy.game_id == variant.game_id,
-        Copy.owner_id == user_id,
-        COPY_IS_OWNED,
+    return build_has_rows(
+        select(Copy.id)
+        .join_from(Variant, Copy, Copy.game_id == Variant.game_id)
+        .where(IS_SLOT_VARIANT, Copy.owner_id == user_id, COPY_IS_OWNED)
     )
 
 
