@@ -1,4 +1,4 @@
-// Turns a game's price history into the points of one condition's chart.
+// Chooses the condition that stands for a game, and turns its price history into chart points.
 import dayjs from "dayjs";
 
 import type { ChartPoint } from "./chartPoints";
@@ -7,8 +7,15 @@ import { formatIsoDate } from "./dates";
 import type { Condition } from "@/constants/conditions";
 
 const MAX_SLOPE_DAY_COUNT = 14;
+const MAIN_CONDITION_ORDER = ["cib", "loose", "new"] as const;
 
-type PricePoint = { date: string } & Record<Condition, number | null>;
+type Prices = Record<Condition, number | null>;
+type PricePoint = Prices & { date: string };
+
+/** Returns undefined for a game without any price. */
+export function findMainCondition(prices: Prices): Condition | undefined {
+  return MAIN_CONDITION_ORDER.find((condition) => prices[condition] !== null);
+}
 
 /** A price holds until the next point, so a change after a long gap is drawn as a step. */
 export function buildPricePoints(history: PricePoint[], condition: Condition): ChartPoint[] {

@@ -10,9 +10,8 @@ import type { QueryState } from "../ui/QueryView";
 import type { Schemas } from "@/api/types";
 import type { Condition } from "@/constants/conditions";
 import { useFormat } from "@/locales/useFormat";
-import { buildPricePoints } from "@/utils/priceHistory";
+import { buildPricePoints, findMainCondition } from "@/utils/priceHistory";
 
-const DEFAULT_CONDITION_ORDER = ["cib", "loose", "new"] as const;
 const CHART_SKELETON_HEIGHT = 126;
 
 type HistoryQuery = QueryState<Schemas["PriceHistoryResponse"]>;
@@ -90,8 +89,7 @@ interface GamePriceCardProps {
 export function GamePriceCard({ prices, history, onShowSales }: GamePriceCardProps) {
   const { t } = useTranslation();
   const [chosenCondition, setChosenCondition] = useState<Condition>();
-  const condition =
-    chosenCondition ?? DEFAULT_CONDITION_ORDER.find((name) => prices[name] !== null);
+  const condition = chosenCondition ?? findMainCondition(prices);
   const details = condition && prices[`${condition}Details`];
 
   return (

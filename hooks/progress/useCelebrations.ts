@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import type { Schemas } from "@/api/types";
 import { api } from "@/stores/api";
 
-export const CELEBRATION_DURATION_MS = 4000;
+const CELEBRATION_DURATION_MS = 4000;
 
 export function useCelebrations(): Schemas["CelebrationResponse"][] {
   const { data } = api.useQuery("get", "/progress/celebrations");

@@ -29,8 +29,8 @@ export const progress = {
       games_1000: "1 000 jeux",
       first_scan: "1er scan",
       scans_50: "Œil de lynx",
-      consoles_5: "Multi-console",
-      all_regions: "Globe-trotteur",
+      consoles_5: "Éclectique",
+      all_regions: "Voyageur",
       japanese_10: "Import JAP",
       complete_25: "Puriste",
       first_sealed: "Sous blister",
@@ -109,7 +109,8 @@ export const progress = {
       missing: "Il ne vous manque rien",
       for_sale: "Aucun jeu manquant en vente",
     },
-    forSaleEmptyMessage: "Ajoutez-les à vos envies : vous serez prévenu dès la première annonce.",
+    forSaleEmptyMessage:
+      "Ajoutez-les à vos envies : Vitrine vous prévient dès la première annonce.",
   },
   celebrations: {
     level: "Niveau {{level}} atteint !",
@@ -130,17 +131,18 @@ export const progress = {
     undo: "Annuler",
     setCriteria: "Fixer un prix",
     remove: "Retirer de mes envies",
-    explanation: "Vous êtes prévenu dès qu’une annonce correspond.",
+    explanation: "Vitrine vous prévient dès qu’une annonce correspond.",
     maxPrice: "Prix maximum",
     maxPriceHint: "Hors livraison",
     condition: "État",
     anyCondition: "Tous",
+    estimate: "cote {{price}}",
     maxPriceTag: "Max. {{price}}",
     offer_one: "En vente à {{price}}",
     offer_other: "{{count}} annonces dès {{price}}",
     offline: "Hors ligne : les annonces peuvent avoir changé.",
     emptyTitle: "Aucune envie pour l’instant",
-    emptyMessage: "Touchez le cœur d’un jeu : vous serez prévenu dès qu’il est mis en vente.",
+    emptyMessage: "Touchez le cœur d’un jeu : Vitrine vous prévient dès qu’il est mis en vente.",
     search: "Chercher un jeu",
   },
   prices: {
@@ -181,9 +183,9 @@ export const progress = {
     mostValuable: "Vos plus belles pièces",
     spares: "Vos doublons",
     sparesValue_one:
-      "Vendre <orange>{{count}} doublon</orange> rapporterait <green>{{value}}</green> à la cote.",
+      "Vendu à la cote, votre <orange>doublon</orange> vous rapporterait <green>{{value}}</green>.",
     sparesValue_other:
-      "Vendre <orange>{{count}} doublons</orange> rapporterait <green>{{value}}</green> à la cote.",
+      "Vendus à la cote, vos <orange>{{count}} doublons</orange> vous rapporteraient <green>{{value}}</green>.",
     sparesUnpriced_one: "Vous avez <orange>{{count}} doublon</orange>, sans cote pour l’instant.",
     sparesUnpriced_other:
       "Vous avez <orange>{{count}} doublons</orange>, sans cote pour l’instant.",

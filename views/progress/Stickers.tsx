@@ -48,9 +48,9 @@ export function LevelSticker({ level }: { level: number }) {
       justifyContent="center"
       rotate="-6deg"
       borderRadius={17}
-      backgroundColor="$surface"
+      backgroundColor="$white"
     >
-      <Text variant="subtitle" maxFontSizeMultiplier={1}>
+      <Text variant="subtitle" color="$black" maxFontSizeMultiplier={1}>
         {level}
       </Text>
     </YStack>

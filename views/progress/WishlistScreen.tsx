@@ -22,6 +22,8 @@ import type { ScreenProps } from "@/constants/routes";
 import { useWishActions, useWishlist } from "@/hooks/progress/useWishlist";
 import { useFormat } from "@/locales/useFormat";
 import { useIsOnline } from "@/stores/connection";
+import { findMainCondition } from "@/utils/priceHistory";
+import { joinDetails } from "@/utils/text";
 
 type Wish = Schemas["WishlistItemResponse"];
 
@@ -50,6 +52,7 @@ function WishTags({ wish: { offer, condition, maxPrice, ownedCount } }: { wish: 
 
 export function WishlistScreen({ navigation }: ScreenProps<"Wishlist">) {
   const { t } = useTranslation();
+  const { formatPrice } = useFormat();
   const isOnline = useIsOnline();
   const wishlist = useWishlist();
   const { saveWish, removeWish } = useWishActions();
@@ -69,12 +72,16 @@ export function WishlistScreen({ navigation }: ScreenProps<"Wishlist">) {
 
   function renderWish(wish: Wish) {
     const { game, offer } = wish;
+    const condition = wish.condition ?? findMainCondition(game.prices);
+    const price = condition && game.prices[condition];
+    const estimate = price && t("progress.wishlist.estimate", { price: formatPrice(price) });
     const route = offer && isOnline ? "GameListings" : "GameDetail";
     return (
       <XStack alignItems="center" paddingRight={12}>
         <YStack flex={1}>
           <GameRow
             game={game}
+            subtitle={joinDetails(game.consoleShortName, game.region, estimate)}
             tags={<WishTags wish={wish} />}
             trailing={null}
             onPress={() => navigation.navigate(route, { gameId: game.id })}

@@ -30,7 +30,7 @@ function XpEntryRow({ entry }: { entry: Schemas["XpEntryResponse"] }) {
       subtitle={joinDetails(subject && cause, formatDay(entry.createdAt))}
       leading={<IconCircle {...CAUSE_ART[entry.cause]} />}
       trailing={
-        <Text bold numeric color="$gain">
+        <Text bold color="$gain">
           {t("progress.xp.gain", { amount: entry.amount })}
         </Text>
       }
