@@ -1,11 +1,11 @@
 import { expect, getDemoUser, readData, test } from "./support";
-import { createCollector } from "./support/progress";
+import { createSeriesOwner } from "./support/progress";
 
 test("acceptance check 11: the third game of a set shows 100% and grants 100 XP", async ({
   app,
   page,
 }) => {
-  const { user, gameSet, missingGames } = await createCollector(2);
+  const { user, gameSet, missingGames } = await createSeriesOwner(2);
   await app.signIn(user);
   await app.open(`sets/${gameSet.id}`);
   await expect(page.getByText("2 sur 3")).toBeVisible();
@@ -23,7 +23,7 @@ test("acceptance check 11: the third game of a set shows 100% and grants 100 XP"
 });
 
 test("a celebration is reported as seen once it is shown", async ({ app, page }) => {
-  const { user } = await createCollector(1);
+  const { user } = await createSeriesOwner(1);
   await app.signIn(user);
 
   await app.open("progress");
@@ -33,7 +33,7 @@ test("a celebration is reported as seen once it is shown", async ({ app, page })
 });
 
 test("a wish and its maximum price are readable after an offline start", async ({ app, page }) => {
-  const { user, missingGames } = await createCollector(0);
+  const { user, missingGames } = await createSeriesOwner(0);
   const game = missingGames[0]!;
   await app.signIn(user);
   await app.open(`games/${game.id}`);

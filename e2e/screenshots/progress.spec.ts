@@ -1,5 +1,5 @@
 import { readData, type TestUser } from "../support";
-import { createCollector, findSet } from "../support/progress";
+import { createSeriesOwner, findSet } from "../support/progress";
 import { defineScreenshots } from "../support/screenshots";
 
 async function getSetPath(user: TestUser, kind: "series" | "full_set") {
@@ -40,7 +40,7 @@ defineScreenshots("progress", [
   },
   {
     name: "celebration",
-    user: async () => (await createCollector(3)).user,
+    user: async () => (await createSeriesOwner(3)).user,
     path: async (user) => `sets/${(await findSet(user, "completed")).id}`,
     states: ["data"],
     arrange: ({ page }) => page.clock.install(),

@@ -1,4 +1,5 @@
 // A new user who owns part of a three-game series of the demo catalog.
+import { addCopy } from "./copies";
 import { createUser, type TestUser } from "./users";
 
 import { readData } from "@/api/client";
@@ -12,13 +13,10 @@ export async function findSet(user: TestUser, status: Schemas["SetStatus"]) {
   return items[0]!;
 }
 
-export async function createCollector(ownedCount: number) {
+export async function createSeriesOwner(ownedCount: number) {
   const user = await createUser();
   const gameSet = await findSet(user, "not_started");
   const games = gameSet.previewGames.map(({ game }) => game);
-  const parts = { hasBox: true, hasManual: true, hasMedia: true };
-  for (const { id: gameId } of games.slice(0, ownedCount)) {
-    await user.api.POST("/copies", { body: { gameId, condition: "cib", region: "PAL", ...parts } });
-  }
+  for (const game of games.slice(0, ownedCount)) await addCopy(user, { gameId: game.id });
   return { user, gameSet, missingGames: games.slice(ownedCount) };
 }
