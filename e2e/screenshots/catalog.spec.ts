@@ -1,4 +1,4 @@
-import { createUser, readData, type TestUser } from "../support";
+import { createUser, readData, type AppDriver, type TestUser } from "../support";
 import { defineScreenshots } from "../support/screenshots";
 
 async function findGamePath(user: TestUser, q: string) {
@@ -14,10 +14,22 @@ async function createGamePath(user: TestUser) {
   return `games/${game.id}`;
 }
 
+async function syncCollection(app: AppDriver) {
+  await app.open("search?query=super metroid pal");
+  await app.page.getByText("×1").first().waitFor();
+}
+
 const findOwnedGamePath = (user: TestUser) => findGamePath(user, "super metroid pal");
 
 defineScreenshots("catalog", [
   { name: "search", path: "search?query=zelda", empty: { path: "search?query=zorglub" } },
+  {
+    name: "search-cached",
+    path: "search?query=zelda",
+    arrange: syncCollection,
+    states: ["offline"],
+  },
+  { name: "game-cached", path: findOwnedGamePath, arrange: syncCollection, states: ["offline"] },
   { name: "search-start", path: "search", states: ["data"] },
   {
     name: "search-barcode",
@@ -36,10 +48,11 @@ defineScreenshots("catalog", [
     name: "game-sections",
     path: findOwnedGamePath,
     states: ["data"],
-    act: ({ page, text }) =>
-      page
-        .getByText(text.catalog.game.otherReleases)
-        .evaluate((heading) => heading.scrollIntoView()),
+    async act({ page, text }) {
+      await page.getByText(text.progress.sets.gameSection, { exact: true }).waitFor();
+      await page.getByText(text.catalog.game.otherReleases).hover();
+      await page.mouse.wheel(0, 2000);
+    },
   },
   {
     name: "game-barcode",

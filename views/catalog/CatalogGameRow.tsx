@@ -11,12 +11,17 @@ import { useFormat } from "@/locales/useFormat";
 import type { Game } from "@/sync/types";
 import { joinDetails } from "@/utils/text";
 
+// A longer name would push the region and the year to a second line.
+const MAX_CONSOLE_NAME_LENGTH = 15;
+
 export function CatalogGameRow({ game, onPress }: { game: Game; onPress: () => void }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const ownership = useOwnership(game);
   const condition = getMainCondition(game.prices);
   const price = game.prices[condition];
+  const consoleName =
+    game.console.length > MAX_CONSOLE_NAME_LENGTH ? game.consoleShortName : game.console;
   const priceLabel =
     price === null ? undefined : (
       <YStack alignItems="flex-end">
@@ -30,7 +35,7 @@ export function CatalogGameRow({ game, onPress }: { game: Game; onPress: () => v
   return (
     <GameRow
       game={game}
-      subtitle={joinDetails(game.console, game.region, game.releaseYear)}
+      subtitle={joinDetails(consoleName, game.region, game.releaseYear)}
       tags={<GameTags game={game} ownership={ownership} />}
       trailing={priceLabel}
       onPress={onPress}

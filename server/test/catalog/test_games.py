@@ -6,6 +6,12 @@ from vitrine.catalog.store import store_releases
 from vitrine.models.catalog import Region
 
 
+async def store_games(session, console_id, game_count):
+    releases = [Release(f"Game {index}", console_id, Region.PAL) for index in range(game_count)]
+    await store_releases(session, releases, START_TIME)
+    await session.commit()
+
+
 async def test_game_page_lists_the_other_releases_of_its_work(client, session):
     game = await create_game(session, "Starwing")
     await create_game(session, "Star Fox", region=Region.NTSC, work_id=game.work_id)
@@ -25,8 +31,7 @@ async def test_consoles_carry_their_aliases(client, session):
 
 
 async def test_downloads_count_the_games_of_consoles_that_have_some(client, session):
-    await create_game(session, "Starwing")
-    await create_game(session, "Pilotwings")
+    await store_games(session, "snes", 2)
 
     downloads = (await client.get("/consoles/downloads")).json()["items"]
 
@@ -35,9 +40,7 @@ async def test_downloads_count_the_games_of_consoles_that_have_some(client, sess
 
 async def test_download_pages_hold_each_game_once(client, session):
     game_count = DOWNLOAD_PAGE_SIZE + 1
-    releases = [Release(f"Game {index}", "gb", Region.PAL) for index in range(game_count)]
-    await store_releases(session, releases, START_TIME)
-    await session.commit()
+    await store_games(session, "gb", game_count)
 
     first_page = (await client.get("/consoles/gb/games")).json()
     params = {"cursor": first_page["nextCursor"]}

@@ -23,6 +23,7 @@ RELEASES = [
     Release("Megalit", "gb", Region.PAL),
     Release("Super Mario 64", "n64", Region.PAL),
     Release("Wii Sports", "wii", Region.PAL),
+    Release("Alice: Madness Returns", "ps3", Region.PAL),
     Release("Starwing", "snes", Region.PAL),
     Release("Rayman 2", "dreamcast", Region.PAL),
 ]
@@ -62,6 +63,8 @@ async def catalog(session):
         ("mraio", "Super Mario 64"),
         ("megaman x snes", "Mega Man X"),
         ("star wing", "Starwing"),
+        ("alice", "Alice: Madness Returns"),
+        ("ff7", "Final Fantasy VII"),
         ("wii sports", "Wii Sports"),
         ("ocarina of time pal", OCARINA),
         ("ファイナル", "Final Fantasy VII"),
@@ -99,7 +102,7 @@ async def test_response_says_whether_typos_were_corrected(client, catalog, query
     assert (await search_games(client, q=query))["isApproximate"] is expected
 
 
-@pytest.mark.parametrize("query", ["zzzzqq", "zz' | !mario:* & (\\", "%zz_\x00"])
+@pytest.mark.parametrize("query", ["zzzzqq", "zz' | !mario:* & (\\", "%zz_\x00", "?!"])
 async def test_text_that_matches_nothing_gives_an_empty_page(client, catalog, query):
     assert await search_field(client, "title", q=query) == []
 

@@ -84,10 +84,10 @@ async def attach_barcode(
 
 async def detach_barcode(session: AsyncSession, user_id: UUID, game_id: UUID, gtin: str) -> None:
     """Withdraw the user's own claim. A confirmed barcode stays."""
-    await _mark_game_changed(session, game_id)
-    await session.execute(
-        delete(BarcodeClaim).filter_by(gtin=gtin, game_id=game_id, user_id=user_id)
-    )
+    claim_key = {"gtin": gtin, "game_id": game_id, "user_id": user_id}
+    if await session.get(BarcodeClaim, claim_key):
+        await _mark_game_changed(session, game_id)
+        await session.execute(delete(BarcodeClaim).filter_by(**claim_key))
 
 
 async def confirm_barcode(session: AsyncSession, game_id: UUID, gtin: str) -> None:

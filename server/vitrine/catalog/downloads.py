@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.barcodes import add_own_barcodes
@@ -17,22 +17,18 @@ DOWNLOAD_PAGE_SIZE = 500
 AVERAGE_GAME_BYTES = 800
 
 
-async def list_downloads(session: AsyncSession, user_id: UUID) -> list[ConsoleDownloadResponse]:
-    rows = await session.execute(
-        select(Console.id, Console.name, func.count())
-        .join(Game)
-        .where(is_visible_to(user_id))
-        .group_by(Console.id)
-        .order_by(Console.sort_index)
+async def list_downloads(session: AsyncSession) -> list[ConsoleDownloadResponse]:
+    consoles = await session.scalars(
+        select(Console).where(Console.public_game_count > 0).order_by(Console.sort_index)
     )
     return [
         ConsoleDownloadResponse(
-            console_id=console_id,
-            name=name,
-            game_count=game_count,
-            estimated_bytes=game_count * AVERAGE_GAME_BYTES,
+            console_id=console.id,
+            name=console.name,
+            game_count=console.public_game_count,
+            estimated_bytes=console.public_game_count * AVERAGE_GAME_BYTES,
         )
-        for console_id, name, game_count in rows
+        for console in consoles
     ]
 
 

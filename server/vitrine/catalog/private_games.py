@@ -13,7 +13,12 @@ from vitrine.catalog.consoles import CONSOLES
 from vitrine.catalog.release import Release
 from vitrine.catalog.series import find_series_name
 from vitrine.catalog.service import is_visible_to
-from vitrine.catalog.store import load_console_merge, lock_catalog, store_words
+from vitrine.catalog.store import (
+    load_console_merge,
+    lock_catalog,
+    recount_public_games,
+    store_words,
+)
 from vitrine.catalog.text import build_search_keys, build_title_key
 from vitrine.core.errors import ConflictError, InvalidInputError, NotFoundError
 from vitrine.core.sql import match_any
@@ -82,6 +87,7 @@ async def approve_game(session: AsyncSession, game_id: UUID, now: datetime) -> G
         raise ConflictError("game_duplicate", f"game {game_id} duplicates game {duplicate_id}")
     game.status, game.updated_at = GameStatus.APPROVED, now
     await store_words(session, [game.title])
+    await recount_public_games(session, game.console_id)
     for gtin in set(await session.scalars(select(BarcodeClaim.gtin).filter_by(game_id=game_id))):
         await confirm_barcode(session, game_id, gtin)
     return game

@@ -92,9 +92,9 @@ async def list_consoles(_: CurrentUser, session: Session) -> ItemList[ConsoleRes
 
 @router.get("/consoles/downloads")
 async def list_console_downloads(
-    user: CurrentUser, session: Session
+    _: CurrentUser, session: Session
 ) -> ItemList[ConsoleDownloadResponse]:
-    return ItemList(items=await downloads.list_downloads(session, user.id))
+    return ItemList(items=await downloads.list_downloads(session))
 
 
 @router.get("/consoles/{console_id}/games")

@@ -4,7 +4,18 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, cast, func, or_, select, true
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    and_,
+    case,
+    cast,
+    false,
+    func,
+    or_,
+    select,
+    true,
+)
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,7 +27,7 @@ from vitrine.catalog.search_query import (
     list_required_words,
 )
 from vitrine.catalog.service import is_visible_to, list_games
-from vitrine.catalog.text import build_title_key
+from vitrine.catalog.text import build_title_key, split_words
 from vitrine.catalog.typos import find_corrections
 from vitrine.models.catalog import Game, Region
 
@@ -72,6 +83,8 @@ async def find_query_corrections(session: AsyncSession, text: str) -> Correction
 
 def build_search_filter(text: str, corrections: Corrections) -> ColumnElement[bool]:
     """Return the condition on `Game` that it matches `text`."""
+    if text.strip() and not split_words(text):
+        return false()
     return or_(*(_build_match(item, corrections) for item in interpret_query(text)))
 
 

@@ -23,17 +23,15 @@ class Interpretation:
 def interpret_query(text: str) -> list[Interpretation]:
     """Return the text as a title and, if it names a console or region, as a filtered title.
 
-    Both apply, because a console's name can be part of a title: "Wii Sports", "Mario Kart DS".
-    A bare console name lists that console's games.
+    Both apply, because a console's name can be part of a title: "Wii Sports", "Alice".
     """
     words = tuple(split_words(text)[:MAX_QUERY_WORDS])
     region = next((_REGION_BY_WORD[word] for word in words if word in _REGION_BY_WORD), None)
     other_words = tuple(word for word in words if word not in _REGION_BY_WORD)
     console_id, title_words = _extract_console(other_words)
-    if not console_id and not region:
-        return [Interpretation(words)]
-    filtered_title = Interpretation(title_words, console_id, region)
-    return [Interpretation(words), filtered_title] if title_words else [filtered_title]
+    if console_id or (region and title_words):
+        return [Interpretation(words), Interpretation(title_words, console_id, region)]
+    return [Interpretation(words)]
 
 
 def _extract_console(words: tuple[str, ...]) -> tuple[str | None, tuple[str, ...]]:

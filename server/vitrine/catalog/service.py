@@ -3,8 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, func, literal, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.prices import build_game_prices
@@ -22,11 +21,6 @@ MAX_OTHER_RELEASES = 20
 def is_visible_to(user_id: UUID) -> ColumnElement[bool]:
     """Return the condition that a game is public or is the user's own private game."""
     return or_(Game.status == GameStatus.APPROVED, Game.creator_id == user_id)
-
-
-def bind_ids(ids: Collection[UUID]) -> ColumnElement[bool]:
-    """Bind `ids` as one array, since a statement takes at most 65,535 parameters."""
-    return any_(literal(list(ids), ARRAY(Uuid)))
 
 
 async def get_games(session: AsyncSession, game_ids: Collection[UUID]) -> dict[UUID, GameResponse]:

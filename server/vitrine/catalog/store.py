@@ -8,7 +8,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Text, column, func, literal, select
+from sqlalchemy import Text, column, func, literal, select, update
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -72,6 +72,7 @@ async def store_releases(
         for start in range(0, len(changed_games), _ROWS_PER_STATEMENT):
             games = changed_games[start : start + _ROWS_PER_STATEMENT]
             await _write_games(session, console_id, games, now)
+        await recount_public_games(session, console_id)
         created_count = len(merge.games) - len(previous_states)
         result.created_count += created_count
         result.updated_count += len(changed_games) - created_count
@@ -81,6 +82,15 @@ async def store_releases(
 async def lock_catalog(session: AsyncSession) -> None:
     """Serialize bulk writers, and those that look for a duplicate before they publish."""
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("catalog"))))
+
+
+async def recount_public_games(session: AsyncSession, console_id: str) -> None:
+    count = select(func.count()).where(
+        Game.console_id == console_id, Game.status == GameStatus.APPROVED
+    )
+    await session.execute(
+        update(Console).filter_by(id=console_id).values(public_game_count=count.scalar_subquery())
+    )
 
 
 async def store_words(session: AsyncSession, titles: Iterable[str]) -> None:

@@ -15,6 +15,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vitrine.catalog.store import recount_public_games
 from vitrine.catalog.text import build_search_keys, build_title_key
 from vitrine.core.errors import ConflictError, InvalidInputError, NotFoundError
 from vitrine.models.base import Base
@@ -63,6 +64,8 @@ async def merge_games(
     await session.delete(duplicate)
     session.add(GameRedirect(merged_id=duplicate_id, game_id=target_id))
     await session.flush()
+    if duplicate.status == GameStatus.APPROVED:
+        await recount_public_games(session, duplicate.console_id)
     for owner_id in sorted(set(owner_ids)):
         await record_changed_copies(session, owner_id, [target_id], now)
 

@@ -42,6 +42,7 @@ class Console(Base):
     kind: Mapped[ConsoleKind] = mapped_column(server_default=ConsoleKind.CONSOLE.value)
     # Position in pickers; the consoles that are collected most come first.
     sort_index: Mapped[int] = mapped_column(server_default="0")
+    public_game_count: Mapped[int] = mapped_column(server_default="0")
 
 
 class Game(Base):

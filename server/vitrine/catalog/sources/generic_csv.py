@@ -77,4 +77,5 @@ def _build_release(row: dict[str, str]) -> Release:
         series_name=row.get("series") or None,
         work_key=row.get("work") or None,
         is_download_only=is_download_only,
+        is_sold_in_france=region_name == Region.PAL,
     )

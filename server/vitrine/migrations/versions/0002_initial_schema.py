@@ -39,6 +39,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("sort_index", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("public_game_count", sa.Integer(), server_default="0", nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("consoles_pkey")),
     )
     op.create_table(
