@@ -17,7 +17,7 @@ from test.fakes.payment import create_fake_payment_gateway
 from vitrine.accounts.access_tokens import issue_access_token
 from vitrine.core.database import get_engine_url
 from vitrine.core.settings import DatabaseSettings
-from vitrine.gateways import Gateways
+from vitrine.gateways import Gateways, create_gateways
 from vitrine.gateways.identity import create_identity_gateway
 from vitrine.gateways.storage import DiskStorageGateway
 from vitrine.main import create_app
@@ -84,11 +84,19 @@ def gateways(settings, clock, inbox, payment_gateway, identity_gateway):
     return Gateways(clock, storage, inbox, identity_gateway, payment_gateway)
 
 
+@pytest.fixture(scope="session")
+def shared_app(database_url):
+    """Built once, because FastAPI takes longer to prepare the routes than most tests to run."""
+    settings = DevSettings(_env_file=None, database_url=database_url)
+    return create_app(settings, create_gateways(settings))
+
+
 @pytest.fixture
-async def app(settings, gateways):
-    app = create_app(settings, gateways)
-    async with app.router.lifespan_context(app):
-        yield app
+async def app(shared_app, settings, gateways):
+    shared_app.state.settings = settings
+    shared_app.state.gateways = gateways
+    async with shared_app.router.lifespan_context(shared_app):
+        yield shared_app
 
 
 @pytest.fixture

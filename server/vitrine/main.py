@@ -52,12 +52,13 @@ ROUTERS: list[APIRouter] = [
 ]
 
 
-def create_app(settings: ServerSettings, gateways: Gateways) -> FastAPI:
-    @asynccontextmanager
-    async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-        async with open_context(settings, gateways) as app.state.context:
-            yield
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    async with open_context(app.state.settings, app.state.gateways) as app.state.context:
+        yield
 
+
+def create_app(settings: ServerSettings, gateways: Gateways) -> FastAPI:
     app = FastAPI(
         title="Vitrine",
         lifespan=lifespan,
@@ -66,6 +67,8 @@ def create_app(settings: ServerSettings, gateways: Gateways) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
+    app.state.settings = settings
+    app.state.gateways = gateways
     for router in ROUTERS:
         app.include_router(router)
     add_error_handlers(app)
