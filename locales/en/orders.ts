@@ -121,9 +121,11 @@ export const orders: Translation<typeof french> = {
     awaitingPayment: "Awaiting payment",
     payBy: "Reserved until {{time}}",
     shipping: "Shipping",
+    afterPayment: "After payment",
+    afterDelivery: "To confirm when the parcel arrives",
     buyer: {
       shipTitle: "{{name}} is packing the parcel",
-      shipBy: "Refunded automatically unless it ships by {{date}}",
+      shipBy: "Ships by {{date}}, or you are refunded",
     },
     seller: { shipTitle: "Ship to {{name}}", shipBy: "By {{date}}" },
     track: "Track the parcel",

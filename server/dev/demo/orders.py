@@ -20,6 +20,7 @@ from vitrine.models.notifications import Notification, QueuedMail
 from vitrine.models.orders import (
     CancellationReason,
     Carrier,
+    Dispute,
     DisputeOutcome,
     DisputeReason,
     Order,
@@ -168,6 +169,9 @@ async def advance_demo_order(session: AsyncSession, order: Order, status: OrderS
         return
 
     await disputes.open_buyer_dispute(session, order, order.buyer_id, COMPLAINT, received_at)
+    await session.execute(
+        update(Dispute).where(Dispute.order_id == order.id).values(photo_urls=order.photo_urls)
+    )
     if status == OrderStatus.REFUNDED:
         ruled_at = received_at + timedelta(days=4)
         moderator_id = get_demo_user_id(MODERATOR_NAME)

@@ -25,7 +25,7 @@ export function DisputeCard({ dispute }: { dispute: Schemas["DisputeResponse"] }
       {dispute.outcome ? (
         <Notice
           tone="blue"
-          icon="scale-outline"
+          icon="shield-checkmark-outline"
           title={t(`orders.dispute.rulings.${getRulingKey(dispute)}`)}
           message={dispute.explanation ?? t("orders.dispute.noExplanation")}
         />

@@ -54,11 +54,9 @@ function StepRow({ step, isLast }: { step: TimelineStep; isLast: boolean }) {
           {title}
         </Text>
         <XStack flexWrap="wrap" columnGap={6}>
-          {detail ? (
-            <Text variant="secondary" flexShrink={1}>
-              {detail}
-            </Text>
-          ) : null}
+          <Text variant="secondary" flexShrink={1}>
+            {detail}
+          </Text>
           {trackingUrl ? (
             <TextLink
               label={t("orders.timeline.track")}

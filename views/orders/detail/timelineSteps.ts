@@ -8,7 +8,7 @@ import { joinDetails } from "@/utils/text";
 export interface TimelineStep {
   state: "done" | "current" | "upcoming" | "stopped";
   title: string;
-  detail?: string;
+  detail: string;
   trackingUrl?: string | null;
 }
 
@@ -65,7 +65,11 @@ const buildShippingStep: StepBuilder = (order, { t, format, otherPartyName: name
     };
   }
   if (order.status !== "pending_payment") return null;
-  return { state: "upcoming", title: t("orders.timeline.shipping") };
+  return {
+    state: "upcoming",
+    title: t("orders.timeline.shipping"),
+    detail: t("orders.timeline.afterPayment"),
+  };
 };
 
 const buildReceiptStep: StepBuilder = (order, { t, format }) => {
@@ -78,7 +82,11 @@ const buildReceiptStep: StepBuilder = (order, { t, format }) => {
     return { state: "current", title: t("orders.timeline.awaitingReceipt"), detail };
   }
   if (isClosed(order) || order.status === "disputed") return null;
-  return { state: "upcoming", title: t("orders.timeline.receipt") };
+  return {
+    state: "upcoming",
+    title: t("orders.timeline.receipt"),
+    detail: t("orders.timeline.afterDelivery"),
+  };
 };
 
 const buildDisputeStep: StepBuilder = ({ dispute }, { t, format }) => {
@@ -131,7 +139,8 @@ const buildRatingStep: StepBuilder = (order, { t, format, otherPartyName: name }
   if (order.actions.includes("rate")) {
     return { state: "current", title, detail: t("orders.timeline.rateNow", { name }) };
   }
-  if (order.role === "moderator" || order.completedAt || isClosed(order)) return null;
+  if (order.role === "moderator" || order.dispute || order.completedAt || isClosed(order))
+    return null;
   return { state: "upcoming", title, detail: t("orders.timeline.rateLater", { name }) };
 };
 
