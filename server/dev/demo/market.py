@@ -79,7 +79,7 @@ async def _choose_games(session: AsyncSession, random: Random) -> list[PricedGam
     games = [(game, console, estimate) for game, console, estimate in result]
     pal_games = {row[0].title: row for row in games if row[0].region == Region.PAL}
     featured = [pal_games[title] for title in FEATURED_PRICE_RATIOS]
-    # Two featured games are listed twice, so that their page has offers to compare.
+    # Two featured games are also listed loose, so that their page has offers to compare.
     repeated = [pal_games["Super Metroid"], pal_games["Final Fantasy VII"]]
     others = [row for row in games if row[0].title not in FEATURED_PRICE_RATIOS]
     other_count = LISTING_COUNT - len(featured) - len(repeated)
@@ -90,9 +90,12 @@ async def _add_listing(
     session: AsyncSession, random: Random, priced_game: PricedGame, index: int, created_at: datetime
 ) -> Listing:
     game, _, estimate = priced_game
-    seller_name = "camille" if game.title == CAMILLE_TITLE else random.choice(SELLER_NAMES)
+    next_seller_name = SELLER_NAMES[index % len(SELLER_NAMES)]
+    seller_name = "camille" if game.title == CAMILLE_TITLE else next_seller_name
     if index < len(FEATURED_PRICE_RATIOS):
         condition, price_ratio = Condition.CIB, FEATURED_PRICE_RATIOS[game.title]
+    elif game.title in FEATURED_PRICE_RATIOS:
+        condition, price_ratio = Condition.LOOSE, 0.93
     else:
         condition = random.choices(list(Condition), weights=(40, 52, 8))[0]
         price_ratio = random.uniform(0.82, 1.15)

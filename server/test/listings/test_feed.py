@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from test.builders import save_row
 from test.builders.accounts import create_user
 from test.builders.catalog import create_game
 from test.builders.collection import create_copy
@@ -9,7 +10,8 @@ from test.builders.listings import create_block, create_listing
 from test.builders.progress import create_series, create_wish, own_games
 from test.builders.valuation import create_estimate
 from test.fakes.clock import START_TIME
-from vitrine.models.catalog import Region
+from vitrine.listings.jobs import copy_game_columns
+from vitrine.models.catalog import CatalogWord, Region
 from vitrine.models.listings import ListingStatus
 from vitrine.models.valuation import Condition
 
@@ -71,6 +73,24 @@ async def test_paging_returns_each_listing_once_when_sort_values_tie(client, ses
 
     returned_ids = [item["id"] for item in first_page["items"] + other_items]
     assert sorted(returned_ids) == sorted(str(listing.id) for listing in listings)
+
+
+async def test_search_corrects_a_typo(client, session):
+    await create_listing(session)
+    await save_row(session, CatalogWord(word="metroid"))
+
+    assert await list_titles(client, q="metriod") == ["Super Metroid"]
+
+
+async def test_search_finds_a_renamed_game_after_the_job(client, context, session):
+    game = await create_game(session)
+    await create_listing(session, game=game)
+    game.search_keys = ["samus"]
+    await session.commit()
+
+    await copy_game_columns(context)
+
+    assert await list_titles(client, q="samus") == ["Super Metroid"]
 
 
 async def test_feed_holds_only_active_listings(client, session):

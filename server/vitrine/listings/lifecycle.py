@@ -26,6 +26,7 @@ def build_listing(copy: Copy, game: Game, now: datetime) -> Listing:
         copy_id=copy.id,
         game_id=game.id,
         console_id=game.console_id,
+        search_keys=game.search_keys,
         condition=copy.condition,
         has_box=copy.has_box,
         has_manual=copy.has_manual,

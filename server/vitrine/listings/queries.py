@@ -4,10 +4,10 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, func, or_, select, true
+from sqlalchemy import ColumnElement, Row, Select, and_, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vitrine.accounts.blocks import has_block_between
+from vitrine.accounts.blocks import has_block_between, has_blocked
 from vitrine.catalog.service import get_games
 from vitrine.core.errors import NotFoundError
 from vitrine.core.pagination import PageRequest, fetch_page
@@ -59,7 +59,12 @@ def select_listings(caller_id: UUID) -> Select[*tuple[Any, ...]]:
 
 
 def is_offered_to(caller_id: UUID) -> ColumnElement[bool]:
-    return ~has_block_between(caller_id, Listing.seller_id) & LISTING_IS_ACTIVE
+    # As two conditions the blocks become anti-joins; one NOT (a OR b) misleads the planner.
+    return and_(
+        LISTING_IS_ACTIVE,
+        ~has_blocked(caller_id, Listing.seller_id),
+        ~has_blocked(Listing.seller_id, caller_id),
+    )
 
 
 async def build_responses(

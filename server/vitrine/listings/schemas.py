@@ -5,7 +5,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, computed_field
+from pydantic import AfterValidator, Field, StringConstraints, computed_field
 
 from vitrine.catalog.schemas import GameResponse
 from vitrine.catalog.search import MAX_QUERY_LENGTH
@@ -25,7 +25,11 @@ Price = Annotated[int, Field(ge=MIN_PRICE, le=MAX_PRICE)]
 PriceBound = Annotated[int, Field(ge=0, le=MAX_PRICE)]
 ShippingCost = Annotated[int, Field(ge=0, le=MAX_SHIPPING_COST)]
 Description = Annotated[str, StringConstraints(strip_whitespace=True, max_length=1000)]
-PhotoUrls = Annotated[list[str], Field(min_length=1, max_length=6)]
+PhotoUrls = Annotated[
+    list[str],
+    Field(min_length=1, max_length=6),
+    AfterValidator(lambda urls: list(dict.fromkeys(urls))),
+]
 
 
 class CreateListingRequest(ApiModel):

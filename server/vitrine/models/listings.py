@@ -34,6 +34,9 @@ class Listing(ItemDescription, Base):
         Index(None, "seller_id", "created_at", "id"),
         Index(None, "created_at", "id", postgresql_where=LISTING_IS_ACTIVE),
         Index(None, "price", "id", postgresql_where=LISTING_IS_ACTIVE),
+        Index(
+            "listings_search_index", text("array_to_tsvector(search_keys)"), postgresql_using="gin"
+        ),
         Index(None, "console_id", "created_at", "id"),
         Index(None, "console_id", "price", "id", postgresql_where=LISTING_IS_ACTIVE),
     )
@@ -42,8 +45,9 @@ class Listing(ItemDescription, Base):
     seller_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     copy_id: Mapped[UUID] = mapped_column(ForeignKey("copies.id", ondelete="CASCADE"), index=True)
     game_id: Mapped[UUID] = mapped_column(ForeignKey("games.id"), index=True)
-    # The game's console, repeated so that one index both filters and sorts the feed.
+    # Copied from the game, so that the feed filters, searches and sorts without a join.
     console_id: Mapped[str] = mapped_column(ForeignKey("consoles.id"))
+    search_keys: Mapped[list[str]] = mapped_column(server_default="{}")
     price: Mapped[int]
     shipping_cost: Mapped[int]
     description: Mapped[str] = mapped_column(server_default="")

@@ -972,6 +972,7 @@ def upgrade() -> None:
         sa.Column("copy_id", sa.Uuid(), nullable=False),
         sa.Column("game_id", sa.Uuid(), nullable=False),
         sa.Column("console_id", sa.Text(), nullable=False),
+        sa.Column("search_keys", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
         sa.Column("price", sa.Integer(), nullable=False),
         sa.Column("shipping_cost", sa.Integer(), nullable=False),
         sa.Column("description", sa.Text(), server_default="", nullable=False),
@@ -1069,6 +1070,13 @@ def upgrade() -> None:
         ["price", "id"],
         unique=False,
         postgresql_where=sa.text("listings.status = 'active'"),
+    )
+    op.create_index(
+        "listings_search_index",
+        "listings",
+        [sa.literal_column("array_to_tsvector(search_keys)")],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_index(
         op.f("listings_seller_id_created_at_id_index"),
