@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 from random import Random
 from uuid import UUID
 
+from PIL import ImageOps
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -34,6 +35,7 @@ GAME_COUNTS = {
 DUPLICATE_SHARE = 0.06
 FOREIGN_RELEASE_SHARE = 0.3
 PHOTO_SIDE = 560
+TABLE_COLOR = "#c9a27a"
 HISTORY_DAY_COUNT = 364
 
 # Camille's latest additions, newest first, so that the first screen shows familiar games.
@@ -123,7 +125,9 @@ async def _add_duplicate_photos(
     )
     for copy, game, console in {row.Game.id: row for row in rows}.values():
         cover = paint_cover(game.id, game.title, console.id, console.name, PHOTO_SIDE)
-        copy.photo_urls = [write_image(storage, cover)]
+        framed_cover = ImageOps.expand(cover, PHOTO_SIDE // 10, TABLE_COLOR)
+        photo = ImageOps.pad(framed_cover, (PHOTO_SIDE, PHOTO_SIDE), color=TABLE_COLOR)
+        copy.photo_urls = [write_image(storage, photo)]
         session.add(MediaFile(url=copy.photo_urls[0], owner_id=owner_id, created_at=now))
 
 

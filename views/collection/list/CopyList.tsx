@@ -59,7 +59,7 @@ export function CopyList({ copies, onRefresh }: CopyListProps) {
         header={
           <>
             {/* Search results take the card's place, so that they show above the keyboard. */}
-            {filters.text === "" && <ValueCard copies={copies} />}
+            {filters.text === "" && <ValueCard ownedCopies={copies} />}
             <SyncStatus copies={copies} />
             {filters.text === "" && <SavedLookupList />}
             <FilterBar copies={copies} filters={filters} onChange={setFilters} />

@@ -30,10 +30,10 @@ export function ShelfTile({ copy, duplicateCount, ...pressProps }: CopyItemProps
       <Text variant="caption" bold numberOfLines={2} textAlign="center">
         {copy.game.title}
       </Text>
-      <Text variant="caption" color="$textSecondary" textAlign="center">
-        {copy.value === null ? t("common.noPrice") : formatPrice(copy.value)}
-      </Text>
-      <XStack flexWrap="wrap" justifyContent="center" gap={4} marginTop={3}>
+      <XStack flexWrap="wrap" alignItems="center" justifyContent="center" gap={4} minHeight={20}>
+        <Text variant="caption" color="$textSecondary" textAlign="center">
+          {copy.value === null ? t("common.noPrice") : formatPrice(copy.value)}
+        </Text>
         <DuplicateTag count={duplicateCount} />
         <StatusTag copy={copy} />
       </XStack>

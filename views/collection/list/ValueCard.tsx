@@ -24,14 +24,15 @@ export function EmptyValueCard() {
   );
 }
 
-/** The total is summed on the device, so that it includes the copies that are still queued. */
-export function ValueCard({ copies }: { copies: OwnedCopy[] }) {
+/** The total is summed on the device, so that it includes pending adds, but not refused ones. */
+export function ValueCard({ ownedCopies }: { ownedCopies: OwnedCopy[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
   const getGameCountLabel = useGameCountLabel();
   const valuation = useValuation();
-  const totalValue = useMemo(() => sumValues(copies), [copies]);
+  const copies = ownedCopies.filter((copy) => !copy.queuedAdd?.failure);
+  const totalValue = sumValues(copies);
   const points = useMemo(
     () =>
       valuation?.snapshots.map(({ date, totalValue: value }) => ({
