@@ -87,15 +87,18 @@ test("a response lost after the commit makes no second copy", async ({ app, page
   const user = await createUser();
   await app.signIn(user);
   await app.open(`copy-form?gameId=${(await findAcceptanceGame(user)).id}`);
-  await page.route(
-    `${API_URL}/copies`,
-    (route) => route.fetch().then(() => route.abort("connectionreset")),
-    { times: 1 },
-  );
+  await page.route(`${API_URL}/copies`, async (route) => {
+    await route.fetch();
+    await route.abort("connectionreset");
+  });
   await pressButton(page, "Ajouter à ma collection");
+  await page.getByRole("link", { name: "Réessayer" }).waitFor();
+  expect(await listCopies(user)).toHaveLength(1);
 
-  await page.getByRole("link", { name: "Réessayer" }).click();
+  await page.unroute(`${API_URL}/copies`);
+  await app.open("collection");
 
+  await expect(page.getByRole("button", { name: /Crash Bandicoot/ })).toHaveCount(1);
   await expect(page.getByText("En attente", { exact: true })).toBeHidden();
   expect(await listCopies(user)).toHaveLength(1);
 });

@@ -34,9 +34,12 @@ def is_changed_between(
     change_id: QueryableAttribute[int], previous: Checkpoint, current: Checkpoint
 ) -> ColumnElement[bool]:
     """Match every row committed between the checkpoints, and none committed before `previous`."""
-    # Inlined bounds let the planner see that the range is narrow, and use the index.
-    start, end = (
-        literal(checkpoint.next_id, BigInteger, literal_execute=True)
-        for checkpoint in (previous, current)
+    return or_(
+        and_(change_id >= _inline(previous.next_id), change_id < _inline(current.next_id)),
+        *(change_id == _inline(running_id) for running_id in previous.running_ids),
     )
-    return or_(and_(change_id >= start, change_id < end), change_id.in_(previous.running_ids))
+
+
+def _inline(transaction_id: int) -> ColumnElement[int]:
+    """With a parameter, a prepared plan cannot see that few rows match, and scans the table."""
+    return literal(transaction_id, BigInteger, literal_execute=True)
