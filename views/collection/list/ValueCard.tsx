@@ -1,6 +1,5 @@
 // The collection's total, its change over 30 days and its chart. The figures open the portfolio.
 import { useNavigation } from "@react-navigation/native";
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGameCountLabel } from "../useGameCountLabel";
@@ -33,14 +32,10 @@ export function ValueCard({ ownedCopies }: { ownedCopies: OwnedCopy[] }) {
   const valuation = useValuation();
   const copies = ownedCopies.filter((copy) => !copy.queuedAdd?.failure);
   const totalValue = sumValues(copies);
-  const points = useMemo(
-    () =>
-      valuation?.snapshots.map(({ date, totalValue: value }) => ({
-        date,
-        value: date === valuation.summary.date ? totalValue : value,
-      })),
-    [valuation, totalValue],
-  );
+  const points = valuation?.snapshots.map(({ date, totalValue: value }) => ({
+    date,
+    value: date === valuation.summary.date ? totalValue : value,
+  }));
 
   return (
     <Card gap={4} paddingTop={14} paddingBottom={14}>
