@@ -1,6 +1,7 @@
 // Parameters of the scans screens.
 export type ScansRoutes = {
   ScanBatch: undefined;
+  BoxPhotoOffer: { scanId: string; photoUri: string };
 };
 
 export type ScanTabParams = undefined;

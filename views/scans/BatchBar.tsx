@@ -1,0 +1,70 @@
+// Over the camera in batch mode: what the last scan gave, and the way to the review.
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { BatchEntryRow } from "./BatchEntryRow";
+
+import { Button, Row, Spinner, Tag, TextLink, YStack } from "@/components/ui";
+import { useScanBatch, type useBatchScanner } from "@/hooks/scans/useScanBatch";
+
+type BatchScanner = ReturnType<typeof useBatchScanner>;
+
+function LastScan({ scanner }: { scanner: BatchScanner }) {
+  const { t } = useTranslation();
+  const { feedback } = scanner;
+  const spinner = scanner.isPending && <Spinner />;
+  if (!feedback)
+    return <Row icon="layers-outline" title={t("scans.batch.start")} trailing={spinner} />;
+  if (feedback.outcome === "unrecognized") {
+    return (
+      <Row
+        icon="help-circle-outline"
+        title={t("scans.result.unrecognizedTitle")}
+        trailing={spinner}
+      />
+    );
+  }
+  return (
+    <BatchEntryRow entry={feedback.entry} trailing={spinner}>
+      {feedback.outcome === "repeated" && (
+        <>
+          <Tag tone="blue" label={t("scans.batch.repeated")} />
+          <TextLink
+            label={t("scans.batch.addAgain")}
+            onPress={() => scanner.addEntry(feedback.entry)}
+          />
+        </>
+      )}
+    </BatchEntryRow>
+  );
+}
+
+export function BatchBar({
+  scanner,
+  isBatchMode,
+}: {
+  scanner: BatchScanner;
+  isBatchMode: boolean;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const entryCount = useScanBatch().entries.length;
+
+  function openReview() {
+    scanner.clearFeedback();
+    navigation.navigate("ScanBatch");
+  }
+
+  return (
+    <YStack gap={8}>
+      {isBatchMode && (
+        <YStack aria-live="polite" borderRadius="$card" backgroundColor="$surface">
+          <LastScan scanner={scanner} />
+        </YStack>
+      )}
+      {entryCount > 0 && (
+        <Button label={t("scans.batch.review", { count: entryCount })} onPress={openReview} />
+      )}
+    </YStack>
+  );
+}

@@ -1,0 +1,75 @@
+// After a failed scan: the user names the game and offers the photo as a reference image.
+import { Image } from "expo-image";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { GamePickerSheet } from "./GamePickerSheet";
+
+import { GameRow } from "@/components/GameRow";
+import { Button, Card, ErrorNotice, Row, RowGroup, Screen, Text } from "@/components/ui";
+import type { ScreenProps } from "@/constants/routes";
+import { useBoxPhotoOffer } from "@/hooks/scans/useBoxPhotoOffer";
+import { showToast } from "@/stores/toast";
+import type { Game } from "@/sync/types";
+
+export function BoxPhotoOfferScreen({ route, navigation }: ScreenProps<"BoxPhotoOffer">) {
+  const { t } = useTranslation();
+  const { scanId, photoUri } = route.params;
+  const offer = useBoxPhotoOffer();
+  const [game, setGame] = useState<Game | null>(null);
+  const [isPicking, setIsPicking] = useState(false);
+  const openPicker = () => setIsPicking(true);
+
+  function sendOffer(gameId: string) {
+    offer.mutate(
+      { params: { path: { scan_id: scanId } }, body: { gameId } },
+      {
+        onSuccess() {
+          showToast(t("scans.offer.sent"));
+          navigation.replace("GameDetail", { gameId });
+        },
+      },
+    );
+  }
+
+  return (
+    <Screen
+      title={t("scans.offer.title")}
+      footer={
+        <Button
+          label={t("scans.offer.submit")}
+          disabled={!game}
+          isLoading={offer.isPending}
+          onPress={() => game && sendOffer(game.id)}
+        />
+      }
+    >
+      <ErrorNotice error={offer.error} />
+      <Card gap={6}>
+        <Image
+          source={photoUri}
+          accessibilityLabel={t("scans.camera.scannedPhoto")}
+          contentFit="contain"
+          style={styles.photo}
+        />
+        <Text variant="heading" role="heading">
+          {t("scans.offer.heading")}
+        </Text>
+        <Text color="$textSecondary">{t("scans.offer.message")}</Text>
+      </Card>
+      <RowGroup>
+        {game ? (
+          <GameRow game={game} onPress={openPicker} />
+        ) : (
+          <Row icon="search" title={t("scans.offer.chooseGame")} onPress={openPicker} />
+        )}
+      </RowGroup>
+      <GamePickerSheet isOpen={isPicking} onPick={setGame} onClose={() => setIsPicking(false)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { aspectRatio: 1.15, marginBottom: 10, borderRadius: 12, backgroundColor: "black" },
+});

@@ -1,0 +1,92 @@
+// The frame that shows where to hold the box, with a hint. After a capture it holds the photo.
+import { Image } from "expo-image";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Icon, Text, XStack, YStack, useColors } from "@/components/ui";
+import type { ScanInput, ScanMode } from "@/hooks/scans/useScan";
+import { useIsOnline } from "@/stores/connection";
+
+// Of the window's height: what stays visible above the result panel.
+const RESULT_HEIGHT_RATIO = 0.28;
+const MAX_HEIGHTS = { photo: 400, barcode: 170 };
+const OFFLINE_HINTS = {
+  photo: "scans.camera.offlinePhoto",
+  barcode: "scans.camera.offlineBarcode",
+} as const;
+
+interface FramingGuideProps {
+  mode: ScanMode;
+  shownInput: ScanInput | undefined;
+}
+
+export function FramingGuide({ mode, shownInput }: FramingGuideProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isOnline = useIsOnline();
+  const windowHeight = useWindowDimensions().height;
+  const photo = shownInput?.kind === "photo" ? shownInput.photo : null;
+  const maxHeight = Math.min(
+    MAX_HEIGHTS[mode],
+    shownInput ? windowHeight * RESULT_HEIGHT_RATIO : Infinity,
+  );
+
+  return (
+    <YStack
+      flex={1}
+      alignItems="center"
+      justifyContent={shownInput ? "flex-start" : "center"}
+      gap={16}
+      paddingHorizontal={40}
+      paddingTop={4}
+    >
+      <View style={[styles.frame, { maxHeight, borderColor: colors.white }]}>
+        {photo && (
+          <Image
+            source={photo.uri}
+            accessibilityLabel={t("scans.camera.scannedPhoto")}
+            contentFit="contain"
+            style={[styles.photo, { backgroundColor: colors.black }]}
+          />
+        )}
+        {mode === "barcode" && <View style={[styles.line, { backgroundColor: colors.accent }]} />}
+      </View>
+      {!shownInput && (
+        <XStack
+          alignItems="center"
+          gap={8}
+          marginHorizontal={-24}
+          paddingHorizontal={14}
+          paddingVertical={8}
+          borderRadius="$control"
+          backgroundColor="$scrim"
+        >
+          {!isOnline && <Icon name="cloud-offline-outline" size={18} color="white" />}
+          <Text
+            color="$white"
+            fontSize={14}
+            flexShrink={1}
+            textAlign={isOnline ? "center" : "left"}
+          >
+            {t(isOnline ? `scans.camera.hints.${mode}` : OFFLINE_HINTS[mode])}
+          </Text>
+        </XStack>
+      )}
+    </YStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    width: "100%",
+    maxWidth: 400,
+    justifyContent: "center",
+    borderWidth: 3,
+    borderRadius: 22,
+    // Dims the picture around the frame, which keeps the white controls legible.
+    boxShadow: "0 0 0 1000px rgba(0, 0, 0, 0.35)",
+  },
+  photo: { flex: 1, borderRadius: 19 },
+  line: { height: 2, marginHorizontal: 22, borderRadius: 1 },
+});

@@ -1,0 +1,74 @@
+// The sheet that holds a scan's result. It is not modal: the camera keeps working above it.
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Animated, BackHandler, ScrollView, StyleSheet, View } from "react-native";
+import Reanimated, { SlideInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SheetHandle, useDragToDismiss, YStack } from "@/components/ui";
+import { CARD_GAP, PAGE_MARGIN, TRANSITION_DURATION_MS } from "@/tamagui.config";
+
+// Keeps the camera's top bar, and its close button, uncovered.
+const TOP_BAR_HEIGHT = 68;
+
+interface ResultPanelProps {
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+export function ResultPanel({ onDismiss, children }: ResultPanelProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { offset, panHandlers } = useDragToDismiss(onDismiss);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onDismiss();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onDismiss]),
+  );
+
+  return (
+    <Reanimated.View
+      entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
+      style={[styles.frame, { top: insets.top + TOP_BAR_HEIGHT }]}
+    >
+      <Animated.View style={[styles.sheet, { transform: [{ translateY: offset }] }]}>
+        <YStack
+          role="region"
+          aria-label={t("scans.result.label")}
+          aria-live="polite"
+          flexShrink={1}
+          paddingBottom={Math.max(insets.bottom - 6, CARD_GAP)}
+          borderTopLeftRadius="$sheet"
+          borderTopRightRadius="$sheet"
+          backgroundColor="$surface"
+        >
+          <View {...panHandlers} hitSlop={12}>
+            <SheetHandle />
+          </View>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </YStack>
+      </Animated.View>
+    </Reanimated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    left: 0,
+    justifyContent: "flex-end",
+    pointerEvents: "box-none",
+  },
+  sheet: { flexShrink: 1 },
+  content: { gap: CARD_GAP, paddingHorizontal: PAGE_MARGIN, paddingTop: 6 },
+});

@@ -1,0 +1,187 @@
+// Reviews a scan batch, then adds all of its ticked games in one condition.
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { BatchEntryRow } from "./BatchEntryRow";
+import { BatchSummary } from "./BatchSummary";
+import { GamePickerSheet } from "./GamePickerSheet";
+
+import { ShelfIllustration } from "@/components/ShelfIllustration";
+import {
+  Button,
+  EmptyState,
+  Icon,
+  IconButton,
+  ItemList,
+  Notice,
+  Screen,
+  TextLink,
+  Touchable,
+} from "@/components/ui";
+import type { Condition } from "@/constants/conditions";
+import { useDevice } from "@/device/context";
+import { useAddCopies } from "@/hooks/collection/useCopyMutations";
+import { useOwnershipLookup } from "@/hooks/collection/useOwnedCopies";
+import { useScanBatch } from "@/hooks/scans/useScanBatch";
+import { useOpenTab } from "@/hooks/useOpenTab";
+import { requestConfirmation } from "@/stores/confirmation";
+import type { BatchEntry } from "@/stores/scanBatch";
+import { showErrorToast, showToast } from "@/stores/toast";
+import type { Game } from "@/sync/types";
+
+type IdentifiedEntry = BatchEntry & { game: Game };
+
+function isIdentified(entry: BatchEntry): entry is IdentifiedEntry {
+  return entry.game !== null;
+}
+
+/** Only a barcode that found no game is attached to the one that the user picked. */
+function getBarcodeToAttach({ barcode, suggestions }: BatchEntry): string | undefined {
+  return barcode && suggestions.length === 0 ? barcode : undefined;
+}
+
+export function ScanBatchScreen() {
+  const { t } = useTranslation();
+  const { playHaptic } = useDevice();
+  const openTab = useOpenTab();
+  const { entries, updateEntry, removeEntries } = useScanBatch();
+  const getOwnership = useOwnershipLookup();
+  const addCopies = useAddCopies();
+  const [condition, setCondition] = useState<Condition>("cib");
+  const [editedEntry, setEditedEntry] = useState<BatchEntry | null>(null);
+
+  const isOwned = (entry: IdentifiedEntry) => getOwnership(entry.game).ownedCount > 0;
+  const isIncluded = (entry: IdentifiedEntry) => entry.isIncluded ?? !isOwned(entry);
+  const identifiedEntries = entries.filter(isIdentified);
+  const includedEntries = identifiedEntries.filter(isIncluded);
+  const ownedCount = identifiedEntries.filter(isOwned).length;
+  const count = includedEntries.length;
+
+  function addIncludedGames() {
+    const newCopies = includedEntries.map((entry) => ({
+      game: entry.game,
+      fields: { condition },
+      barcode: getBarcodeToAttach(entry),
+    }));
+    addCopies.mutate(newCopies, {
+      onError: showErrorToast,
+      onSuccess() {
+        // The entries that are still to identify stay for later.
+        removeEntries(identifiedEntries.map((entry) => entry.id));
+        playHaptic("success");
+        showToast(t("scans.batch.added", { count }));
+        openTab({ screen: "CollectionTab" });
+      },
+    });
+  }
+
+  async function clearBatch() {
+    const isConfirmed = await requestConfirmation({
+      title: t("scans.batch.clearTitle"),
+      message: t("scans.batch.clearMessage"),
+      confirmLabel: t("scans.batch.clear"),
+      isDestructive: true,
+    });
+    if (isConfirmed) removeEntries(entries.map((entry) => entry.id));
+  }
+
+  function renderEntry(entry: BatchEntry) {
+    const editEntry = () => setEditedEntry(entry);
+    if (!isIdentified(entry)) {
+      const identifyButton = (
+        <Button
+          size="small"
+          variant="secondary"
+          label={t("scans.batch.identify")}
+          onPress={editEntry}
+        />
+      );
+      return (
+        <BatchEntryRow entry={entry} trailing={identifyButton}>
+          <TextLink label={t("scans.batch.remove")} onPress={() => removeEntries([entry.id])} />
+        </BatchEntryRow>
+      );
+    }
+    const isChecked = isIncluded(entry);
+    const checkbox = (
+      <Touchable
+        role="checkbox"
+        aria-label={t("scans.batch.include", { title: entry.game.title })}
+        aria-checked={isChecked}
+        padding={8}
+        onPress={() => updateEntry(entry.id, { isIncluded: !isChecked })}
+      >
+        <Icon
+          name={isChecked ? "checkmark-circle" : "ellipse-outline"}
+          size={28}
+          color={isChecked ? "gain" : "textSecondary"}
+        />
+      </Touchable>
+    );
+    return (
+      <BatchEntryRow entry={entry} trailing={checkbox}>
+        <TextLink label={t("scans.change")} onPress={editEntry} />
+      </BatchEntryRow>
+    );
+  }
+
+  if (entries.length === 0) {
+    return (
+      <Screen title={t("scans.batch.title")}>
+        <EmptyState
+          illustration={<ShelfIllustration />}
+          title={t("scans.batch.emptyTitle")}
+          message={t("scans.batch.emptyMessage")}
+          action={{
+            icon: "scan-outline",
+            label: t("common.tabs.ScanTab"),
+            onPress: () => openTab({ screen: "ScanTab" }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t("scans.batch.title")}
+      isScrollable={false}
+      actions={
+        <IconButton icon="trash-outline" label={t("scans.batch.clear")} onPress={clearBatch} />
+      }
+      footer={
+        <Button
+          label={count > 0 ? t("scans.batch.add", { count }) : t("scans.batch.addNone")}
+          disabled={count === 0}
+          isLoading={addCopies.isPending}
+          onPress={addIncludedGames}
+        />
+      }
+    >
+      <ItemList
+        items={entries}
+        getKey={(entry) => entry.id}
+        renderItem={renderEntry}
+        header={
+          <>
+            <BatchSummary
+              games={includedEntries.map((entry) => entry.game)}
+              condition={condition}
+              onChangeCondition={setCondition}
+            />
+            {ownedCount > 0 && (
+              <Notice message={t("scans.batch.ownedNotice", { count: ownedCount })} />
+            )}
+          </>
+        }
+      />
+      <GamePickerSheet
+        isOpen={editedEntry !== null}
+        suggestions={editedEntry?.suggestions}
+        onPick={(game) =>
+          editedEntry && updateEntry(editedEntry.id, { game, isIncluded: undefined })
+        }
+        onClose={() => setEditedEntry(null)}
+      />
+    </Screen>
+  );
+}
