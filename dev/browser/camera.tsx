@@ -23,6 +23,11 @@ export function showBarcode(barcode: string): void {
   dispatchEvent(new CustomEvent("dev-barcode", { detail: barcode }));
 }
 
+// Browser tests put a photo in front of the camera with this event.
+globalThis.addEventListener?.("dev-photo", (event) =>
+  useCameraScene.setState({ photoUri: (event as CustomEvent<string>).detail }),
+);
+
 export function setCameraPermission(permission: CameraPermission): void {
   localStorage.setItem(PERMISSION_KEY, permission);
 }

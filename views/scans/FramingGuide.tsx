@@ -40,7 +40,9 @@ export function FramingGuide({ mode, shownInput }: FramingGuideProps) {
       paddingHorizontal={40}
       paddingTop={4}
     >
-      <View style={[styles.frame, { maxHeight, borderColor: colors.white }]}>
+      <View
+        style={[styles.frame, photo && styles.photoFrame, { maxHeight, borderColor: colors.white }]}
+      >
         {photo && (
           <Image
             source={photo.uri}
@@ -87,6 +89,7 @@ const styles = StyleSheet.create({
     // Dims the picture around the frame, which keeps the white controls legible.
     boxShadow: "0 0 0 1000px rgba(0, 0, 0, 0.35)",
   },
+  photoFrame: { boxShadow: "0 0 0 1000px #1C1713" },
   photo: { flex: 1, borderRadius: 19 },
   line: { height: 2, marginHorizontal: 22, borderRadius: 1 },
 });

@@ -1,12 +1,14 @@
-// The sheet that holds a scan's result. It is not modal: the camera keeps working above it.
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, type ReactNode } from "react";
+// The sheet that holds a scan's result. It replaces the tab bar; the camera works above it.
+import type { BottomTabNavigationProp } from "@react-navigation/bottom-tabs";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useLayoutEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, BackHandler, ScrollView, StyleSheet, View } from "react-native";
 import Reanimated, { SlideInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SheetHandle, useDragToDismiss, YStack } from "@/components/ui";
+import type { TabRoutes } from "@/constants/routes";
 import { CARD_GAP, PAGE_MARGIN, TRANSITION_DURATION_MS } from "@/tamagui.config";
 
 // Keeps the camera's top bar, and its close button, uncovered.
@@ -21,6 +23,12 @@ export function ResultPanel({ onDismiss, children }: ResultPanelProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { offset, panHandlers } = useDragToDismiss(onDismiss);
+  const navigation = useNavigation<BottomTabNavigationProp<TabRoutes>>();
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ tabBarStyle: { display: "none" } });
+    return () => navigation.setOptions({ tabBarStyle: undefined });
+  }, [navigation]);
 
   useFocusEffect(
     useCallback(() => {

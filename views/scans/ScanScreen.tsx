@@ -1,6 +1,6 @@
 // The Scanner tab: the camera, or why it is unavailable, under the result of the last scan.
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { BarcodeEntrySheet } from "./BarcodeEntrySheet";
 import { BatchBar } from "./BatchBar";
@@ -27,11 +27,6 @@ export function ScanScreen({ navigation }: ScreenProps<"ScanTab">) {
   const [isBatchMode, setIsBatchMode] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
   const input = scan.variables;
-
-  useEffect(() => {
-    // The result panel takes the place of the tab bar.
-    navigation.setOptions({ tabBarStyle: { display: input ? "none" : "flex" } });
-  }, [navigation, input]);
 
   function openSearch(barcode?: string) {
     scan.reset();

@@ -1,0 +1,75 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { ScanBatchScreen } from "./ScanBatchScreen";
+
+import { getScanBatchStore, type BatchEntry } from "@/stores/scanBatch";
+import { getOfflineData } from "@/sync/runtime";
+import type { Copy } from "@/sync/types";
+import { storeCollection } from "@/test/builders/collection";
+import { buildCopy } from "@/test/builders/copy";
+import { buildGame } from "@/test/builders/game";
+import { buildBatchEntry } from "@/test/builders/scan";
+import { renderScreen } from "@/test/render";
+
+const MANA = buildGame({ id: "game-2", workId: "work-2", title: "Secret of Mana" });
+const UNKNOWN_ENTRY = buildBatchEntry({ game: null, barcode: "02999999999991" });
+
+async function renderBatch(entries: BatchEntry[], copies: Copy[] = []) {
+  const profile = storeCollection(copies);
+  const batchStore = getScanBatchStore(profile.id);
+  batchStore.setState({ entries });
+  const api = { "GET /games": { items: [MANA], page: 1, hasMore: false } };
+  const { device } = await renderScreen(ScanBatchScreen, { profile, api });
+  const { store } = getOfflineData(profile.id, device.files).collection;
+  const listQueuedAdds = () => store.getState().ownedCopies.flatMap((copy) => copy.queuedAdd ?? []);
+  return { batchStore, listQueuedAdds };
+}
+
+async function addGames(label: string) {
+  await userEvent.press(screen.getByRole("button", { name: label }));
+  await screen.findByText(/à votre collection$/);
+}
+
+test("every game is added in the chosen condition", async () => {
+  const { listQueuedAdds } = await renderBatch([
+    buildBatchEntry(),
+    buildBatchEntry({ game: MANA }),
+  ]);
+
+  await userEvent.press(screen.getByRole("radio", { name: "Loose" }));
+  await addGames("Ajouter 2 jeux");
+
+  expect(listQueuedAdds().map((add) => add.fields.condition)).toEqual(["loose", "loose"]);
+});
+
+test("a game that is already owned is flagged and left unticked", async () => {
+  await renderBatch([buildBatchEntry()], [buildCopy()]);
+
+  expect(screen.getByText("Déjà possédé ×1")).toBeOnTheScreen();
+  expect(screen.getByRole("checkbox", { name: "Ajouter Super Metroid" })).not.toBeChecked();
+});
+
+test("an unknown barcode is attached to the game that the user picks", async () => {
+  const { listQueuedAdds } = await renderBatch([UNKNOWN_ENTRY]);
+
+  await userEvent.press(screen.getByRole("button", { name: "Identifier" }));
+  await userEvent.type(screen.getByLabelText("Titre du jeu"), "mana");
+  await userEvent.press(await screen.findByRole("button", { name: /Secret of Mana/ }));
+  await addGames("Ajouter 1 jeu");
+
+  expect(listQueuedAdds()).toMatchObject([{ game: MANA, barcode: UNKNOWN_ENTRY.barcode }]);
+});
+
+test("an unidentified scan stays in the batch after the others are added", async () => {
+  const { batchStore } = await renderBatch([buildBatchEntry(), UNKNOWN_ENTRY]);
+
+  await addGames("Ajouter 1 jeu");
+
+  expect(batchStore.getState().entries).toEqual([UNKNOWN_ENTRY]);
+});
+
+test("an empty batch says how to fill it", async () => {
+  await renderBatch([]);
+
+  expect(screen.getByText("Votre lot est vide")).toBeOnTheScreen();
+});
