@@ -1,3 +1,4 @@
+import { API_URL } from "../support";
 import { defineScreenshots, type ScreenshotSpec } from "../support/screenshots";
 
 const REPORT_PATH = "report/listing/00000000-0000-0000-0000-000000000000";
@@ -10,7 +11,7 @@ const moderatorSpecs: ScreenshotSpec[] = [
     empty: {
       async arrange({ page }) {
         const json = { items: [], nextCursor: null };
-        await page.route(/\/moderation\/reports\?/, (route) => route.fulfill({ json }));
+        await page.route(`${API_URL}/moderation/reports*`, (route) => route.fulfill({ json }));
       },
     },
   },

@@ -105,7 +105,7 @@ export const accounts: Translation<typeof french> = {
     signInSection: "Sign-in",
     privacySection: "Privacy",
     export: "Download my data",
-    exportHint: "Everything Vitrine knows about you, in one file",
+    exportHint: "A complete copy, in one file",
   },
   password: {
     change: "Change password",

@@ -6,7 +6,7 @@ export const moderation: Translation<typeof french> = {
   title: "Moderation",
   waiting_one: "{{count}} item is waiting",
   waiting_other: "{{count}} items are waiting",
-  principle: "Every decision is logged and explained to members.",
+  principle: "Every decision is logged and explained.",
   deletedAccount: "Deleted account",
   findGame: "Search for a game",
   noGameFound: "No game in the catalog matches.",
@@ -26,7 +26,7 @@ export const moderation: Translation<typeof french> = {
       hint: "Wrong condition, region or contents",
     },
     scam: { label: "Scam", hint: "Payment outside Vitrine, stolen photos" },
-    abuse: { label: "Abuse", hint: "Insults, harassment, offensive content" },
+    abuse: { label: "Abuse", hint: "Insults, harassment, threats" },
     other: { label: "Something else", hint: "Describe it below" },
   },
   report: {
@@ -86,14 +86,6 @@ export const moderation: Translation<typeof french> = {
   },
   disputes: {
     gameReturned: "Did the game go back to the seller?",
-    reasons: {
-      not_received: "Parcel not received",
-      not_as_described: "Not as described",
-      damaged: "Damaged in transit",
-      counterfeit: "Reproduction",
-      other: "Another problem",
-      chargeback: "Payment disputed",
-    },
     chargebacks: {
       open: "The bank is reviewing the chargeback. The money stays frozen until it answers.",
       won: "The bank rejected the chargeback.",
@@ -125,6 +117,8 @@ export const moderation: Translation<typeof french> = {
     unusualHint:
       "Sales of the last 90 days that are far from the price, or repeated between two members. Tap one to leave it out.",
     gameHint: "This game’s sales over 90 days. Tap one to leave it out of the price.",
+    outlier: "Odd price",
+    repeated: "Repeated",
     estimate: "worth {{price}}",
     emptyTitle: "No sale to review",
     emptyMessage: "Sales that were left out are in the decision log.",

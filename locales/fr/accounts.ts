@@ -94,7 +94,7 @@ export const accounts = {
     categories: {
       orders: { label: "Commandes", hint: "Paiements, envois, rappels et litiges" },
       messages: { label: "Messages", hint: "Quand un message reste non lu" },
-      wishlist: { label: "Envies", hint: "Quand un jeu que vous cherchez est en vente" },
+      wishlist: { label: "Envies", hint: "Quand une envie est mise en vente" },
     },
     required: "Les e-mails de sécurité et les décisions de la modération sont toujours envoyés.",
   },
@@ -103,7 +103,7 @@ export const accounts = {
     signInSection: "Connexion",
     privacySection: "Confidentialité",
     export: "Télécharger mes données",
-    exportHint: "Tout ce que Vitrine sait de vous, en un fichier",
+    exportHint: "Une copie complète, en un fichier",
   },
   password: {
     change: "Changer de mot de passe",
@@ -142,7 +142,7 @@ export const accounts = {
       title: "Vos commandes passées restent, sans votre nom",
       message: "Pour la comptabilité et pour l’autre membre, tout comme les étoiles données.",
     },
-    exportFirst: "Exporter ma collection avant",
+    exportFirst: "Exporter d’abord ma collection",
     blockedTitle_one: "Une commande est encore en cours",
     blockedTitle_other: "{{count}} commandes sont encore en cours",
     blockedMessage: "Vous pourrez supprimer votre compte une fois que tout sera réglé.",

@@ -3,7 +3,7 @@ export const moderation = {
   title: "Modération",
   waiting_one: "{{count}} dossier vous attend",
   waiting_other: "{{count}} dossiers vous attendent",
-  principle: "Chaque décision est consignée et expliquée aux membres.",
+  principle: "Chaque décision est consignée et expliquée.",
   deletedAccount: "Compte supprimé",
   findGame: "Chercher un jeu",
   noGameFound: "Aucun jeu du catalogue ne correspond.",
@@ -17,10 +17,10 @@ export const moderation = {
     photos: "Photos de boîtes",
   },
   categories: {
-    reproduction: { label: "Reproduction", hint: "Copie ou bootleg vendu comme original" },
+    reproduction: { label: "Reproduction", hint: "Une copie vendue pour un original" },
     wrong_description: { label: "Description trompeuse", hint: "Mauvais état, région ou contenu" },
     scam: { label: "Arnaque", hint: "Paiement hors Vitrine, photos volées" },
-    abuse: { label: "Propos déplacés", hint: "Insultes, harcèlement, contenu choquant" },
+    abuse: { label: "Propos déplacés", hint: "Insultes, harcèlement, menaces" },
     other: { label: "Autre chose", hint: "À décrire ci-dessous" },
   },
   report: {
@@ -80,14 +80,6 @@ export const moderation = {
   },
   disputes: {
     gameReturned: "Le jeu est-il revenu chez le vendeur ?",
-    reasons: {
-      not_received: "Colis non reçu",
-      not_as_described: "Non conforme à l’annonce",
-      damaged: "Abîmé pendant le transport",
-      counterfeit: "Reproduction",
-      other: "Autre problème",
-      chargeback: "Paiement contesté",
-    },
     chargebacks: {
       open: "La banque examine la contestation. L’argent reste gelé jusqu’à sa réponse.",
       won: "La banque a rejeté la contestation.",
@@ -119,6 +111,8 @@ export const moderation = {
     unusualHint:
       "Ventes des 90 derniers jours loin de la cote, ou répétées entre deux membres. Touchez-en une pour l’écarter.",
     gameHint: "Ventes de ce jeu depuis 90 jours. Touchez-en une pour l’écarter de la cote.",
+    outlier: "Prix anormal",
+    repeated: "Répétée",
     estimate: "cote {{price}}",
     emptyTitle: "Aucune vente à examiner",
     emptyMessage: "Les ventes déjà écartées sont dans le journal des décisions.",

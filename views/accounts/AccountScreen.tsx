@@ -42,7 +42,7 @@ export function AccountScreen({ navigation }: ScreenProps<"ProfileTab">) {
         summary={summary}
         onOpenPublicProfile={() => navigation.navigate("SellerProfile", { userId: profile.id })}
       />
-      {!profile.emailVerified && <VerificationNotice />}
+      {!profile.emailVerified && !profile.suspendedAt && <VerificationNotice />}
       {profile.role === "moderator" && !profile.suspendedAt && (
         <ModerationRow onPress={() => navigation.navigate("ModerationQueue")} />
       )}

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { Conversation } from "./Conversation";
 import type { DecisionPrompt } from "./DecisionSheet";
-import { EvidencePhotos } from "./EvidencePhotos";
 import { OrderEvidence } from "./OrderEvidence";
 import { ReviewQueue } from "./ReviewQueue";
 
 import type { Schemas } from "@/api/types";
+import { PhotoStrip } from "@/components/PhotoStrip";
 import { Card, Notice, SectionHeader, Text, YStack } from "@/components/ui";
 import { decideDispute } from "@/hooks/moderation/decisions";
 import { useDisputeMessages, useDisputeQueue } from "@/hooks/moderation/useQueues";
@@ -51,13 +51,13 @@ function DisputeCaseView({ order, dispute }: DisputeCase) {
     <>
       <Card gap={10}>
         <YStack>
-          <Text variant="heading">{t(`moderation.disputes.reasons.${dispute.reason}`)}</Text>
+          <Text variant="heading">{t(`orders.disputeReasons.${dispute.reason}`)}</Text>
           <Text variant="secondary">
             {joinDetails(order.buyer?.displayName, formatRelativeTime(dispute.createdAt))}
           </Text>
         </YStack>
         {dispute.description ? <Text>{dispute.description}</Text> : null}
-        <EvidencePhotos photoUrls={dispute.photoUrls} />
+        <PhotoStrip photoUrls={dispute.photoUrls} />
       </Card>
       {order.chargebackStatus && (
         <Notice

@@ -1,11 +1,10 @@
 // A listed or sold item as its seller described it: game, price, photos and text.
 import type { ReactNode } from "react";
 
-import { EvidencePhotos } from "./EvidencePhotos";
-
 import type { Schemas } from "@/api/types";
 import { ConditionTag } from "@/components/ConditionTag";
 import { GameRow } from "@/components/GameRow";
+import { PhotoStrip } from "@/components/PhotoStrip";
 import { RowGroup, Text, YStack } from "@/components/ui";
 import { ROW_PADDING } from "@/components/ui/Row";
 import { useFormat } from "@/locales/useFormat";
@@ -37,7 +36,7 @@ export function ItemEvidence({ item, price, tag }: ItemEvidenceProps) {
       />
       {(photoUrls.length > 0 || description !== "") && (
         <YStack gap={10} padding={ROW_PADDING}>
-          <EvidencePhotos photoUrls={photoUrls} />
+          <PhotoStrip photoUrls={photoUrls} />
           {description ? <Text color="$textSecondary">{description}</Text> : null}
         </YStack>
       )}

@@ -8,7 +8,17 @@ import { useDecisionPrompt } from "./useDecisionPrompt";
 import type { Schemas } from "@/api/types";
 import { ConditionTag } from "@/components/ConditionTag";
 import { GameRow } from "@/components/GameRow";
-import { EmptyState, PagedList, Pill, PillBar, Screen, Sheet, Text, YStack } from "@/components/ui";
+import {
+  EmptyState,
+  PagedList,
+  Pill,
+  PillBar,
+  Screen,
+  Sheet,
+  Tag,
+  Text,
+  YStack,
+} from "@/components/ui";
 import { excludeSale } from "@/hooks/moderation/decisions";
 import { useCountedSales } from "@/hooks/moderation/useQueues";
 import { useFormat } from "@/locales/useFormat";
@@ -89,7 +99,13 @@ function SaleRow({ sale, onPress }: { sale: Schemas["CountedSale"]; onPress: () 
     <GameRow
       game={sale.game}
       subtitle={joinDetails(parties.join(" → "), formatDay(sale.completedAt))}
-      tags={<ConditionTag condition={sale.condition} />}
+      tags={
+        <>
+          <ConditionTag condition={sale.condition} />
+          {sale.isOutlier && <Tag tone="red" label={t("moderation.sales.outlier")} />}
+          {sale.isRepeated && <Tag tone="orange" label={t("moderation.sales.repeated")} />}
+        </>
+      }
       onPress={onPress}
       trailing={
         <YStack alignItems="flex-end">

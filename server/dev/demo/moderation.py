@@ -26,7 +26,7 @@ from vitrine.orders.iban import encrypt_iban
 
 REPRODUCTION_REPORTS = {
     "yanis": "L’étiquette est trop brillante et il manque le numéro gravé. C’est une repro.",
-    "manon": "Les vis sont cruciformes sur la deuxième photo.",
+    "manon": "Le logo de l’éditeur est flou et les couleurs sont trop vives.",
 }
 # They alternate, from the reported buyer.
 SCAM_MESSAGES = [

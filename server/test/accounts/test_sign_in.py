@@ -4,6 +4,8 @@ import pytest
 
 from test.accounts.requests import get_profile, post_sign_in, post_sign_up
 from test.builders.accounts import create_user
+from vitrine.accounts.passwords import hash_password, verify_password
+from vitrine.flows import password_check
 
 
 async def test_sign_up_creates_an_unverified_profile_at_level_one(anonymous_client):
@@ -116,3 +118,16 @@ async def test_one_address_cannot_create_accounts_without_limit(anonymous_client
     await post_sign_up(anonymous_client)
 
     assert (await post_sign_up(anonymous_client, email="hugo@example.com")).status_code == 429
+
+
+async def test_password_replaced_during_the_check_does_not_sign_in(
+    anonymous_client, user, session, monkeypatch
+):
+    async def verify_during_reset(*arguments):
+        user.password_hash = await hash_password("majora's mask", 4)
+        await session.commit()
+        return await verify_password(*arguments)
+
+    monkeypatch.setattr(password_check, "verify_password", verify_during_reset)
+
+    assert (await post_sign_in(anonymous_client, user.email)).status_code == 401

@@ -1,8 +1,14 @@
 import pytest
 
+from test.builders import save_row
 from test.builders.catalog import create_game, create_private_game
 from test.builders.collection import create_copy
+from test.fakes.clock import START_TIME
 from test.moderation.requests import EXPLANATION, list_items, list_notification_titles
+from vitrine.catalog.cover_art.painter import paint_cover
+from vitrine.media.images import encode_jpeg
+from vitrine.media.jobs import purge_deleted_media
+from vitrine.models.scans import BoxPhotoOffer
 
 BARCODE = "2000000000015"
 APPROVAL = {"isApproved": True}
@@ -19,6 +25,21 @@ async def barcode_decision_path(client, session):
     game = await create_game(session)
     await client.post(f"/games/{game.id}/barcodes", json={"barcode": BARCODE})
     return f"/moderation/games/{game.id}/barcodes/{BARCODE}/decision"
+
+
+@pytest.fixture
+async def photo_offer(client, session, user):
+    game = await create_game(session)
+    photo = encode_jpeg(paint_cover(game.id, game.title, "snes", "Super Nintendo", 400), 400)
+    photo_url = (await client.post("/media", files={"file": photo})).json()["url"]
+    offer = BoxPhotoOffer(
+        user_id=user.id, game_id=game.id, photo_url=photo_url, created_at=START_TIME
+    )
+    return await save_row(session, offer)
+
+
+async def post_photo_decision(client, offer, body):
+    return await client.post(f"/moderation/photos/{offer.id}/decision", json=body)
 
 
 async def post_game_decision(client, game, body):
@@ -97,3 +118,22 @@ async def test_counter_counts_games_and_barcodes(
     counts = (await moderator_client.get("/moderation/counts")).json()
 
     assert (counts["games"], counts["barcodes"]) == (1, 1)
+
+
+async def test_approved_photo_stays_the_cover_after_its_author_leaves(
+    moderator_client, photo_offer, client, context
+):
+    await post_photo_decision(moderator_client, photo_offer, APPROVAL)
+
+    await client.delete("/me")
+    await purge_deleted_media(context)
+
+    cover_url = (await moderator_client.get(f"/games/{photo_offer.game_id}")).json()["coverUrl"]
+    assert cover_url.startswith("/media/")
+    assert (await moderator_client.get(cover_url)).status_code == 200
+
+
+async def test_author_is_told_of_a_rejected_photo(moderator_client, photo_offer, client):
+    await post_photo_decision(moderator_client, photo_offer, REJECTION)
+
+    assert await list_notification_titles(client) == ["Photo non retenue"]

@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.accounts.passwords import verify_password
@@ -29,6 +30,12 @@ async def authenticate_user(
     password_hash = user.password_hash if user else None
     if not await verify_password(password, password_hash, settings.bcrypt_cost):
         return None
+    # The password may have been replaced meanwhile. The lock makes a later reset end this login.
+    user = await session.scalar(
+        select(User)
+        .filter_by(email=email, password_hash=password_hash)
+        .with_for_update(key_share=True)
+    )
     await reset_rate_limit(session, limit, email)
     return user
 

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy import exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -22,7 +22,24 @@ from vitrine.valuation.copy_value import build_catalog_value
 from vitrine.valuation.estimates import recompute_estimates
 from vitrine.valuation.sales import SALES_WINDOW
 
-UNUSUAL_PRICE_FACTOR = 2
+OUTLIER_PRICE_FACTOR = 2
+
+_ESTIMATE = build_catalog_value(Order)
+_IS_OUTLIER = func.coalesce(
+    or_(
+        Order.amount >= _ESTIMATE * OUTLIER_PRICE_FACTOR,
+        Order.amount * OUTLIER_PRICE_FACTOR <= _ESTIMATE,
+    ),
+    False,
+)
+_OtherOrder = aliased(Order)
+_IS_REPEATED = exists().where(
+    _OtherOrder.game_id == Order.game_id,
+    _OtherOrder.id != Order.id,
+    _OtherOrder.status == OrderStatus.COMPLETED,
+    _OtherOrder.buyer_id.in_([Order.buyer_id, Order.seller_id]),
+    _OtherOrder.seller_id.in_([Order.buyer_id, Order.seller_id]),
+)
 
 
 async def list_sales(
@@ -30,11 +47,12 @@ async def list_sales(
 ) -> CursorPage[CountedSale]:
     """List the counted sales of `game_id`, or without it the unusual ones, newest first."""
     buyer, seller = aliased(User), aliased(User)
-    estimate = build_catalog_value(Order)
     statement = (
         select(
             Order.__table__,
-            estimate.label("estimate"),
+            _ESTIMATE.label("estimate"),
+            _IS_OUTLIER.label("is_outlier"),
+            _IS_REPEATED.label("is_repeated"),
             buyer.display_name.label("buyer_name"),
             seller.display_name.label("seller_name"),
         )
@@ -45,30 +63,13 @@ async def list_sales(
             Order.status == OrderStatus.COMPLETED,
             Order.completed_at > now - SALES_WINDOW,
             ~Order.excluded_from_valuation,
-            Order.game_id == game_id if game_id else _is_unusual(estimate),
+            Order.game_id == game_id if game_id else _IS_OUTLIER | _IS_REPEATED,
         )
     )
     rows, next_cursor = await fetch_page(session, statement, [Order.completed_at, Order.id], page)
     games = await get_games(session, {row.game_id for row in rows})
     items = [CountedSale(**row._asdict(), game=games[row.game_id]) for row in rows]
     return CursorPage(items=items, next_cursor=next_cursor)
-
-
-def _is_unusual(estimate: ColumnElement[int | None]) -> ColumnElement[bool]:
-    """Match a price far from the estimate, or two users who traded the same game again."""
-    other = aliased(Order)
-    parties = [Order.buyer_id, Order.seller_id]
-    return or_(
-        Order.amount >= estimate * UNUSUAL_PRICE_FACTOR,
-        Order.amount * UNUSUAL_PRICE_FACTOR <= estimate,
-        exists().where(
-            other.game_id == Order.game_id,
-            other.id != Order.id,
-            other.status == OrderStatus.COMPLETED,
-            other.buyer_id.in_(parties),
-            other.seller_id.in_(parties),
-        ),
-    )
 
 
 async def exclude_sale(

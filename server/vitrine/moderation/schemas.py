@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import StringConstraints, model_validator
+from pydantic import Field, StringConstraints, model_validator
 
 from vitrine.catalog.schemas import GameResponse
 from vitrine.core.schemas import ApiModel
@@ -133,6 +133,8 @@ class CountedSale(ApiModel):
     condition: Condition
     amount: int
     estimate: int | None
+    is_outlier: bool = Field(description="At least twice the estimate, or at most half of it")
+    is_repeated: bool = Field(description="The same two users traded this game another time")
     buyer_name: str | None
     seller_name: str | None
     completed_at: datetime
