@@ -2,13 +2,13 @@
 import { useTranslation } from "react-i18next";
 
 import { GameTags } from "./GameTags";
-import { getMainCondition } from "./mainCondition";
 
 import { GameRow } from "@/components/GameRow";
 import { Text, YStack } from "@/components/ui";
 import { useOwnership } from "@/hooks/collection/useOwnedCopies";
 import { useFormat } from "@/locales/useFormat";
 import type { Game } from "@/sync/types";
+import { findMainCondition } from "@/utils/priceHistory";
 import { joinDetails } from "@/utils/text";
 
 // A longer name would push the region and the year to a second line.
@@ -18,12 +18,12 @@ export function CatalogGameRow({ game, onPress }: { game: Game; onPress: () => v
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const ownership = useOwnership(game);
-  const condition = getMainCondition(game.prices);
-  const price = game.prices[condition];
+  const condition = findMainCondition(game.prices);
+  const price = condition ? game.prices[condition] : null;
   const consoleName =
     game.console.length > MAX_CONSOLE_NAME_LENGTH ? game.consoleShortName : game.console;
   const priceLabel =
-    price === null ? undefined : (
+    !condition || price === null ? undefined : (
       <YStack alignItems="flex-end">
         <Text bold numeric>
           {formatPrice(price)}

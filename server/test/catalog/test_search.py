@@ -60,6 +60,7 @@ async def catalog(session):
         ("final fantasy vii", "Final Fantasy VII"),
         ("rayman ii", "Rayman 2"),
         ("castelvania", "Castlevania"),
+        ("zelda oc", OCARINA),
         ("mraio", "Super Mario 64"),
         ("megaman x snes", "Mega Man X"),
         ("star wing", "Starwing"),

@@ -22,7 +22,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vitrine.catalog.schemas import GameSearchResponse
 from vitrine.catalog.search_query import (
     Interpretation,
-    build_tsquery,
+    build_tsqueries,
     interpret_query,
     list_required_words,
 )
@@ -112,8 +112,14 @@ def _build_match(interpretation: Interpretation, corrections: Corrections) -> Co
     condition = _build_filter(interpretation.console_id, interpretation.region)
     if not interpretation.words:
         return condition
-    tsquery = cast(build_tsquery(interpretation.words, corrections), TSQUERY)
-    return and_(condition, func.array_to_tsvector(Game.search_keys).bool_op("@@")(tsquery))
+    index_query, row_query = build_tsqueries(interpretation.words, corrections)
+    keys = func.array_to_tsvector(Game.search_keys)
+    return and_(
+        condition,
+        keys.bool_op("@@")(cast(index_query, TSQUERY)),
+        # The function behind `@@`: the planner cannot serve it from the index.
+        func.ts_match_vq(keys, cast(row_query, TSQUERY)) if row_query else true(),
+    )
 
 
 def _build_score(user_id: UUID, text: str, corrections: Corrections) -> SQLColumnExpression[int]:

@@ -9,6 +9,7 @@ from vitrine.models.catalog import Region
 
 MAX_QUERY_WORDS = 12
 _MAX_CONSOLE_NAME_WORDS = 4
+_MIN_INDEXED_PREFIX_LENGTH = 3
 _STOP_WORDS = OPTIONAL_WORDS | {"a", "of", "le", "la", "les", "l", "de", "du", "des", "d"}
 _REGION_BY_WORD = {"pal": Region.PAL, "ntsc": Region.NTSC, "jap": Region.JAP}
 
@@ -47,21 +48,29 @@ def list_required_words(words: Sequence[str]) -> list[str]:
     return [word for word in words if word not in _STOP_WORDS] or list(words)
 
 
-def build_tsquery(words: Sequence[str], corrections: Mapping[str, Sequence[str]]) -> str:
-    """Return a tsquery in which each word matches as a prefix, joined, or as a correction.
+def build_tsqueries(
+    words: Sequence[str], corrections: Mapping[str, Sequence[str]]
+) -> tuple[str, str]:
+    """Return a tsquery for the index and one for the rows that it finds, which can be empty.
 
+    Each word matches as a prefix, joined to a neighbour, or as a correction. A short prefix covers
+    too much of the index, so it only filters the rows of the longer words, if there are any.
     `words` come from `split_words`, so they contain no tsquery operator or quote.
     """
     required_words = list_required_words(words)
-    clauses = []
+    long_clauses: list[str] = []
+    short_clauses: list[str] = []
     for index, word in enumerate(required_words):
-        # One letter prefixes too much of the catalog, unless it is being typed after other words.
-        is_prefix = len(word) > 1 or not word.isascii() or 0 < index == len(required_words) - 1
-        alternatives = [f"'{word}':*" if is_prefix else f"'{word}'"]
+        is_short = word.isascii() and len(word) < _MIN_INDEXED_PREFIX_LENGTH
+        is_being_typed = 0 < index == len(required_words) - 1
+        is_lone_letter = is_short and len(word) == 1 and not is_being_typed
+        alternatives = [f"'{word}'" if is_lone_letter else f"'{word}':*"]
         alternatives += [f"'{correction}'" for correction in corrections.get(word, ())]
         if index > 0:
             alternatives.append(f"'{required_words[index - 1]}{word}':*")
         if index + 1 < len(required_words):
             alternatives.append(f"'{word}{required_words[index + 1]}':*")
-        clauses.append(f"({' | '.join(alternatives)})")
-    return " & ".join(clauses)
+        (short_clauses if is_short else long_clauses).append(f"({' | '.join(alternatives)})")
+    if not long_clauses:
+        return " & ".join(short_clauses), ""
+    return " & ".join(long_clauses), " & ".join(short_clauses)

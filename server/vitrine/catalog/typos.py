@@ -4,9 +4,10 @@ from collections import defaultdict
 from collections.abc import Collection
 
 from rapidfuzz.distance import OSA
-from sqlalchemy import literal, or_, select, union_all
+from sqlalchemy import literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vitrine.core.sql import match_any
 from vitrine.models.catalog import CatalogWord
 
 _MIN_CORRECTED_LENGTH = 3
@@ -14,17 +15,27 @@ _MIN_LENGTH_FOR_TWO_EDITS = 6
 
 
 async def find_corrections(session: AsyncSession, words: Collection[str]) -> dict[str, list[str]]:
-    """Return, for each of `words`, the closest other catalog words within one or two edits."""
+    """Return the closest other catalog words, within one or two edits, of each suspect word.
+
+    The words that the catalog lacks are suspect. If it has them all ("mario cart"), each one is.
+    """
+    correctable_words = {
+        word
+        for word in words
+        if word.isascii() and word.isalpha() and len(word) >= _MIN_CORRECTED_LENGTH
+    }
+    if not correctable_words:
+        return {}
+    known_words = await session.scalars(
+        select(CatalogWord.word).where(match_any(CatalogWord.word, correctable_words))
+    )
     statements = [
         select(literal(word), CatalogWord.word).where(
             CatalogWord.word != word,
-            or_(CatalogWord.word.bool_op("%")(word), CatalogWord.word.in_(_list_swaps(word))),
+            CatalogWord.word.bool_op("%")(word) | match_any(CatalogWord.word, _list_swaps(word)),
         )
-        for word in words
-        if word.isascii() and word.isalpha() and len(word) >= _MIN_CORRECTED_LENGTH
+        for word in correctable_words.difference(known_words) or correctable_words
     ]
-    if not statements:
-        return {}
     candidates: dict[str, dict[int, list[str]]] = defaultdict(lambda: defaultdict(list))
     for word, candidate in await session.execute(union_all(*statements)):
         distance = OSA.distance(word, candidate)
