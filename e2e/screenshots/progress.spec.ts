@@ -1,4 +1,5 @@
 import { readData, type TestUser } from "../support";
+import { findPalGame } from "../support/copies";
 import { createSeriesOwner, findSet } from "../support/progress";
 import { defineScreenshots } from "../support/screenshots";
 
@@ -30,6 +31,7 @@ defineScreenshots("progress", [
     act: ({ page, text }) =>
       page.getByText(text.progress.portfolio.sell, { exact: true }).last().scrollIntoViewIfNeeded(),
   },
+  { name: "sales", path: async (user) => `games/${(await findPalGame(user, "Ico")).id}/sales` },
   { name: "wishlist", path: "wishlist", empty: { user: "alex" } },
   {
     name: "wish-criteria",
