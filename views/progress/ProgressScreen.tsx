@@ -19,7 +19,7 @@ import {
 import type { ScreenProps } from "@/constants/routes";
 import { useProgress } from "@/hooks/progress/useProgress";
 
-const SKELETON = [114, 110, 180, 100].map((height) => (
+const SKELETON = [140, 180, 100].map((height) => (
   <Skeleton key={height} height={height} borderRadius="$card" />
 ));
 
@@ -32,6 +32,7 @@ export function ProgressScreen({ navigation }: ScreenProps<"ProgressTab">) {
 
   return (
     <Screen title={t("common.tabs.ProgressTab")} hasLargeTitle onRefresh={progress.refetch}>
+      {progress.isLoading && <Skeleton height={108} borderRadius="$card" />}
       {progress.data && (
         <Touchable onPress={() => navigation.navigate("XpHistory")}>
           <LevelCard progress={progress.data} hasChevron />

@@ -110,7 +110,9 @@ async def list_badges(session: AsyncSession, progress: UserProgress) -> list[Bad
         for code, rule in BADGE_RULES.items()
     }
     earned_badges = [badges.pop(code) for code in earned_dates]
-    return earned_badges + sorted(badges.values(), key=lambda badge: -badge.current / badge.target)
+    return earned_badges + sorted(
+        badges.values(), key=lambda badge: (-badge.current / badge.target, badge.target)
+    )
 
 
 async def _get_earned_dates(session: AsyncSession, user_id: UUID) -> dict[BadgeCode, datetime]:

@@ -1,5 +1,6 @@
 """Keeps each user's wishlist, and notifies them of the listings that match it."""
 
+from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
@@ -10,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vitrine.catalog.service import get_games, get_visible_game, resolve_game_ids
 from vitrine.core.errors import InvalidInputError
 from vitrine.core.language import LocalizedText, localize_euros
+from vitrine.core.sql import match_any
 from vitrine.models.accounts import User
 from vitrine.models.catalog import Game
 from vitrine.models.collection import Copy
@@ -98,6 +100,26 @@ async def delete_wish(session: AsyncSession, user_id: UUID, game_id: UUID) -> No
         delete(WishlistItem).where(
             WishlistItem.user_id == user_id, WishlistItem.game_id == current_ids[game_id]
         )
+    )
+
+
+async def add_wishes(
+    session: AsyncSession, user_id: UUID, game_ids: Collection[UUID], now: datetime
+) -> None:
+    """Add wishes without criteria. The caller checks visibility and `MAX_WISHLIST_SIZE`."""
+    rows = [{"user_id": user_id, "game_id": game_id, "created_at": now} for game_id in game_ids]
+    if rows:
+        await session.execute(insert(WishlistItem).values(rows).on_conflict_do_nothing())
+
+
+async def delete_unedited_wishes(
+    session: AsyncSession, user_id: UUID, game_ids: Collection[UUID]
+) -> None:
+    """Delete the wishes of `game_ids` that have no criteria."""
+    await session.execute(
+        delete(WishlistItem)
+        .filter_by(user_id=user_id, max_price=None, condition=None)
+        .where(match_any(WishlistItem.game_id, game_ids))
     )
 
 
