@@ -31,6 +31,7 @@ async function fillAddress(page: Page) {
 
 async function payOnProviderPage(page: Page, choice: string) {
   const [popup] = await Promise.all([page.waitForEvent("popup"), pressButton(page, /^Payer 35/)]);
+  // The popup can close before Playwright sees the click finish.
   await Promise.all([popup.waitForEvent("close"), pressButton(popup, choice).catch(() => {})]);
 }
 

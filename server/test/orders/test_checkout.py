@@ -5,6 +5,7 @@ import pytest
 from test.builders import save_row
 from test.builders.orders import ADDRESS
 from test.fakes.clock import START_TIME
+from test.fakes.payment import build_failing_hook
 from vitrine.models.accounts import User, UserBlock
 
 
@@ -165,6 +166,16 @@ async def test_a_checkout_interrupted_by_an_outage_can_be_retried(trade, payment
     await trade.reach_paid()
 
     assert await trade.get_status() == "paid"
+
+
+async def test_a_retry_after_a_lost_response_reuses_the_payment(trade, payment_gateway, provider):
+    payment_gateway.after_call = build_failing_hook("create_payment")
+    await trade.request_checkout()
+    payment_gateway.restore_service()
+
+    await trade.request_checkout()
+
+    assert list(provider.payments) == [trade.payment_ref]
 
 
 async def test_a_retry_after_a_payment_without_webhook_charges_nothing_more(trade, provider):

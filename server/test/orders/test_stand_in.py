@@ -5,6 +5,7 @@ import pytest
 from dev.stand_ins.payment import create_payment_stand_in
 from test.builders.listings import create_listing
 from test.builders.orders import ADDRESS
+from vitrine.main import create_app
 
 
 @pytest.fixture
@@ -18,8 +19,14 @@ def payment_gateway(stand_in):
 
 
 @pytest.fixture
-async def order(app, stand_in, client, session):
+def shared_app(settings, gateways, stand_in):
+    app = create_app(settings, gateways)
     app.include_router(stand_in[1])
+    return app
+
+
+@pytest.fixture
+async def order(client, session):
     listing = await create_listing(session)
     body = {"listingId": str(listing.id), "address": ADDRESS, "expectedTotal": 3500}
     return (await client.post("/orders", json=body)).json()
