@@ -30,6 +30,7 @@ from vitrine.catalog.service import is_visible_to, list_games
 from vitrine.catalog.text import build_title_key, split_words
 from vitrine.catalog.typos import find_corrections
 from vitrine.models.catalog import Game, Region
+from vitrine.models.listings import Listing
 
 PAGE_SIZE = 30
 MAX_PAGE = 100
@@ -42,6 +43,8 @@ OWN_GAME_BONUS = 50
 TITLE_CHARACTER_PENALTY = 0.3
 
 Corrections = Mapping[str, Sequence[str]]
+# A listing repeats its game's console and search keys.
+SearchedModel = type[Game] | type[Listing]
 
 
 @dataclass(frozen=True)
@@ -81,11 +84,13 @@ async def find_query_corrections(session: AsyncSession, text: str) -> Correction
     return await find_corrections(session, set(list_required_words(title_words)))
 
 
-def build_search_filter(text: str, corrections: Corrections) -> ColumnElement[bool]:
-    """Return the condition on `Game` that it matches `text`."""
+def build_search_filter(
+    text: str, corrections: Corrections, model: SearchedModel = Game
+) -> ColumnElement[bool]:
+    """Return the condition that a row of `model` matches `text`."""
     if text.strip() and not split_words(text):
         return false()
-    return or_(*(_build_match(item, corrections) for item in interpret_query(text)))
+    return or_(*(_build_match(model, item, corrections) for item in interpret_query(text)))
 
 
 async def _rank_games(
@@ -93,7 +98,7 @@ async def _rank_games(
 ) -> Sequence[UUID]:
     game_ids = await session.scalars(
         select(Game.id)
-        .where(is_visible_to(user_id), _build_filter(search.console_id, search.region))
+        .where(is_visible_to(user_id), _build_filter(Game, search.console_id, search.region))
         .where(build_search_filter(search.text, corrections))
         .order_by(_build_score(user_id, search.text, corrections).desc(), Game.id.desc())
         .limit(search.page * PAGE_SIZE + 1)
@@ -101,19 +106,23 @@ async def _rank_games(
     return game_ids.all()
 
 
-def _build_filter(console_id: str | None, region: Region | None) -> ColumnElement[bool]:
+def _build_filter(
+    model: SearchedModel, console_id: str | None, region: Region | None
+) -> ColumnElement[bool]:
     return and_(
-        Game.console_id == console_id if console_id else true(),
-        Game.region == region if region else true(),
+        model.console_id == console_id if console_id else true(),
+        model.region == region if region else true(),
     )
 
 
-def _build_match(interpretation: Interpretation, corrections: Corrections) -> ColumnElement[bool]:
-    condition = _build_filter(interpretation.console_id, interpretation.region)
+def _build_match(
+    model: SearchedModel, interpretation: Interpretation, corrections: Corrections
+) -> ColumnElement[bool]:
+    condition = _build_filter(model, interpretation.console_id, interpretation.region)
     if not interpretation.words:
         return condition
     index_query, row_query = build_tsqueries(interpretation.words, corrections)
-    keys = func.array_to_tsvector(Game.search_keys)
+    keys = func.array_to_tsvector(model.search_keys)
     return and_(
         condition,
         keys.bool_op("@@")(cast(index_query, TSQUERY)),

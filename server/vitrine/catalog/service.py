@@ -41,10 +41,14 @@ async def list_games(session: AsyncSession, game_ids: Sequence[UUID]) -> list[Ga
     return [games[game_id] for game_id in game_ids if game_id in games]
 
 
+def get_cover_url(game_id: UUID, stored_url: str | None) -> str:
+    return stored_url or f"/generated-covers/{game_id}.jpg"
+
+
 def _build_response(
     game: Game, console: Console, estimate: PriceEstimate | None, barcodes: Sequence[str] | None
 ) -> GameResponse:
-    cover_url = game.cover_url or f"/generated-covers/{game.id}.jpg"
+    cover_url = get_cover_url(game.id, game.cover_url)
     return GameResponse(
         id=game.id,
         title=game.title,
@@ -71,7 +75,7 @@ async def resolve_game_ids(session: AsyncSession, game_ids: Collection[UUID]) ->
             match_any(GameRedirect.merged_id, game_ids)
         )
     )
-    return {game_id: game_id for game_id in game_ids} | dict(redirects.tuples().all())
+    return {game_id: game_id for game_id in game_ids} | dict(redirects.all())
 
 
 async def get_visible_game(session: AsyncSession, user: User, game_id: UUID) -> Game:

@@ -48,7 +48,9 @@ async def merge_games(
         raise ConflictError("game_merge_private", f"target game {target_id} is not public")
 
     await session.execute(
-        update(Listing).where(Listing.game_id == duplicate_id).values(console_id=target.console_id)
+        update(Listing)
+        .where(Listing.game_id == duplicate_id)
+        .values(console_id=target.console_id, search_keys=target.search_keys)
     )
     owner_ids = await session.scalars(select(Copy.owner_id).filter_by(game_id=duplicate_id))
     await session.execute(delete(SetMember).filter_by(game_id=duplicate_id))
