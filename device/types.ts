@@ -71,6 +71,8 @@ export interface OidcRequest {
   clientId: string;
   scopes: string[];
   nonce: string;
+  /** The provider asks for credentials again when its last sign-in is older than this. */
+  maxAgeSeconds?: number;
   /** Set when the provider requires its own redirect URI. */
   redirectUri?: string | null;
 }

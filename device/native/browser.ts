@@ -8,10 +8,14 @@ import type { Browser, OidcAuthorization, OidcRequest } from "../types";
 import { OIDC_RETURN_PATH } from "@/constants/links";
 
 export function buildAuthRequest(
-  { clientId, scopes, nonce }: OidcRequest,
+  { clientId, scopes, nonce, maxAgeSeconds }: OidcRequest,
   redirectUri: string,
 ): AuthRequest {
-  return new AuthRequest({ clientId, scopes, redirectUri, usePKCE: true, extraParams: { nonce } });
+  const extraParams = {
+    nonce,
+    ...(maxAgeSeconds !== undefined && { max_age: `${maxAgeSeconds}` }),
+  };
+  return new AuthRequest({ clientId, scopes, redirectUri, usePKCE: true, extraParams });
 }
 
 export function readAuthorization(

@@ -13,7 +13,7 @@ export function buildGame(
     region: "PAL",
     releaseYear: 1994,
     workId: "work-1",
-    status: "public",
+    status: "approved",
     isDownloadOnly: false,
     coverUrl: "/generated-covers/game-1.jpg",
     thumbnailUrl: "/generated-covers/game-1.thumbnail.jpg",
