@@ -5,6 +5,10 @@ import systemText from "./locales/system/en.json";
 
 const APPLICATION_ID = process.env.VITRINE_APPLICATION_ID ?? "app.vitrine";
 
+// Links that users share point to the API's host, under /shared/, and open the installed app.
+const API_URL = process.env.EXPO_PUBLIC_API_URL;
+const SHARED_LINK_HOSTS = API_URL?.startsWith("https://") ? [new URL(API_URL).hostname] : [];
+
 const config: ExpoConfig = {
   name: "Vitrine",
   slug: "vitrine",
@@ -17,11 +21,18 @@ const config: ExpoConfig = {
   locales: { fr: "./locales/system/fr.json", en: "./locales/system/en.json" },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    associatedDomains: SHARED_LINK_HOSTS.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...systemText.ios, CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APPLICATION_ID,
+    intentFilters: SHARED_LINK_HOSTS.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: [{ scheme: "https", host, pathPrefix: "/shared/" }],
+    })),
     adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: "#FFCCA7" },
   },
   plugins: [

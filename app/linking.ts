@@ -5,6 +5,7 @@ import { useEffect } from "react";
 
 import { STACK_SCREENS, TAB_SCREENS, type NamedScreen } from "./areas";
 
+import { resolveApiUrl } from "@/api/address";
 import { OIDC_RETURN_PATH } from "@/constants/links";
 import type { StackRoutes } from "@/constants/routes";
 
@@ -22,7 +23,7 @@ function requiresAccount(routeName: string): boolean {
 
 export function buildLinking(isSignedIn: boolean): LinkingOptions<StackRoutes> {
   return {
-    prefixes: [createURL("/")],
+    prefixes: [createURL("/"), resolveApiUrl("/shared/")],
     filter: (url) => !url.includes(OIDC_RETURN_PATH),
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);

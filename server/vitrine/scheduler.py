@@ -16,6 +16,7 @@ from vitrine.catalog import jobs as catalog
 from vitrine.collection import jobs as collection
 from vitrine.context import ScheduledJob, ServerContext
 from vitrine.imports import jobs as imports
+from vitrine.listings import jobs as listings
 from vitrine.media import jobs as media
 from vitrine.messages import jobs as messages
 from vitrine.models.operations import JobClaim
@@ -33,6 +34,7 @@ JOBS = [
     *catalog.JOBS,
     *collection.JOBS,
     *imports.JOBS,
+    *listings.JOBS,
     *media.JOBS,
     *messages.JOBS,
     *notifications.JOBS,

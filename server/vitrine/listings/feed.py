@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.search import Corrections, build_search_filter, find_query_corrections
@@ -11,7 +11,6 @@ from vitrine.core.pagination import PageRequest, fetch_page
 from vitrine.core.schemas import CursorPage
 from vitrine.listings.queries import ListingRow, build_responses, is_offered_to, select_listings
 from vitrine.listings.schemas import FeedQuery, ListingResponse, ListingSort
-from vitrine.models.catalog import Game
 from vitrine.models.listings import Listing
 
 
@@ -30,8 +29,7 @@ async def _fetch_rows(
 ) -> tuple[Sequence[ListingRow], str | None]:
     statement = select_listings(caller_id).where(is_offered_to(caller_id), *_build_filters(query))
     if query.q.strip():
-        matching_game_ids = select(Game.id).where(build_search_filter(query.q, corrections))
-        statement = statement.where(Listing.game_id.in_(matching_game_ids))
+        statement = statement.where(build_search_filter(query.q, corrections, Listing))
     return await fetch_page(
         session,
         statement,

@@ -10,7 +10,7 @@ from vitrine.models.listings import LISTING_IS_ACTIVE, Listing
 
 
 async def copy_game_columns(context: ServerContext) -> None:
-    """A catalog import or a game merge can change a listed game's console and search keys."""
+    """A catalog import can change a listed game's console and search keys."""
     is_outdated = or_(
         Listing.console_id != Game.console_id, Listing.search_keys != Game.search_keys
     )

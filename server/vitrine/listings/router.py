@@ -8,7 +8,7 @@ from fastapi import APIRouter, Query
 from vitrine.accounts.dependencies import ActiveUser, CurrentUser
 from vitrine.catalog.service import get_visible_game
 from vitrine.core.schemas import CursorPage
-from vitrine.listings import feed, profiles, queries, service, share_router
+from vitrine.listings import app_links_router, feed, profiles, queries, service, share_router
 from vitrine.listings.schemas import (
     CreateListingRequest,
     FeedQuery,
@@ -25,6 +25,7 @@ from vitrine.web.dependencies import Context, Now, Paging, Session
 
 router = APIRouter(tags=["listings"])
 router.include_router(share_router.router)
+router.include_router(app_links_router.router)
 
 
 @router.get("/listings")

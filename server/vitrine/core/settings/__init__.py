@@ -6,6 +6,7 @@ from pydantic import EmailStr, Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from vitrine.core.settings.accounts import AccountSettings
+from vitrine.core.settings.app_links import AppLinkSettings
 from vitrine.core.settings.payments import PaymentSettings
 from vitrine.core.settings.scans import ScanSettings
 
@@ -33,7 +34,9 @@ class StorageSettings(DatabaseSettings):
     s3_endpoint_url: str | None = None
 
 
-class ServerSettings(StorageSettings, AccountSettings, PaymentSettings, ScanSettings):
+class ServerSettings(
+    StorageSettings, AccountSettings, AppLinkSettings, PaymentSettings, ScanSettings
+):
     secret_key: SecretStr
     public_url: str = Field(pattern=r"^https?://\S+[^/]$")
     cors_origins: list[str] = []
