@@ -23,6 +23,11 @@ async function findThreadPath({ api }: TestUser) {
   return `threads/${(await readData(api.GET("/threads"))).items[0]!.id}`;
 }
 
+async function openThreadPath(user: TestUser) {
+  const body = { listingId: (await findListing(user, "Shenmue")).id };
+  return `threads/${(await readData(user.api.POST("/threads", { body }))).id}`;
+}
+
 const NEW_USER = { user: createUser };
 
 defineScreenshots("market", [
@@ -55,19 +60,19 @@ defineScreenshots("market", [
   {
     name: "listing-form",
     user: createSeller,
-    path: async (user) => `sell?copyId=${(await addCopyWithPhoto(user)).id}`,
+    path: async (user) => `copies/${(await addCopyWithPhoto(user)).id}/sell`,
   },
   {
     name: "listing-form-blocked",
     ...NEW_USER,
-    path: async (user) => `sell?copyId=${(await addCopy(user)).id}`,
+    path: async (user) => `copies/${(await addCopy(user)).id}/sell`,
     states: ["data"],
   },
   { name: "my-listings", user: "lea", path: "my-listings", empty: NEW_USER },
   {
     name: "game-listings",
     path: buildGameListingsPath("Super Metroid"),
-    empty: { path: buildGameListingsPath("Streets of Rage 2") },
+    empty: { path: buildGameListingsPath("Crash Bandicoot") },
   },
   {
     name: "profile",
@@ -81,13 +86,13 @@ defineScreenshots("market", [
     act: ({ page, text }) =>
       page.getByRole("radio", { name: text.market.profile.tabs.ratings }).click(),
   },
-  { name: "threads", path: "messages", empty: NEW_USER },
+  { name: "threads", path: "threads", empty: NEW_USER },
   {
     name: "thread",
     path: findThreadPath,
     empty: {
       ...NEW_USER,
-      path: async (user) => `threads?listingId=${(await findListing(user, "Shenmue")).id}`,
+      path: openThreadPath,
     },
   },
   { name: "notifications", path: "notifications", empty: NEW_USER },

@@ -1,8 +1,7 @@
 // Prepares sellers and listings through the API.
-import { expect } from "@playwright/test";
-
 import { addCopy, findAcceptanceGame } from "./copies";
 import { API_URL } from "./environment";
+import { waitForMailLink } from "./mail";
 import { createUser, type TestUser } from "./users";
 
 import { readData } from "@/api/client";
@@ -11,15 +10,8 @@ import type { Schemas } from "@/api/types";
 
 const IBAN = "FR7630006000011234567890189";
 
-async function findVerificationUrl(email: string) {
-  const response = await fetch(`${API_URL}/dev/mail/messages?recipient=${email}`);
-  const { items }: { items: { text: string }[] } = await response.json();
-  return items[0]?.text.match(/http\S+token=\S+/)?.[0];
-}
-
 export async function verifyEmail({ email }: TestUser) {
-  await expect.poll(() => findVerificationUrl(email), { timeout: 30_000 }).toBeDefined();
-  const { pathname, searchParams } = new URL((await findVerificationUrl(email))!);
+  const { pathname, searchParams } = await waitForMailLink(email, "/verify-email");
   await fetch(API_URL + pathname, { method: "POST", body: searchParams });
 }
 

@@ -1,5 +1,6 @@
 // A listing on one line, with its status and price. It opens the listing.
 import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
 
 import { ListingStatusTag } from "./ListingTags";
 
@@ -11,15 +12,22 @@ import { useFormat } from "@/locales/useFormat";
 interface ListingRowProps {
   listing: Pick<Schemas["ListingResponse"], "id" | "price" | "status">;
   game: Schemas["GameResponse"];
+  /** Shown before the status. */
+  tag?: ReactNode;
 }
 
-export function ListingRow({ listing, game }: ListingRowProps) {
+export function ListingRow({ listing, game, tag }: ListingRowProps) {
   const navigation = useNavigation();
   const { formatPrice } = useFormat();
   return (
     <GameRow
       game={game}
-      tags={<ListingStatusTag status={listing.status} />}
+      tags={
+        <>
+          {tag}
+          <ListingStatusTag status={listing.status} />
+        </>
+      }
       trailing={
         <Text bold numeric>
           {formatPrice(listing.price)}

@@ -27,8 +27,9 @@ function useTileWidth(): number {
 function TileTag({ listing }: { listing: Listing }) {
   const { ownedCount, hints } = listing;
   if (ownedCount > 0) return <OwnedTag count={ownedCount} />;
-  if (hints.isWishlisted || hints.isMissingFromSet) return <GameHintTag hints={hints} />;
-  return compareWithEstimate(listing)?.position === "below" && <EstimateTag listing={listing} />;
+  const isBargain = compareWithEstimate(listing)?.position === "below";
+  if (isBargain && !hints.isWishlisted) return <EstimateTag listing={listing} />;
+  return <GameHintTag hints={hints} />;
 }
 
 export function ListingTile({ listing }: { listing: Listing }) {

@@ -5,7 +5,9 @@ import { useTranslation } from "react-i18next";
 import { ListingRow } from "./ListingRow";
 import { SellPrompt } from "./SellPrompt";
 
+import { getThumbnailUrl } from "@/api/media";
 import type { Schemas } from "@/api/types";
+import { ConditionTag } from "@/components/ConditionTag";
 import { PagedList, Screen, SegmentedControl } from "@/components/ui";
 import { useOwnListings } from "@/hooks/market/useListings";
 import { useOnlineOnly } from "@/hooks/market/useOnlineOnly";
@@ -19,6 +21,23 @@ const STATUSES_BY_TAB: Record<Tab, Schemas["ListingStatus"][]> = {
   sold: ["sold"],
   withdrawn: ["withdrawn"],
 };
+
+/** Shows the listing's own photo and condition, which tell two copies of a game apart. */
+function OwnListingRow({ listing }: { listing: Schemas["ListingResponse"] }) {
+  const {
+    game,
+    region,
+    photoUrls: [photoUrl],
+  } = listing;
+  const thumbnailUrl = photoUrl ? getThumbnailUrl(photoUrl) : game.thumbnailUrl;
+  return (
+    <ListingRow
+      listing={listing}
+      game={{ ...game, region, thumbnailUrl }}
+      tag={<ConditionTag {...listing} />}
+    />
+  );
+}
 
 export function MyListingsScreen() {
   const { t } = useTranslation();
@@ -40,7 +59,7 @@ export function MyListingsScreen() {
           />
         }
         getKey={(listing) => listing.id}
-        renderItem={(listing) => <ListingRow listing={listing} game={listing.game} />}
+        renderItem={(listing) => <OwnListingRow listing={listing} />}
         empty={
           <SellPrompt
             title={t(`market.ownListings.emptyTitles.${tab}`)}

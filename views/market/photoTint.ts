@@ -1,6 +1,9 @@
 // The pastel background behind a listing's photos.
-import { pickTone, TONE_COLORS } from "@/components/ui";
+const TINTS = ["$greenTint", "$purpleTint", "$blueTint"] as const;
 
-export function getPhotoTint(listingId: string) {
-  return TONE_COLORS[pickTone(listingId)];
+export type PhotoTint = (typeof TINTS)[number];
+
+/** A UUID's first digits are random, so they spread the tints evenly and stay the same. */
+export function getPhotoTint(listingId: string): PhotoTint {
+  return TINTS[parseInt(listingId.slice(0, 4), 16) % TINTS.length] ?? TINTS[0];
 }

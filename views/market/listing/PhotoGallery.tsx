@@ -3,9 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions } from "react-native";
 
+import type { PhotoTint } from "../photoTint";
+
 import { GameCover } from "@/components/GameCover";
 import { PhotoViewer } from "@/components/market/PhotoViewer";
-import { Tag, Touchable, YStack, type TONE_COLORS, type Tone } from "@/components/ui";
+import { Tag, Touchable, YStack } from "@/components/ui";
 import { PAGE_MARGIN } from "@/tamagui.config";
 
 const ASPECT_RATIO = 1.2;
@@ -13,7 +15,7 @@ const PHOTO_MARGIN = 20;
 
 interface PhotoGalleryProps {
   photoUrls: string[];
-  backgroundColor: (typeof TONE_COLORS)[Tone];
+  backgroundColor: PhotoTint;
 }
 
 export function PhotoGallery({ photoUrls, backgroundColor }: PhotoGalleryProps) {

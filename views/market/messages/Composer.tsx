@@ -1,22 +1,33 @@
-// The field in which a message is written, and its send button.
-import { useState } from "react";
+// The field in which a message is written, and its send button. The draft is kept per thread.
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput } from "react-native";
+import { useMMKVString } from "react-native-mmkv";
 
 import { MAX_MESSAGE_LENGTH } from "../limits";
 
 import { IconButton, useColors, XStack } from "@/components/ui";
+import { useProfile } from "@/stores/profile";
+import { getAccountStorage } from "@/stores/storage";
 import { fontFamilies, MIN_TOUCH_SIZE } from "@/tamagui.config";
 
-export function Composer({ onSend }: { onSend: (text: string) => void }) {
+export function Composer({
+  threadId,
+  onSend,
+}: {
+  threadId: string;
+  onSend: (text: string) => void;
+}) {
   const { t } = useTranslation();
   const colors = useColors();
-  const [text, setText] = useState("");
+  const [text = "", setText] = useMMKVString(
+    `draft.${threadId}`,
+    getAccountStorage(useProfile().id),
+  );
   const placeholder = t("market.threads.placeholder");
 
   function sendText() {
     onSend(text.trim());
-    setText("");
+    setText(undefined);
   }
 
   return (

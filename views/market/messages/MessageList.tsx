@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
 import type { Schemas } from "@/api/types";
-import { Text, TextLink, XStack, YStack } from "@/components/ui";
+import { Skeleton, Text, TextLink, XStack, YStack } from "@/components/ui";
 import type { Outbox, UnsentMessage } from "@/hooks/market/useOutbox";
 import { useFormat } from "@/locales/useFormat";
 import { CARD_GAP, PAGE_MARGIN } from "@/tamagui.config";
@@ -88,6 +88,18 @@ function UnsentBubble({ message, outbox }: { message: UnsentMessage; outbox: Out
       )}
     </Bubble>
   );
+}
+
+export function BubbleSkeletons() {
+  return (["70%", "55%", "45%", "65%"] as const).map((width, index) => (
+    <Skeleton
+      key={width}
+      width={width}
+      height={52}
+      borderRadius={18}
+      alignSelf={index % 2 === 0 ? "flex-end" : "flex-start"}
+    />
+  ));
 }
 
 interface MessageListProps {

@@ -63,6 +63,17 @@ test("keeps a failed message after the app restarts", async () => {
   expect(screen.getByText("Toujours dispo ?")).toBeOnTheScreen();
 });
 
+test("keeps a draft after leaving the thread", async () => {
+  const profile = { id: "drafting-user" };
+  await renderThread(buildThread(), profile);
+  fireEvent.changeText(screen.getByLabelText("Votre message"), "Je réfléchis");
+  screen.unmount();
+
+  await renderThread(buildThread(), profile);
+
+  expect(screen.getByDisplayValue("Je réfléchis")).toBeOnTheScreen();
+});
+
 test("shows a message once when it was stored despite the failure", async () => {
   await renderThread();
   await sendFailingMessage();

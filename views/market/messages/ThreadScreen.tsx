@@ -2,12 +2,13 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { ListingRow } from "../ListingRow";
 import { MemberMenu } from "../MemberMenu";
 import { PendingScreen } from "../PendingScreen";
 import { Composer } from "./Composer";
-import { MessageList } from "./MessageList";
+import { BubbleSkeletons, MessageList } from "./MessageList";
 
 import type { Schemas } from "@/api/types";
 import {
@@ -40,6 +41,7 @@ function Conversation({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
   const query = useMessages(thread.id);
   const messages = query.data?.pages.flatMap((page) => page.items) ?? [];
   const outbox = useOutbox(thread.id, messages);
@@ -76,12 +78,16 @@ function Conversation({ thread }: { thread: Thread }) {
           extraActions={[profileAction]}
         />
       }
-      footer={thread.canSend ? <Composer onSend={outbox.sendText} /> : closedNotice}
+      footer={
+        thread.canSend ? <Composer threadId={thread.id} onSend={outbox.sendText} /> : closedNotice
+      }
     >
       <YStack gap={8} paddingHorizontal="$gutter" paddingBottom={4}>
-        <RowGroup>
-          <ListingRow listing={thread.listing} game={thread.game} />
-        </RowGroup>
+        {!isKeyboardOpen && (
+          <RowGroup>
+            <ListingRow listing={thread.listing} game={thread.game} />
+          </RowGroup>
+        )}
         {!isOnline && query.data && (
           <Notice icon="cloud-offline-outline" message={t("common.states.offlineTitle")} />
         )}
@@ -95,7 +101,7 @@ function Conversation({ thread }: { thread: Thread }) {
         />
       ) : (
         <YStack flex={1} overflow="hidden" paddingHorizontal="$gutter" paddingTop={8}>
-          <QueryView query={query}>
+          <QueryView query={query} skeleton={<BubbleSkeletons />}>
             {() => (
               <EmptyState
                 icon="chatbubbles-outline"
@@ -114,5 +120,7 @@ export function ThreadScreen({ route }: ScreenProps<"Thread">) {
   const { t } = useTranslation();
   const query = useThread(route.params);
   if (query.data) return <Conversation key={query.data.id} thread={query.data} />;
-  return <PendingScreen title={t("market.threads.title")} query={query} />;
+  return (
+    <PendingScreen title={t("market.threads.title")} query={query} skeleton={<BubbleSkeletons />} />
+  );
 }
