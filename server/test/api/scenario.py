@@ -9,6 +9,7 @@ from test.builders import save_row
 from test.builders.accounts import PASSWORD, create_user
 from test.builders.catalog import create_game
 from test.builders.collection import create_copy
+from test.builders.imports import create_preview
 from test.builders.listings import create_listing
 from test.builders.media import build_image_file, upload_photo
 from test.builders.orders import ADDRESS, IBAN, create_order, create_payout_account
@@ -66,6 +67,8 @@ CONSTANT_VALUES = {
     "action": "dismiss_reports",
     "targetType": "listing",
     "ids": [],
+    "row_index": 0,
+    "decision": "skip",
 }
 
 
@@ -99,6 +102,7 @@ async def create_owned_rows(session, owner, owner_client, sign_in):
     thread = (await buyer_client.post("/threads", json={"listingId": str(listing.id)})).json()
     message = {"id": str(uuid4()), "threadId": thread["id"], "text": "Bonjour"}
     await buyer_client.post("/messages", json=message)
+    preview = await create_preview(owner_client, "Titre;Console\nIco;PS2")
 
     row_ids = {
         **dict.fromkeys(["game_id", "gameId", "targetGameId"], game.id),
@@ -109,6 +113,7 @@ async def create_owned_rows(session, owner, owner_client, sign_in):
         "user_id": buyer.id,
         "order_id": order.id,
         "scan_id": scan.id,
+        "import_id": preview["id"],
         "messageId": message["id"],
     }
     return {

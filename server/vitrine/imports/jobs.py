@@ -1,5 +1,17 @@
-"""Scheduled jobs of imports."""
+"""Deletes previews that were never confirmed, and imports that can no longer be undone."""
 
-from vitrine.context import ScheduledJob
+from datetime import timedelta
 
-JOBS: list[ScheduledJob] = []
+from sqlalchemy import delete
+
+from vitrine.context import ScheduledJob, ServerContext
+from vitrine.models.imports import CollectionImport
+
+
+async def delete_expired_imports(context: ServerContext) -> None:
+    now = context.gateways.clock.get_now()
+    async with context.sessions.begin() as session:
+        await session.execute(delete(CollectionImport).where(CollectionImport.expires_at <= now))
+
+
+JOBS = [ScheduledJob("delete_expired_imports", timedelta(hours=1), delete_expired_imports)]

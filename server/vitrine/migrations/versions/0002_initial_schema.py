@@ -153,6 +153,45 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("owner_id", name=op.f("cached_summaries_pkey")),
     )
     op.create_table(
+        "collection_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "preview", "confirmed", "undone", name="importstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("copy_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
+        sa.Column("wish_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("kept_copy_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["users.id"],
+            name=op.f("collection_imports_owner_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("collection_imports_pkey")),
+    )
+    op.create_index(
+        op.f("collection_imports_expires_at_index"),
+        "collection_imports",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("collection_imports_owner_id_created_at_index"),
+        "collection_imports",
+        ["owner_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "collection_snapshots",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
@@ -738,6 +777,34 @@ def upgrade() -> None:
         op.f("game_redirects_game_id_index"), "game_redirects", ["game_id"], unique=False
     )
     op.create_table(
+        "import_rows",
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("row_index", sa.Integer(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("entry", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("game_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "decision",
+            sa.Enum("game", "private", "skip", name="rowdecision", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["game_id"], ["games.id"], name=op.f("import_rows_game_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["collection_imports.id"],
+            name=op.f("import_rows_import_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("import_rows_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("import_id", "row_index", name=op.f("import_rows_pkey")),
+    )
+    op.create_index(op.f("import_rows_game_id_index"), "import_rows", ["game_id"], unique=False)
+    op.create_index(op.f("import_rows_owner_id_index"), "import_rows", ["owner_id"], unique=False)
+    op.create_table(
         "price_estimates",
         sa.Column("game_id", sa.Uuid(), nullable=False),
         sa.Column("reference_date", sa.Date(), nullable=True),
@@ -964,6 +1031,31 @@ def upgrade() -> None:
         "xp_entries",
         ["user_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "import_candidates",
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("row_index", sa.Integer(), nullable=False),
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("rank", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_id"],
+            ["games.id"],
+            name=op.f("import_candidates_game_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["import_id", "row_index"],
+            ["import_rows.import_id", "import_rows.row_index"],
+            name=op.f("import_candidates_import_id_row_index_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "import_id", "row_index", "game_id", name=op.f("import_candidates_pkey")
+        ),
+    )
+    op.create_index(
+        op.f("import_candidates_game_id_index"), "import_candidates", ["game_id"], unique=False
     )
     op.create_table(
         "listings",

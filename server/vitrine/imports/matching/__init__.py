@@ -1,0 +1,1 @@
+"""Finds the catalog game that each entry means."""

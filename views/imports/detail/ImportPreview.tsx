@@ -1,0 +1,138 @@
+// What confirming would add, the rows by group, and the options that change it.
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { needsReview } from "../rowGroups";
+import { OptionRows } from "./OptionRows";
+import { RowGroupLinks } from "./RowGroupLinks";
+import { SummaryCard } from "./SummaryCard";
+
+import {
+  Button,
+  ErrorNotice,
+  IconButton,
+  Row,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  Text,
+} from "@/components/ui";
+import { useDevice } from "@/device/context";
+import type { LocalFile } from "@/device/types";
+import {
+  useConfirmImport,
+  useDeleteImport,
+  useSetImportOptions,
+  type CollectionImport,
+} from "@/hooks/imports/useImports";
+import { requestConfirmation } from "@/stores/confirmation";
+import { showErrorToast } from "@/stores/toast";
+
+interface ImportPreviewProps {
+  preview: CollectionImport;
+  /** Absent when the preview is resumed later. */
+  file?: LocalFile;
+  /** The counts are being refreshed. */
+  isStale: boolean;
+}
+
+export function ImportPreview({ preview, file, isStale }: ImportPreviewProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { playHaptic } = useDevice();
+  const setOptions = useSetImportOptions(preview.id);
+  const confirmImport = useConfirmImport(preview.id);
+  const deleteImport = useDeleteImport();
+  const options = setOptions.isPending ? setOptions.variables : preview.options;
+  const reviewCount = preview.rows.filter(needsReview).length;
+  const importedCount = preview.copyCount + preview.wishCount;
+  const isBusy = isStale || setOptions.isPending;
+
+  async function confirm() {
+    const isAccepted =
+      reviewCount === 0 ||
+      (await requestConfirmation({
+        title: t("imports.preview.leaveOutTitle", { count: reviewCount }),
+        message: t("imports.preview.leaveOutMessage"),
+        confirmLabel: t("imports.preview.leaveOut"),
+      }));
+    if (isAccepted) confirmImport.mutate(undefined, { onSuccess: () => playHaptic("success") });
+  }
+
+  async function discard() {
+    const isAccepted = await requestConfirmation({
+      title: t("imports.preview.discardTitle"),
+      message: t("imports.preview.discardMessage"),
+      confirmLabel: t("common.form.discard"),
+      isDestructive: true,
+    });
+    if (!isAccepted) return;
+    deleteImport.mutate(preview.id, { onSuccess: navigation.goBack, onError: showErrorToast });
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={confirmImport.error} />
+      {preview.needsExchangeRate && (
+        <Text variant="secondary" textAlign="center">
+          {t("imports.errors.import_exchange_rate_required")}
+        </Text>
+      )}
+      {reviewCount > 0 && (
+        <Button
+          label={t("imports.preview.review", { count: reviewCount })}
+          disabled={isBusy || confirmImport.isPending}
+          onPress={() => navigation.navigate("ImportReview", { importId: preview.id })}
+        />
+      )}
+      {importedCount > 0 && (
+        <Button
+          label={t("imports.preview.confirm", { count: importedCount })}
+          variant={reviewCount > 0 ? "plain" : "primary"}
+          disabled={isBusy || preview.needsExchangeRate}
+          isLoading={confirmImport.isPending}
+          onPress={confirm}
+        />
+      )}
+      {importedCount + reviewCount === 0 && (
+        <Button label={t("common.back")} variant="secondary" onPress={navigation.goBack} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t("imports.preview.title")}
+      actions={
+        <IconButton icon="trash-outline" label={t("imports.preview.discard")} onPress={discard} />
+      }
+      footer={footer}
+    >
+      <SummaryCard preview={preview} />
+      <RowGroupLinks preview={preview} reviewCount={reviewCount} />
+      <SectionHeader title={t("imports.options.title")} />
+      <OptionRows
+        preview={preview}
+        options={options}
+        onChange={(changes) =>
+          setOptions.mutate({ ...options, ...changes }, { onError: showErrorToast })
+        }
+      />
+      {file && (
+        <RowGroup>
+          <Row
+            title={t("imports.preview.editColumns")}
+            subtitle={
+              preview.ignoredColumns.length > 0
+                ? t("imports.preview.ignoredColumns", { names: preview.ignoredColumns.join(", ") })
+                : undefined
+            }
+            onPress={() =>
+              navigation.navigate("ImportColumns", { file, replacedImportId: preview.id })
+            }
+          />
+        </RowGroup>
+      )}
+    </Screen>
+  );
+}
