@@ -177,6 +177,21 @@ describe("the cache", () => {
     expect([listCopies(startApp()), server.requests]).toEqual([copies, []]);
   });
 
+  test("keeps the pages that an interrupted sync received", async () => {
+    const { server, sync, startApp } = await syncCopies(10);
+    for (let index = 0; index < 5; index++) server.saveCopy(buildCopy());
+    const { getChanges } = server.client;
+    const offlineError = new Error("Offline");
+    jest
+      .spyOn(server.client, "getChanges")
+      .mockImplementationOnce(getChanges)
+      .mockRejectedValueOnce(offlineError);
+
+    await trySync(sync);
+
+    expect(listCopies(startApp())).toHaveLength(12);
+  });
+
   test("writes only the added copy", async () => {
     const { storage, sync } = await syncCopies(5);
     const write = jest.spyOn(storage, "set");

@@ -1,6 +1,6 @@
 // Brings the cache up to date with the server.
 import type { CopyCache } from "./copyCache";
-import type { SyncClient } from "./types";
+import type { CopyChanges, SyncClient } from "./types";
 
 import { hasErrorCode } from "@/api/errors";
 
@@ -15,16 +15,34 @@ export async function pullCollection(client: SyncClient, cache: CopyCache): Prom
   await pullValuation(client, cache);
 }
 
-/** Saves the cursor after each page, so that an interrupted sync resumes where it stopped. */
+/**
+ * Each save makes the screens sort the whole list, so pages are saved in batches as large as the
+ * cache itself. The first page shows at once, and an interrupted sync keeps what it received.
+ */
 async function pullCopies(client: SyncClient, cache: CopyCache): Promise<void> {
-  let hasMore = true;
-  while (hasMore) {
-    const { cursor, isComplete } = cache.store.getState().progress;
-    const page = await client.getChanges(cursor);
-    hasMore = page.hasMore;
-    cache.applyChanges(page.items, page.removedIds);
-    cache.saveProgress({ cursor: page.cursor, isComplete: isComplete || !hasMore });
+  const batch: CopyChanges[] = [];
+  try {
+    let page: CopyChanges | undefined;
+    do {
+      page = await client.getChanges(page?.cursor ?? cache.store.getState().progress.cursor);
+      batch.push(page);
+      const itemCount = batch.reduce((count, { items }) => count + items.length, 0);
+      if (itemCount >= cache.store.getState().copies.size) savePages(cache, batch.splice(0));
+    } while (page.hasMore);
+  } finally {
+    savePages(cache, batch);
   }
+}
+
+function savePages(cache: CopyCache, pages: CopyChanges[]): void {
+  const lastPage = pages.at(-1);
+  if (!lastPage) return;
+  cache.applyChanges(
+    pages.flatMap((page) => page.items),
+    pages.flatMap((page) => page.removedIds),
+  );
+  const isComplete = cache.store.getState().progress.isComplete || !lastPage.hasMore;
+  cache.saveProgress({ cursor: lastPage.cursor, isComplete });
 }
 
 async function pullValuation(client: SyncClient, cache: CopyCache): Promise<void> {

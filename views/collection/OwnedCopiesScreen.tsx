@@ -71,7 +71,7 @@ function CollectionSkeleton() {
       <Card gap={12}>
         <Skeleton width="45%" />
         <Skeleton width="60%" height={34} />
-        <Skeleton height={130} borderRadius="$field" />
+        <Skeleton height={130} borderRadius="$control" />
       </Card>
       <SkeletonRows count={5} />
     </>

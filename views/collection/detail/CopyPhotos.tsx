@@ -22,7 +22,7 @@ export function CopyPhotos({ urls }: { urls: string[] }) {
             onPress={() => setShownIndex(index)}
             aspectRatio={1}
             overflow="hidden"
-            borderRadius="$field"
+            borderRadius="$control"
             backgroundColor="$field"
           >
             <Image source={resolveApiUrl(url)} accessibilityLabel="" style={styles.thumbnail} />

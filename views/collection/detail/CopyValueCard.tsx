@@ -94,7 +94,7 @@ function ValueHistory({ copyId, value }: { copyId: string; value: number }) {
   }
   return (
     <SkeletonGroup>
-      <Skeleton height={126} borderRadius="$field" />
+      <Skeleton height={126} borderRadius="$control" />
     </SkeletonGroup>
   );
 }

@@ -52,7 +52,7 @@ export function ConditionSection({ form: { control, setValue } }: SectionProps) 
     <>
       <SectionHeader title={t("collection.form.condition")} />
       <RowGroup>
-        <Card padding={14}>
+        <Card padding={10}>
           <PriceTiles prices={game.prices} selected={condition} onSelect={selectCondition} />
         </Card>
         {PART_FIELDS.map(({ name, part }) => (

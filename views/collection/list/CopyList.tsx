@@ -1,6 +1,6 @@
 // The collection as a list or a shelf, under its value and its filters.
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CopyRow } from "../CopyRow";
@@ -21,25 +21,22 @@ import { useFormat } from "@/locales/useFormat";
 import type { OwnedCopy } from "@/sync/types";
 import { joinDetails } from "@/utils/text";
 
+/** The copy outlives `isOpen`, since the menu runs its action after it has closed. */
+interface MenuState {
+  copy: OwnedCopy;
+  isOpen: boolean;
+}
+
 interface CopyListProps {
   copies: OwnedCopy[];
   onRefresh: () => Promise<unknown>;
 }
 
 export function CopyList({ copies, onRefresh }: CopyListProps) {
-  const navigation = useNavigation();
-  const { playHaptic } = useDevice();
   const isShelf = useListPreferences((preferences) => preferences.isShelf);
   const { filters, setFilters, visibleCopies, countDuplicates } = useCopyList(copies);
-  // The copy outlives `isOpen`, since the menu runs its action after it has closed.
-  const [menu, setMenu] = useState<{ copy: OwnedCopy; isOpen: boolean } | null>(null);
-  const CopyItem = isShelf ? ShelfTile : CopyRow;
+  const [menu, setMenu] = useState<MenuState | null>(null);
   const clearFilters = () => setFilters(NO_FILTERS);
-
-  function openMenu(copy: OwnedCopy) {
-    playHaptic("light");
-    setMenu({ copy, isOpen: true });
-  }
 
   return (
     <>
@@ -49,11 +46,11 @@ export function CopyList({ copies, onRefresh }: CopyListProps) {
         layout={isShelf ? "cards" : "rows"}
         columnCount={isShelf ? SHELF_COLUMN_COUNT : 1}
         renderItem={(copy) => (
-          <CopyItem
+          <CopyCell
             copy={copy}
             duplicateCount={countDuplicates(copy)}
-            onPress={() => navigation.navigate("CopyDetail", { copyId: copy.id })}
-            onLongPress={() => openMenu(copy)}
+            isShelf={isShelf}
+            onMenuChange={setMenu}
           />
         )}
         header={
@@ -75,6 +72,34 @@ export function CopyList({ copies, onRefresh }: CopyListProps) {
     </>
   );
 }
+
+interface CopyCellProps {
+  copy: OwnedCopy;
+  duplicateCount: number;
+  isShelf: boolean;
+  onMenuChange: (menu: MenuState) => void;
+}
+
+// Memoized, so that typing in the search field does not render the unchanged rows again.
+const CopyCell = memo(function CopyCell({ isShelf, onMenuChange, ...itemProps }: CopyCellProps) {
+  const navigation = useNavigation();
+  const { playHaptic } = useDevice();
+  const { copy } = itemProps;
+  const CopyItem = isShelf ? ShelfTile : CopyRow;
+
+  function openMenu() {
+    playHaptic("light");
+    onMenuChange({ copy, isOpen: true });
+  }
+
+  return (
+    <CopyItem
+      {...itemProps}
+      onPress={() => navigation.navigate("CopyDetail", { copyId: copy.id })}
+      onLongPress={openMenu}
+    />
+  );
+});
 
 function MatchSummary({ copies, onClear }: { copies: OwnedCopy[]; onClear: () => void }) {
   const { t } = useTranslation();
