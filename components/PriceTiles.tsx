@@ -11,7 +11,7 @@ const TILE_LAYOUT = {
   flexGrow: 1,
   flexBasis: 0,
   minHeight: 60,
-  paddingHorizontal: 11,
+  paddingHorizontal: 9,
   paddingVertical: 8,
   borderRadius: "$control",
 } as const;
@@ -40,7 +40,9 @@ function TileContent({ condition, price, fontSize }: TileContentProps) {
   const { t } = useTranslation();
   return (
     <>
-      <Text variant="secondary">{t(`common.conditions.${condition}`)}</Text>
+      <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
+        {t(`common.conditions.${condition}`)}
+      </Text>
       {price === null ? (
         <Text variant="caption">{t("common.noPrice")}</Text>
       ) : (

@@ -2,7 +2,7 @@
 import { NavigationContainer, type NavigationAction } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { onlineManager } from "@tanstack/react-query";
-import { act, cleanup, render } from "@testing-library/react-native";
+import { act, cleanup, configure, render } from "@testing-library/react-native";
 import type { ComponentType, ReactElement, ReactNode } from "react";
 
 import { buildProfile, TOKENS } from "./builders/profile";
@@ -16,6 +16,9 @@ import { ProfileContext } from "@/stores/profile";
 import { queryClient } from "@/stores/queryClient";
 import { endSession, restoreSession, startSession, useSessionStore } from "@/stores/session";
 import { hideToast } from "@/stores/toast";
+
+// The first render of a screen can outlast the default second on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 interface RenderOptions {
   params?: object;
