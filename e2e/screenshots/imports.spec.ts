@@ -1,0 +1,71 @@
+import { createUser, type AppDriver, type TestUser } from "../support";
+import { createPreview, getSamplePath, importSample } from "../support/imports";
+import { defineScreenshots, type ScreenshotSpec } from "../support/screenshots";
+
+function buildPreviewScene(suffix = "") {
+  return {
+    user: createUser,
+    path: async (user: TestUser) => `imports/${(await createPreview(user)).id}${suffix}`,
+  };
+}
+
+function chooseSample(app: AppDriver, buttonName: string, fileName: string) {
+  return app.chooseFile(getSamplePath(fileName), () =>
+    app.page.getByRole("button", { name: buttonName }).click(),
+  );
+}
+
+function buildFileSpec(name: string, fileName: string): ScreenshotSpec {
+  return {
+    name,
+    user: createUser,
+    path: "import",
+    states: ["data"],
+    act: ({ app, text }) => chooseSample(app, text.imports.start.choose, fileName),
+  };
+}
+
+defineScreenshots("imports", [
+  {
+    name: "start",
+    user: createUser,
+    path: async (user) => createPreview(user).then(() => "import"),
+    states: ["data", "error", "offline"],
+    empty: { path: "import" },
+  },
+  buildFileSpec("unclosed-quote", "unclosed-quote.csv"),
+  buildFileSpec("columns", "unknown-columns.csv"),
+  {
+    ...buildFileSpec("columns-question", "unknown-columns.csv"),
+    async act({ app, page, text }) {
+      await chooseSample(app, text.imports.start.choose, "unknown-columns.csv");
+      await page.getByRole("button", { name: /^Item/ }).click();
+      await page.getByRole("radio", { name: text.imports.fields.title }).click();
+      await page.getByRole("button", { name: text.common.continue }).click();
+    },
+  },
+  { name: "preview", ...buildPreviewScene() },
+  {
+    name: "preview-options",
+    ...buildPreviewScene(),
+    states: ["data"],
+    act: ({ page, text }) =>
+      page.getByText(text.imports.options.skipsOwned).evaluate((row) => row.scrollIntoView()),
+  },
+  {
+    name: "exchange-rate",
+    ...buildPreviewScene(),
+    states: ["data"],
+    act: ({ page, text }) => page.getByRole("button", { name: text.imports.rate.title }).click(),
+  },
+  { name: "review", ...buildPreviewScene("/review") },
+  { name: "rows-matched", ...buildPreviewScene("/rows/matched") },
+  { name: "rows-skipped", ...buildPreviewScene("/rows/skipped"), states: ["data"] },
+  {
+    name: "result",
+    user: createUser,
+    path: async (user) => `imports/${(await importSample(user)).id}`,
+    states: ["data"],
+  },
+  { name: "export", path: "export", states: ["data", "offline"], empty: { user: "alex" } },
+]);
