@@ -6,12 +6,13 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.consoles import CONSOLES
 from vitrine.catalog.service import get_visible_game
 from vitrine.catalog.text import clean_title
+from vitrine.core.bulk_insert import build_bulk_insert
 from vitrine.core.errors import ConflictError, InvalidInputError, NotFoundError
 from vitrine.imports.batches import split_batches
 from vitrine.imports.entry import Entry
@@ -59,7 +60,7 @@ async def create_preview(
     rows, candidates = await asyncio.to_thread(_build_records, preview, items)
     for model, records in ((ImportRow, rows), (ImportCandidate, candidates)):
         for batch in split_batches(records):
-            await session.execute(insert(model).execution_options(render_nulls=True), batch)
+            await session.execute(build_bulk_insert(model, batch))
     return preview
 
 

@@ -4,6 +4,7 @@ import re
 from collections import Counter
 from collections.abc import Iterable, Sequence
 from decimal import ROUND_HALF_UP, Decimal
+from functools import lru_cache
 from typing import Literal
 
 from vitrine.collection.schemas import MAX_AMOUNT
@@ -30,6 +31,7 @@ _NUMBER_BY_SEPARATOR: dict[DecimalSeparator, re.Pattern[str]] = {
 }
 
 
+@lru_cache(maxsize=8192)
 def _list_readings(cell: str) -> dict[DecimalSeparator, Decimal]:
     """Return the value of `cell` under each decimal separator that gives a valid number."""
     text = _CURRENCY_SIGN.sub("", _EURO_SIGN_AS_SEPARATOR.sub(",", cell))
@@ -69,6 +71,7 @@ def round_half_up(value: Decimal) -> int:
     return int(value.to_integral_value(ROUND_HALF_UP))
 
 
+@lru_cache(maxsize=8192)
 def find_currency(text: str) -> str | None:
     match = _CURRENCY_SIGN.search(text)
     return _CURRENCY_BY_SIGN.get(match[0].lower()) if match else None

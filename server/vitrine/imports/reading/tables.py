@@ -36,7 +36,8 @@ class Table:
         return self.headers[self.column_indexes[field]] if field in self.column_indexes else ""
 
     def get_cell(self, row: Row, field: ImportField) -> str:
-        return row.get_cell(self.column_indexes[field]) if field in self.column_indexes else ""
+        column_index = self.column_indexes.get(field)
+        return "" if column_index is None else row.get_cell(column_index)
 
     def is_recognized(self) -> bool:
         """Whether the table says which game each row is, and on which console."""

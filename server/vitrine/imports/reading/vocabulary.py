@@ -77,6 +77,7 @@ _NOT_OWNED_KEYS = build_key_set(
 )
 
 
+@lru_cache(maxsize=4096)
 def is_unknown(cell: str) -> bool:
     return _UNKNOWN_VALUE.fullmatch(cell) is not None or build_key(cell) in _UNKNOWN_KEYS
 
