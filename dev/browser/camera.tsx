@@ -92,10 +92,10 @@ const styles = StyleSheet.create({
   table: { backgroundColor: "#3A2F25", boxShadow: "inset 0 0 160px rgba(0, 0, 0, 0.8)" },
   photo: {
     position: "absolute",
-    top: "17%",
-    left: "12%",
-    width: "76%",
-    height: "48%",
+    top: "21.5%",
+    left: "11%",
+    width: "78%",
+    height: "52%",
     borderRadius: 20,
   },
 });

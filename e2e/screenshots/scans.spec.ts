@@ -25,9 +25,13 @@ async function scanSample(app: AppDriver, label: string) {
   await app.scanBarcode(await getSampleBarcode(label));
 }
 
-async function frameSample({ page, text }: Context, label: string) {
+async function selectBoxMode({ page, text }: Context) {
   await page.getByRole("radio", { name: text.scans.camera.modes.photo, exact: true }).click();
-  await showSamplePhoto(page, label);
+}
+
+async function frameSample(context: Context, label: string) {
+  await selectBoxMode(context);
+  await showSamplePhoto(context.page, label);
 }
 
 async function photographSample(context: Context, label: string) {
@@ -55,8 +59,7 @@ const ACTS: Record<string, Act> = {
   },
   box: (context) => frameSample(context, "Streets of Rage 2"),
   async "box-offline"(context) {
-    await frameSample(context, "Streets of Rage 2");
-    await context.page.waitForLoadState("networkidle");
+    await selectBoxMode(context);
     await context.app.goOffline();
   },
   "box-result": (context) => photographSample(context, "Super Metroid"),

@@ -1,11 +1,14 @@
 // The account's scan batch, and scanning into it.
+import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useStore } from "zustand";
 
 import { useScan, type ScanInput, type ScanResult } from "./useScan";
 
+import { readData } from "@/api/client";
 import { useDevice } from "@/device/context";
+import { apiClient } from "@/stores/api";
 import { useProfile } from "@/stores/profile";
 import { getScanBatchStore, type BatchEntry } from "@/stores/scanBatch";
 import { showErrorToast } from "@/stores/toast";
@@ -15,6 +18,37 @@ export type BatchFeedback =
 
 export function useScanBatch() {
   return useStore(getScanBatchStore(useProfile().id));
+}
+
+/** Returns the entry's barcode when no game was found for it. */
+export function getUnknownBarcode({ barcode, suggestions }: BatchEntry): string | undefined {
+  return barcode && suggestions.length === 0 ? barcode : undefined;
+}
+
+/** Looks up the barcodes that were scanned offline, as soon as there is a connection. */
+export function useBatchBarcodeLookup(): void {
+  const store = getScanBatchStore(useProfile().id);
+
+  async function lookUpEntry(id: string, code: string) {
+    const options = { params: { path: { code } } };
+    const { items } = await readData(apiClient.GET("/games/barcode/{code}", options));
+    const { entries, updateEntry } = store.getState();
+    const isStillUnidentified = entries.some((entry) => entry.id === id && !entry.game);
+    if (!isStillUnidentified) return;
+    updateEntry(id, { suggestions: items, game: (items.length === 1 && items[0]) || null });
+  }
+
+  useQuery({
+    queryKey: ["scanBatchLookup"],
+    async queryFn() {
+      for (const entry of store.getState().entries) {
+        const barcode = getUnknownBarcode(entry);
+        if (barcode) await lookUpEntry(entry.id, barcode);
+      }
+      return null;
+    },
+    staleTime: 0,
+  });
 }
 
 function buildEntry(input: ScanInput, { candidates, isConfident }: ScanResult): BatchEntry {

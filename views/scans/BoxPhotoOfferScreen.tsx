@@ -1,13 +1,12 @@
 // After a failed scan: the user names the game and offers the photo as a reference image.
-import { Image } from "expo-image";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { GamePickerSheet } from "./GamePickerSheet";
+import { ScanPhoto } from "./ScanPhoto";
 
 import { GameRow } from "@/components/GameRow";
-import { Button, Card, ErrorNotice, Row, RowGroup, Screen, Text } from "@/components/ui";
+import { Button, Card, ErrorNotice, Row, RowGroup, Screen, Text, YStack } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useBoxPhotoOffer } from "@/hooks/scans/useBoxPhotoOffer";
 import { showToast } from "@/stores/toast";
@@ -47,12 +46,9 @@ export function BoxPhotoOfferScreen({ route, navigation }: ScreenProps<"BoxPhoto
     >
       <ErrorNotice error={offer.error} />
       <Card gap={6}>
-        <Image
-          source={photoUri}
-          accessibilityLabel={t("scans.camera.scannedPhoto")}
-          contentFit="contain"
-          style={styles.photo}
-        />
+        <YStack aspectRatio={1.15} marginBottom={10}>
+          <ScanPhoto uri={photoUri} borderRadius={12} />
+        </YStack>
         <Text variant="heading" role="heading">
           {t("scans.offer.heading")}
         </Text>
@@ -69,7 +65,3 @@ export function BoxPhotoOfferScreen({ route, navigation }: ScreenProps<"BoxPhoto
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { aspectRatio: 1.15, marginBottom: 10, borderRadius: 12, backgroundColor: "black" },
-});

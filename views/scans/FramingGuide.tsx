@@ -1,14 +1,17 @@
 // The frame that shows where to hold the box, with a hint. After a capture it holds the photo.
-import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { ScanPhoto } from "./ScanPhoto";
 
 import { Icon, Text, XStack, YStack, useColors } from "@/components/ui";
 import type { ScanInput, ScanMode } from "@/hooks/scans/useScan";
 import { useIsOnline } from "@/stores/connection";
+import { formatBarcode } from "@/utils/barcodes";
 
 // Of the window's height: what stays visible above the result panel.
-const RESULT_HEIGHT_RATIO = 0.28;
+const RESULT_HEIGHT_RATIO = 0.3;
+const BARCODE_OFFSET_RATIO = 0.08;
 const MAX_HEIGHTS = { photo: 400, barcode: 170 };
 const OFFLINE_HINTS = {
   photo: "scans.camera.offlinePhoto",
@@ -26,6 +29,7 @@ export function FramingGuide({ mode, shownInput }: FramingGuideProps) {
   const isOnline = useIsOnline();
   const windowHeight = useWindowDimensions().height;
   const photo = shownInput?.kind === "photo" ? shownInput.photo : null;
+  const barcode = shownInput?.kind === "barcode" ? shownInput.barcode : null;
   const maxHeight = Math.min(
     MAX_HEIGHTS[mode],
     shownInput ? windowHeight * RESULT_HEIGHT_RATIO : Infinity,
@@ -38,20 +42,22 @@ export function FramingGuide({ mode, shownInput }: FramingGuideProps) {
       justifyContent={shownInput ? "flex-start" : "center"}
       gap={16}
       paddingHorizontal={40}
-      paddingTop={4}
+      paddingTop={barcode ? windowHeight * BARCODE_OFFSET_RATIO : 4}
     >
       <View
         style={[styles.frame, photo && styles.photoFrame, { maxHeight, borderColor: colors.white }]}
       >
-        {photo && (
-          <Image
-            source={photo.uri}
-            accessibilityLabel={t("scans.camera.scannedPhoto")}
-            contentFit="contain"
-            style={[styles.photo, { backgroundColor: colors.black }]}
-          />
+        {photo && <ScanPhoto uri={photo.uri} borderRadius={19} />}
+        {mode === "barcode" && (
+          <YStack alignItems="center" opacity={barcode ? 1 : 0.45}>
+            <Icon name="barcode-outline" size={72} color="white" />
+            {barcode && (
+              <Text bold numeric color="$white" letterSpacing={2}>
+                {formatBarcode(barcode)}
+              </Text>
+            )}
+          </YStack>
         )}
-        {mode === "barcode" && <View style={[styles.line, { backgroundColor: colors.accent }]} />}
       </View>
       {!shownInput && (
         <XStack
@@ -89,7 +95,5 @@ const styles = StyleSheet.create({
     // Dims the picture around the frame, which keeps the white controls legible.
     boxShadow: "0 0 0 1000px rgba(0, 0, 0, 0.35)",
   },
-  photoFrame: { boxShadow: "0 0 0 1000px #1C1713" },
-  photo: { flex: 1, borderRadius: 19 },
-  line: { height: 2, marginHorizontal: 22, borderRadius: 1 },
+  photoFrame: { boxShadow: "0 0 0 1000px #000000" },
 });

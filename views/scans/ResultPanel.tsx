@@ -55,6 +55,7 @@ export function ResultPanel({ onDismiss, children }: ResultPanelProps) {
           borderTopLeftRadius="$sheet"
           borderTopRightRadius="$sheet"
           backgroundColor="$surface"
+          boxShadow="0 -1px 0 rgba(255, 255, 255, 0.12)"
         >
           <View {...panHandlers} hitSlop={12}>
             <SheetHandle />

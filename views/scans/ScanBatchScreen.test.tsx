@@ -4,7 +4,7 @@ import { ScanBatchScreen } from "./ScanBatchScreen";
 
 import { getScanBatchStore, type BatchEntry } from "@/stores/scanBatch";
 import { getOfflineData } from "@/sync/runtime";
-import type { Copy } from "@/sync/types";
+import type { Copy, Game } from "@/sync/types";
 import { storeCollection } from "@/test/builders/collection";
 import { buildCopy } from "@/test/builders/copy";
 import { buildGame } from "@/test/builders/game";
@@ -14,11 +14,14 @@ import { renderScreen } from "@/test/render";
 const MANA = buildGame({ id: "game-2", workId: "work-2", title: "Secret of Mana" });
 const UNKNOWN_ENTRY = buildBatchEntry({ game: null, barcode: "02999999999991" });
 
-async function renderBatch(entries: BatchEntry[], copies: Copy[] = []) {
+async function renderBatch(entries: BatchEntry[], copies: Copy[] = [], barcodeGames: Game[] = []) {
   const profile = storeCollection(copies);
   const batchStore = getScanBatchStore(profile.id);
   batchStore.setState({ entries });
-  const api = { "GET /games": { items: [MANA], page: 1, hasMore: false } };
+  const api = {
+    "GET /games": { items: [MANA], page: 1, hasMore: false },
+    "GET /games/barcode/{code}": { items: barcodeGames },
+  };
   const { device } = await renderScreen(ScanBatchScreen, { profile, api });
   const { store } = getOfflineData(profile.id, device.files).collection;
   const listQueuedAdds = () => store.getState().ownedCopies.flatMap((copy) => copy.queuedAdd ?? []);
@@ -58,6 +61,12 @@ test("an unknown barcode is attached to the game that the user picks", async () 
   await addGames("Ajouter 1 jeu");
 
   expect(listQueuedAdds()).toMatchObject([{ game: MANA, barcode: UNKNOWN_ENTRY.barcode }]);
+});
+
+test("a barcode that was scanned offline is looked up once there is a connection", async () => {
+  await renderBatch([UNKNOWN_ENTRY], [], [MANA]);
+
+  expect(await screen.findByRole("checkbox", { name: "Ajouter Secret of Mana" })).toBeChecked();
 });
 
 test("an unidentified scan stays in the batch after the others are added", async () => {

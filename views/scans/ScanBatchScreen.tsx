@@ -22,7 +22,7 @@ import type { Condition } from "@/constants/conditions";
 import { useDevice } from "@/device/context";
 import { useAddCopies } from "@/hooks/collection/useCopyMutations";
 import { useOwnershipLookup } from "@/hooks/collection/useOwnedCopies";
-import { useScanBatch } from "@/hooks/scans/useScanBatch";
+import { getUnknownBarcode, useBatchBarcodeLookup, useScanBatch } from "@/hooks/scans/useScanBatch";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { requestConfirmation } from "@/stores/confirmation";
 import type { BatchEntry } from "@/stores/scanBatch";
@@ -35,16 +35,12 @@ function isIdentified(entry: BatchEntry): entry is IdentifiedEntry {
   return entry.game !== null;
 }
 
-/** Only a barcode that found no game is attached to the one that the user picked. */
-function getBarcodeToAttach({ barcode, suggestions }: BatchEntry): string | undefined {
-  return barcode && suggestions.length === 0 ? barcode : undefined;
-}
-
 export function ScanBatchScreen() {
   const { t } = useTranslation();
   const { playHaptic } = useDevice();
   const openTab = useOpenTab();
   const { entries, updateEntry, removeEntries } = useScanBatch();
+  useBatchBarcodeLookup();
   const getOwnership = useOwnershipLookup();
   const addCopies = useAddCopies();
   const [condition, setCondition] = useState<Condition>("cib");
@@ -61,7 +57,7 @@ export function ScanBatchScreen() {
     const newCopies = includedEntries.map((entry) => ({
       game: entry.game,
       fields: { condition },
-      barcode: getBarcodeToAttach(entry),
+      barcode: getUnknownBarcode(entry),
     }));
     addCopies.mutate(newCopies, {
       onError: showErrorToast,

@@ -1,6 +1,7 @@
 // The Scanner tab: the camera, or why it is unavailable, under the result of the last scan.
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { BarcodeEntrySheet } from "./BarcodeEntrySheet";
 import { BatchBar } from "./BatchBar";
@@ -9,7 +10,7 @@ import { ResultPanel } from "./ResultPanel";
 import { ScanOutcome } from "./ScanOutcome";
 import { Viewfinder } from "./Viewfinder";
 
-import { YStack } from "@/components/ui";
+import { Touchable, YStack } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useDevice } from "@/device/context";
 import { useCameraPermission } from "@/hooks/scans/useCameraPermission";
@@ -17,6 +18,7 @@ import { useScan, type ScanInput, type ScanMode } from "@/hooks/scans/useScan";
 import { useBatchScanner, useScanBatch } from "@/hooks/scans/useScanBatch";
 
 export function ScanScreen({ navigation }: ScreenProps<"ScanTab">) {
+  const { t } = useTranslation();
   const { photos, playHaptic } = useDevice();
   const isFocused = useIsFocused();
   const { permission, requestPermission } = useCameraPermission(isFocused);
@@ -89,6 +91,15 @@ export function ScanScreen({ navigation }: ScreenProps<"ScanTab">) {
         <CameraPermissionView
           {...fallbackActions}
           onRequestPermission={permission === "blocked" ? undefined : requestPermission}
+        />
+      )}
+      {input && permission !== "granted" && (
+        <Touchable
+          aria-label={t("scans.result.close")}
+          position="absolute"
+          inset={0}
+          backgroundColor="$scrim"
+          onPress={scan.reset}
         />
       )}
       {input && (

@@ -3,9 +3,11 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
-from uuid import UUID
+from itertools import product
+from random import Random
 
 from fastapi import APIRouter, FastAPI, Request
+from PIL import Image, ImageDraw
 
 from dev.demo.catalog import (
     ACCEPTANCE_BARCODE,
@@ -20,7 +22,6 @@ from dev.demo.scans import (
     paint_game_cover,
     photograph_cover,
 )
-from vitrine.catalog.cover_art.painter import paint_cover
 from vitrine.context import ServerContext
 from vitrine.core.errors import NotFoundError
 from vitrine.core.schemas import ApiModel
@@ -29,6 +30,7 @@ from vitrine.web.dependencies import Session
 from vitrine.web.responses import JpegResponse
 
 UNKNOWN_BARCODE = "2999999999991"
+UNKNOWN_BOX_COLORS = ("#d1495b", "#edae49", "#00798c", "#30638e", "#f4e9d0")
 
 
 class SampleBarcode(ApiModel):
@@ -105,5 +107,11 @@ async def get_sample_photo(index: int, request: Request, session: Session) -> Jp
 
 @router.get("/unknown-box.jpg")
 def get_unknown_box_photo() -> JpegResponse:
-    cover = paint_cover(UUID(int=1), "Jardin des Lucioles", "neo-geo", "Neo Geo")
+    """Generated covers resemble each other, so this box is drawn in another style."""
+    cover = Image.new("RGB", (360, 480), "#f4e9d0")
+    draw = ImageDraw.Draw(cover)
+    random = Random(0)
+    for left, top in product(range(20, 340, 40), range(140, 460, 40)):
+        draw.rectangle((left, top, left + 36, top + 36), random.choice(UNKNOWN_BOX_COLORS))
+    draw.text((180, 70), "Mosaik", "#22333b", anchor="mm", font_size=76)
     return JpegResponse(photograph_cover(cover))
