@@ -21,7 +21,8 @@ async function addScannedGame(app: AppDriver) {
   await app.open("scan");
   await app.scanBarcode(BARCODE);
   await page.getByRole("button", { name: "Ajouter à ma collection" }).click();
-  await page.getByRole("button", { name: "Enregistrer" }).click();
+  await expect(getResult(page)).not.toBeAttached();
+  await page.getByRole("button", { name: "Ajouter à ma collection" }).click();
   await expect(page.getByRole("tab", { name: "Collection" })).toHaveAttribute(
     "aria-selected",
     "true",
