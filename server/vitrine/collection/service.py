@@ -6,7 +6,6 @@ from uuid import UUID
 
 from pydantic import ValidationError
 from sqlalchemy import func, select, update
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.barcodes import attach_barcode
@@ -14,6 +13,7 @@ from vitrine.catalog.service import get_visible_game
 from vitrine.collection.queries import build_not_found_error, is_in_collection
 from vitrine.collection.releases import choose_game_ids
 from vitrine.collection.schemas import CopyCreateRequest, CopyDraft, CopyFields, CopyUpdateRequest
+from vitrine.core.bulk_insert import build_bulk_insert
 from vitrine.core.errors import ConflictError, InvalidInputError
 from vitrine.core.sql import match_any
 from vitrine.media.service import require_owned_media
@@ -57,9 +57,8 @@ async def add_copies(
         | {"game_id": game_id, "owner_id": owner_id, "created_at": now}
         for draft, game_id in zip(drafts, game_ids, strict=True)
     ]
-    statement = insert(Copy).on_conflict_do_nothing().returning(Copy.id)
-    # Without render_nulls, rows that leave different fields empty go in separate statements.
-    added_ids = list(await session.scalars(statement.execution_options(render_nulls=True), rows))
+    statement = build_bulk_insert(Copy, rows).on_conflict_do_nothing().returning(Copy.id)
+    added_ids = list(await session.scalars(statement))
     if await count_copies(session, owner_id) > MAX_COPY_COUNT:
         raise InvalidInputError(
             "collection_full", f"a collection holds at most {MAX_COPY_COUNT} copies"
