@@ -5,10 +5,9 @@ import { readData } from "@/api/client";
 import type { Schemas } from "@/api/types";
 import { useDevice } from "@/device/context";
 import { api, apiClient, transferClient } from "@/stores/api";
-import { useProfile } from "@/stores/profile";
 import { invalidateRoutes, queryClient } from "@/stores/queryClient";
 import { runWithReauthentication } from "@/stores/reauthentication";
-import { endSession, updateSessionProfile } from "@/stores/session";
+import { endSession, updateSessionProfile, useSessionStore } from "@/stores/session";
 import { getAccountStorage } from "@/stores/storage";
 import { formatIsoDate } from "@/utils/dates";
 
@@ -54,12 +53,12 @@ export function useDeletionBlockers() {
 }
 
 export function useDeleteAccount() {
-  const { id: userId } = useProfile();
   return useMutation({
     async mutationFn() {
+      const userId = useSessionStore.getState().profile?.id;
       await runWithReauthentication(() => transferClient.DELETE("/me"));
       await endSession();
-      getAccountStorage(userId).clearAll();
+      if (userId) getAccountStorage(userId).clearAll();
     },
     onError: () => void invalidateRoutes("/me/deletion-blockers"),
   });

@@ -14,6 +14,8 @@ import { api, apiClient, signInWithTokens } from "@/stores/api";
 export type IdentityProvider = Schemas["IdentityProviderResponse"];
 
 const SCOPES = ["openid", "email", "profile"];
+// Makes the provider ask for credentials even though it has a session.
+const REAUTHENTICATION_MAX_AGE_SECONDS = 0;
 
 export function useIdentityProviders() {
   return api.useQuery("get", "/auth/federated/providers");
@@ -23,6 +25,7 @@ export function useIdentityProviders() {
 async function requestGrant(
   browser: Browser,
   provider: IdentityProvider,
+  maxAgeSeconds?: number,
 ): Promise<Schemas["AuthorizationGrant"] | null> {
   const nonce = randomUUID();
   const authorization = await browser.authorize({
@@ -31,6 +34,7 @@ async function requestGrant(
     redirectUri: provider.redirectUri,
     scopes: SCOPES,
     nonce,
+    maxAgeSeconds,
   });
   return authorization && { ...authorization, providerId: provider.id, nonce };
 }
@@ -52,7 +56,7 @@ export function useFederatedReauthentication() {
   const { browser } = useDevice();
   return useMutation({
     async mutationFn(provider: IdentityProvider) {
-      const grant = await requestGrant(browser, provider);
+      const grant = await requestGrant(browser, provider, REAUTHENTICATION_MAX_AGE_SECONDS);
       if (grant) await apiClient.POST("/auth/federated/reauthenticate", { body: grant });
       return grant !== null;
     },

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
 import { AccountScreen } from "./AccountScreen";
 import { ProfileCard } from "./ProfileCard";
@@ -55,7 +55,8 @@ test("a moderator sees how many items wait", async () => {
     api: { "GET /moderation/counts": QUEUE_COUNTS },
   });
 
-  expect(await screen.findByRole("button", { name: /Modération.*3/ })).toBeOnTheScreen();
+  const row = screen.getByRole("button", { name: "Modération" });
+  expect(await within(row).findByText("3")).toBeOnTheScreen();
 });
 
 test("a suspended user reads the reason and can write to contest it", async () => {

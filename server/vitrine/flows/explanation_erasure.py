@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, union, update
+from sqlalchemy import CompoundSelect, func, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.models.moderation import Decision, Report
@@ -26,7 +26,7 @@ async def erase_explanations(session: AsyncSession, user_id: UUID) -> None:
 
 
 async def _redact_quotations(session: AsyncSession, decision: Decision) -> None:
-    recipient_ids = union(
+    recipient_ids: CompoundSelect[UUID | None] = union(
         select(Report.reporter_id).where(Report.decision_id == decision.id),
         select(Order.buyer_id).where(Order.id == decision.order_id),
         select(Order.seller_id).where(Order.id == decision.order_id),

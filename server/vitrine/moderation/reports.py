@@ -48,7 +48,7 @@ async def file_report(
             raise InvalidInputError("thread_not_found", "threadId is not with the reported user")
 
     await lock_subject(session, subject_id)
-    report = await session.scalar(
+    report: Report | None = await session.scalar(
         insert(Report)
         .values(
             **request.model_dump(), reporter_id=reporter_id, subject_id=subject_id, created_at=now
