@@ -220,7 +220,7 @@ export const orders = {
     title: "Versements",
     formTitle: "Où verser vos ventes ?",
     holderName: "Titulaire du compte",
-    ibanHint: "Un compte de la zone SEPA. L’IBAN figure sur votre RIB.",
+    ibanHint: "Il figure sur votre RIB. Zone SEPA uniquement.",
     ibanEnding: "IBAN se terminant par {{last4}}",
     active: "Actif",
     pending: "En cours de validation",

@@ -17,6 +17,11 @@ ADDRESS = {
 ENCRYPTED_IBAN = encrypt_iban(DevSettings(_env_file=None, database_url="unused"), IBAN)
 
 
+def build_french_iban(account_number):
+    """Prefix 23 digits with the country and the check digits; 1527 is "FR" in digits."""
+    return f"FR{98 - int(account_number + '152700') % 97:02d}{account_number}"
+
+
 async def create_order(session, buyer, seller, game, **overrides):
     """Insert an order, completed by default, that has no listing and no payment."""
     status = overrides.get("status", OrderStatus.COMPLETED)

@@ -5,6 +5,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from test.builders.orders import build_french_iban
 from vitrine.core.errors import InvalidInputError
 from vitrine.core.settings.payments import PaymentSettings
 from vitrine.orders.iban import normalize_iban
@@ -17,12 +18,7 @@ payment_settings = st.builds(
     processing_cost_basis_points=st.integers(0, 1000),
     processing_cost_fixed_cents=st.integers(0, 80),
 )
-
-
-@st.composite
-def french_ibans(draw):
-    account_number = draw(st.text(digits, min_size=23, max_size=23))
-    return f"FR{98 - int(account_number + '152700') % 97:02d}{account_number}"
+french_ibans = st.text(digits, min_size=23, max_size=23).map(build_french_iban)
 
 
 @given(payment_settings, totals)
@@ -38,12 +34,12 @@ def test_a_seller_always_receives_something(settings, total):
     assert 0 < compute_proceeds(settings, total).seller_proceeds <= total
 
 
-@given(french_ibans())
+@given(french_ibans)
 def test_an_iban_is_accepted_in_lower_case_and_with_spaces(iban):
     assert normalize_iban(" ".join(iban.lower())) == iban
 
 
-@given(french_ibans(), st.integers(2, 26), st.integers(1, 9))
+@given(french_ibans, st.integers(2, 26), st.integers(1, 9))
 def test_any_single_wrong_digit_invalidates_an_iban(iban, index, offset):
     mistyped = f"{iban[:index]}{(int(iban[index]) + offset) % 10}{iban[index + 1 :]}"
 

@@ -126,7 +126,7 @@ const buildPayoutStep: StepBuilder = (order, { t, format }) => {
       detail: t(`orders.payout.${order.payoutStatus}.detail`, { amount }),
     };
   }
-  if (order.completedAt) return null;
+  if (order.completedAt || order.status === "disputed") return null;
   const detail = t("orders.timeline.payoutAfterReceipt", { amount });
   return { state: "upcoming", title: t("orders.timeline.payout"), detail };
 };

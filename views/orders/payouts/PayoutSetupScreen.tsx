@@ -90,7 +90,7 @@ export function PayoutSetupScreen({ navigation }: ScreenProps<"PayoutSetup">) {
         name="iban"
         label="IBAN"
         hint={t("orders.payouts.ibanHint")}
-        placeholder="FR76 0000 0000 0000 0000 0000 000"
+        placeholder="FR76…"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
