@@ -156,7 +156,7 @@ test("a dispute with a photo ends in a refund", async ({ app, page }) => {
   await pressButton(page, "Signaler un problème");
   await pressButton(page, /^Problème/);
   await page.getByRole("radio", { name: "Jeu abîmé ou en panne" }).click();
-  await fillField(page, "Que s’est-il passé ?", "Le disque est fendu.");
+  await fillField(page, "Que s’est-il passé", "Le disque est fendu.");
   await pressButton(page, "Ajouter une photo");
   await app.chooseFile(PHOTO_PATH, () => page.getByText("Choisir dans la galerie").click());
   await expect(page.getByRole("button", { name: "Retirer la photo 1" })).toBeVisible();

@@ -54,7 +54,7 @@ export const orders = {
     phoneHint: "Pour que le transporteur puisse vous prévenir.",
     relayPoint: "Point relais",
     relayPointHint: "Son nom et son adresse, si vous préférez y être livré.",
-    relayPointLine: "Point relais : {{name}}",
+    relayPointLine: "Point relais : {{name}}",
     copy: "Copier",
     copied: "Adresse copiée",
   },
@@ -95,7 +95,7 @@ export const orders = {
     seller: {
       tab: "Ventes",
       emptyTitle: "Aucune vente pour l’instant",
-      emptyMessage: "Mettez un doublon en vente : vous suivrez ici son envoi et votre virement.",
+      emptyMessage: "Mettez un doublon en vente : vous suivrez ici son envoi et votre virement.",
     },
     todo: {
       pay: "À payer",
@@ -136,7 +136,7 @@ export const orders = {
     payout: "Virement",
     payoutAfterReceipt: "{{amount}} après réception",
     rating: "Évaluation",
-    rateNow: "Comment cela s’est-il passé avec {{name}} ?",
+    rateNow: "Comment cela s’est-il passé avec {{name}} ?",
     rateLater: "Notez {{name}} après réception",
   },
   refund: {
@@ -157,18 +157,18 @@ export const orders = {
   },
   confirmations: {
     receipt: {
-      title: "Tout est en ordre ?",
+      title: "Tout est en ordre ?",
       message: "{{name}} recevra l’argent, et vous ne pourrez plus signaler de problème.",
       confirm: "Confirmer la réception",
     },
     sale: {
-      title: "Annuler cette vente ?",
+      title: "Annuler cette vente ?",
       message:
         "{{name}} récupère {{total}}. L’annonce est retirée et le jeu reste dans votre collection.",
       confirm: "Annuler la vente",
     },
     reservation: {
-      title: "Annuler la réservation ?",
+      title: "Annuler la réservation ?",
       message: "Le jeu sera remis en vente.",
       confirm: "Annuler la réservation",
     },
@@ -178,8 +178,8 @@ export const orders = {
     carrier: "Transporteur",
     trackingNumber: "Numéro de suivi",
     trackingHint: "Il figure sur votre preuve de dépôt.",
-    invalidNumber: "Saisissez le numéro de suivi : de 4 à 40 chiffres ou lettres.",
-    advice: "Gardez la preuve de dépôt et une photo du colis : elles comptent en cas de litige.",
+    invalidNumber: "Saisissez le numéro de suivi : de 4 à 40 chiffres ou lettres.",
+    advice: "Gardez la preuve de dépôt et une photo du colis : elles comptent en cas de litige.",
     submit: "Confirmer l’envoi",
     saved: "Envoi enregistré",
   },
@@ -187,7 +187,7 @@ export const orders = {
     intro:
       "Le paiement reste bloqué le temps que la modération examine vos photos et vos échanges. Un message suffit parfois à s’arranger.",
     reason: "Problème",
-    description: "Que s’est-il passé ?",
+    description: "Que s’est-il passé ?",
     descriptionPlaceholder: "Ce que vous avez reçu, et ce qui diffère de l’annonce…",
     photosHint: "Le jeu, ses défauts et l’emballage.",
     submit: "Ouvrir un litige",
@@ -218,7 +218,7 @@ export const orders = {
   },
   payouts: {
     title: "Versements",
-    formTitle: "Où verser vos ventes ?",
+    formTitle: "Où verser vos ventes ?",
     holderName: "Titulaire du compte",
     ibanHint: "Il figure sur votre RIB. Zone SEPA uniquement.",
     ibanEnding: "IBAN se terminant par {{last4}}",
@@ -235,7 +235,7 @@ export const orders = {
       },
       cost: {
         title: "Aucune commission",
-        detail: "Seuls les frais de paiement sont déduits : {{rate}} + {{fixedCost}}.",
+        detail: "Seuls les frais de paiement sont déduits : {{rate}} + {{fixedCost}}.",
       },
       privacy: {
         title: "Un IBAN confidentiel",
@@ -250,14 +250,14 @@ export const orders = {
     total_changed: "Le prix vient de changer. Vérifiez le nouveau total avant de payer.",
     too_many_reservations: "Vous avez déjà 3 jeux réservés. Payez-en un ou annulez sa réservation.",
     order_not_found: "Cette commande n’existe pas, ou ne vous concerne pas.",
-    order_action_not_allowed: "Cette commande a changé entre-temps : ce n’est plus possible.",
+    order_action_not_allowed: "Cette commande a changé entre-temps : ce n’est plus possible.",
     order_not_completed: "Cette vente n’est pas terminée.",
     already_rated: "Vous avez déjà laissé une évaluation.",
     invalid_iban: "Cet IBAN n’est pas valide. Comparez-le à votre RIB.",
     dispute_not_open: "Ce litige a déjà été tranché.",
     outcome_not_allowed: "L’état du colis ou du paiement ne permet plus cette décision.",
     game_return_required: "Précisez si le jeu a été renvoyé.",
-    payout_already_sent: "Le virement est déjà parti : il ne peut plus être remboursé.",
+    payout_already_sent: "Le virement est déjà parti : il ne peut plus être remboursé.",
     payout_not_held: "Ce virement a déjà fait l’objet d’une décision.",
   },
 } as const;

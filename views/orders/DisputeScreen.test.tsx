@@ -22,7 +22,7 @@ test("a dispute needs a reason and a description", async () => {
 test("a dispute sends its reason, description and photos", async () => {
   fireEvent.press(screen.getByRole("button", { name: /^Problème/ }));
   fireEvent.press(await screen.findByRole("radio", { name: "Jeu abîmé ou en panne" }));
-  fireEvent.changeText(screen.getByLabelText("Que s’est-il passé ?"), "Boîte écrasée.");
+  fireEvent.changeText(screen.getByLabelText(/Que s’est-il passé/), "Boîte écrasée.");
   fireEvent.press(screen.getByRole("button", { name: "Ajouter une photo" }));
   fireEvent.press(await screen.findByText("Choisir dans la galerie"));
   await screen.findByRole("button", { name: "Retirer la photo 1" });
