@@ -97,7 +97,7 @@ export const scans: Translation<typeof french> = {
     title: "Contribute my photo",
     heading: "Help Vitrine recognize this box",
     message:
-      "Once a moderator approves it, your photo is kept, without your name, to recognize this game. Check that it shows nothing but the box.",
+      "Once a moderator approves it, your photo is used, without your name, to recognize this game, and becomes its cover if it has none. Check that it shows nothing but the box.",
     chooseGame: "Choose the game",
     submit: "Send the photo",
     sent: "Thank you! A moderator will check your photo.",

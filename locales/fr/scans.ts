@@ -97,7 +97,7 @@ export const scans = {
     title: "Proposer ma photo",
     heading: "Aidez Vitrine à reconnaître cette boîte",
     message:
-      "Une fois validée par un modérateur, votre photo est conservée, sans votre nom, pour reconnaître ce jeu. Vérifiez qu’on n’y voit que la boîte.",
+      "Une fois validée par un modérateur, votre photo sert, sans votre nom, à reconnaître ce jeu, et devient sa jaquette s’il n’en a pas. Vérifiez qu’on n’y voit que la boîte.",
     chooseGame: "Choisir le jeu",
     submit: "Envoyer la photo",
     sent: "Merci ! Un modérateur va vérifier votre photo.",

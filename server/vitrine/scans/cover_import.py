@@ -12,7 +12,6 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from vitrine.catalog.covers import set_missing_covers
 from vitrine.core.database import SessionFactory
 from vitrine.core.errors import InvalidInputError, TooLargeError
 from vitrine.gateways.storage import StorageGateway
@@ -108,5 +107,4 @@ class CoverImporter:
                     self._summary.unchanged_count += 1
                     continue
                 await add_reference(session, game_ids_by_path[path], reference, self._now)
-                await set_missing_covers(session, game_ids_by_path[path], str(reference.image_url))
                 self._summary.imported_count += 1

@@ -11,6 +11,7 @@ from PIL import Image
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vitrine.catalog.covers import set_missing_covers
 from vitrine.gateways.storage import StorageGateway
 from vitrine.media.images import decode_image
 from vitrine.media.service import FULL_IMAGE_SIDE, write_image
@@ -44,9 +45,13 @@ def prepare_reference(storage: StorageGateway, content: bytes) -> NewReference:
 async def add_reference(
     session: AsyncSession, game_ids: Collection[UUID], reference: NewReference, now: datetime
 ) -> None:
-    """Give `reference` to each of `game_ids`. It is recognized after the next index update."""
+    """Give `reference` to each of `game_ids`, and its image as a cover to those that have none.
+
+    It is recognized after the next index update.
+    """
     if reference.image_url:
         session.add(MediaFile(url=reference.image_url, owner_id=None, created_at=now))
+        await set_missing_covers(session, game_ids, reference.image_url)
     await session.execute(
         insert(ReferenceImage).on_conflict_do_nothing(),
         [{"game_id": game_id, **vars(reference)} for game_id in game_ids],
