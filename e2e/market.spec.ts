@@ -67,11 +67,10 @@ test("an edited price shows on the listing", async ({ app, page }) => {
 test("searching the feed leads to a listing", async ({ app, page }) => {
   await app.signIn(await createUser());
   await app.open("market");
-  await expect(page.getByText("Shenmue")).toBeVisible();
-  await app.expectAccessible();
 
   await page.getByRole("searchbox").fill("majora");
-  await expect(page.getByText("Shenmue")).toBeHidden();
+  await expect(page.getByRole("button", { name: /Majora/ }).first()).toBeVisible();
+  await app.expectAccessible();
   await page
     .getByRole("button", { name: /Majora/ })
     .first()

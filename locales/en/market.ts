@@ -17,8 +17,8 @@ export const market: Translation<typeof french> = {
     hidden: "Hidden",
   },
   estimate: {
-    below: "{{percent}} below estimate",
-    above: "{{percent}} above estimate",
+    below: "{{percent}} below est.",
+    above: "{{percent}} above est.",
     equal: "At the estimate",
     short: "est. {{price}}",
   },

@@ -13,7 +13,10 @@
 <p class="secondary">{{ game.console }} · {{ listing.region }} · {{ condition }}</p>
 <p>
   <strong style="font-size: 24px">{{ price }}</strong>
-  <span class="secondary">+ {{ shipping_cost }} {{ "de livraison" if language == "fr" else "shipping" }}</span>
+  <span class="secondary">
+    {% if listing.shipping_cost %}+ {{ shipping_cost }} {{ "de livraison" if language == "fr" else "shipping" }}
+    {% else %}{{ "Livraison offerte" if language == "fr" else "Free shipping" }}{% endif %}
+  </span>
 </p>
 {% if status_notice %}<p class="error">{{ status_notice }}</p>{% endif %}
 {% if listing.description %}<p style="white-space: pre-line">{{ listing.description }}</p>{% endif %}
