@@ -21,7 +21,11 @@ function buildFileSpec(name: string, fileName: string): ScreenshotSpec {
     user: createUser,
     path: "import",
     states: ["data"],
-    act: ({ app, text }) => chooseSample(app, text.imports.start.choose, fileName),
+    async act({ app, page, text }) {
+      await chooseSample(app, text.imports.start.choose, fileName);
+      const { heading, chooseAnother } = text.imports.columns;
+      await page.getByText(heading).or(page.getByText(chooseAnother)).waitFor();
+    },
   };
 }
 

@@ -102,6 +102,8 @@ export const imports: Translation<typeof french> = {
     review_other: "Check {{count, number}} rows",
     confirm_one: "Import {{count, number}} game",
     confirm_other: "Import {{count, number}} games",
+    confirmWishes_one: "Import {{count, number}} wish",
+    confirmWishes_other: "Import {{count, number}} wishes",
     leaveOutTitle_one: "Leave out {{count, number}} row?",
     leaveOutTitle_other: "Leave out {{count, number}} rows?",
     leaveOutMessage:

@@ -100,6 +100,8 @@ export const imports = {
     review_other: "Vérifier {{count, number}} lignes",
     confirm_one: "Importer {{count, number}} jeu",
     confirm_other: "Importer {{count, number}} jeux",
+    confirmWishes_one: "Importer {{count, number}} envie",
+    confirmWishes_other: "Importer {{count, number}} envies",
     leaveOutTitle_one: "Laisser {{count, number}} ligne de côté ?",
     leaveOutTitle_other: "Laisser {{count, number}} lignes de côté ?",
     leaveOutMessage:

@@ -41,6 +41,7 @@ async def test_another_spelling_of_a_title_matches(client, session, title, catal
         ("Final Fantasy X-2", "Final Fantasy XII"),
         ("Castelvania", "Castlevania"),
         ("Tekken", "Tekken Tag Tournament"),
+        ("Zelda 3", "The Legend of Zelda: A Link to the Past"),
         ("GTA 3", "Grand Theft Auto III"),
         ("Silent Hill [Demo]", "Silent Hill"),
         ("Chrono Trigger (traduction FR)", "Chrono Trigger"),

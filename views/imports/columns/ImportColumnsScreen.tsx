@@ -35,6 +35,7 @@ export function ImportColumnsScreen({ navigation, route }: ScreenProps<"ImportCo
 
   function changeHints(changes: ReadingHints) {
     setAnswers({ ...answers, ...changes });
+    if (createImport.isError) createImport.reset();
     // The header row decides the columns' names and samples.
     if (changes.hasHeader !== undefined) setInspectedHints({ ...hints, ...changes });
   }

@@ -52,6 +52,18 @@ test("confirming with doubtful rows asks first", async () => {
   expect(fakeApi.getRequests("POST /imports/{id}/confirm")).toEqual([]);
 });
 
+test("GAMEYE’s American rows can be moved to PAL from the summary", async () => {
+  await renderImport({ doubtfulRegionCount: 3 }, { "PUT /imports/{id}/options": buildImport() });
+
+  fireEvent.press((await screen.findAllByText("Passer les jeux américains en PAL"))[0]!);
+
+  await waitFor(() =>
+    expect(fakeApi.getRequests("PUT /imports/{id}/options")[0]?.body).toMatchObject({
+      replacesDoubtfulRegions: true,
+    }),
+  );
+});
+
 test("a file in dollars cannot be confirmed without a rate", async () => {
   await renderImport(IN_DOLLARS);
 

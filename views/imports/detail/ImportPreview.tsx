@@ -11,6 +11,7 @@ import {
   Button,
   ErrorNotice,
   IconButton,
+  Notice,
   Row,
   RowGroup,
   Screen,
@@ -24,6 +25,7 @@ import {
   useDeleteImport,
   useSetImportOptions,
   type CollectionImport,
+  type ImportOptions,
 } from "@/hooks/imports/useImports";
 import { requestConfirmation } from "@/stores/confirmation";
 import { showErrorToast } from "@/stores/toast";
@@ -47,6 +49,10 @@ export function ImportPreview({ preview, file, isStale }: ImportPreviewProps) {
   const reviewCount = preview.rows.filter(needsReview).length;
   const importedCount = preview.copyCount + preview.wishCount;
   const isBusy = isStale || setOptions.isPending;
+
+  function changeOptions(changes: Partial<ImportOptions>) {
+    setOptions.mutate({ ...options, ...changes }, { onError: showErrorToast });
+  }
 
   async function confirm() {
     const isAccepted =
@@ -87,7 +93,11 @@ export function ImportPreview({ preview, file, isStale }: ImportPreviewProps) {
       )}
       {importedCount > 0 && (
         <Button
-          label={t("imports.preview.confirm", { count: importedCount })}
+          label={
+            preview.copyCount > 0
+              ? t("imports.preview.confirm", { count: preview.copyCount })
+              : t("imports.preview.confirmWishes", { count: preview.wishCount })
+          }
           variant={reviewCount > 0 ? "plain" : "primary"}
           disabled={isBusy || preview.needsExchangeRate}
           isLoading={confirmImport.isPending}
@@ -109,15 +119,19 @@ export function ImportPreview({ preview, file, isStale }: ImportPreviewProps) {
       footer={footer}
     >
       <SummaryCard preview={preview} />
+      {preview.doubtfulRegionCount > 0 && !options.replacesDoubtfulRegions && (
+        <Notice
+          icon="globe-outline"
+          message={t("imports.options.replacesRegionsHint", { count: preview.doubtfulRegionCount })}
+          action={{
+            label: t("imports.options.replacesRegions", { region: options.defaultRegion }),
+            onPress: () => changeOptions({ replacesDoubtfulRegions: true }),
+          }}
+        />
+      )}
       <RowGroupLinks preview={preview} reviewCount={reviewCount} />
       <SectionHeader title={t("imports.options.title")} />
-      <OptionRows
-        preview={preview}
-        options={options}
-        onChange={(changes) =>
-          setOptions.mutate({ ...options, ...changes }, { onError: showErrorToast })
-        }
-      />
+      <OptionRows preview={preview} options={options} onChange={changeOptions} />
       {file && (
         <RowGroup>
           <Row

@@ -21,7 +21,8 @@ _SHORTLIST_SIZE = 25
 # A word that more games than this share says little, and is slow to count.
 _MAX_GAMES_PER_WORD = 1500
 _SUBSET_WEIGHT = 0.8
-_OTHER_NUMBER_PENALTY = 8
+_OTHER_NUMBER_PENALTY = 7
+_POPULARITY_WEIGHT = 0.2
 _SUBTITLE_SEPARATOR = re.compile(r": | - ")
 
 
@@ -82,7 +83,6 @@ class ConsoleIndex:
     """The games of one console, for the titles that have no exact match."""
 
     def __init__(self, games: Iterable[CatalogGame]) -> None:
-        # Among games that share as many words with a title, the shortest are the closest.
         self._games = sorted(games, key=lambda game: (len(game.title_key), game.id))
         self._title_keys = [game.title_key for game in self._games]
         self._indexes_by_word: dict[str, list[int]] = defaultdict(list)
@@ -96,20 +96,17 @@ class ConsoleIndex:
         for is_same_title in _EQUIVALENCES:
             if games := [game for game in shortlist if is_same_title(words, game)]:
                 return choose_release(games, region)
-        scores = {game: _score_similarity(words, game) for game in shortlist}
-        similar_games = sorted(
-            (game for game in shortlist if scores[game] >= _MIN_CANDIDATE_SCORE),
-            key=lambda game: (-scores[game], game.region != region, -game.popularity),
-        )
-        return Match(candidates=list_works(similar_games)[:MAX_CANDIDATE_COUNT])
+        candidates = list_works(_rank_candidates(words, shortlist))
+        return Match(candidates=candidates[:MAX_CANDIDATE_COUNT])
 
     def _build_shortlist(self, title: str, words: list[str]) -> list[CatalogGame]:
         postings = [self._indexes_by_word.get(word, []) for word in dict.fromkeys(words)]
         word_counts: Counter[int] = Counter()
-        for indexes in postings:
+        # Ties keep their insertion order: the rarest word first, then the shortest title.
+        for indexes in sorted(postings, key=len):
             if len(indexes) <= _MAX_GAMES_PER_WORD:
                 word_counts.update(indexes)
-        sharing_words = sorted(word_counts, key=lambda index: (-word_counts[index], index))
+        sharing_words = [index for index, _ in word_counts.most_common(_SHORTLIST_SIZE)]
         similarly_spelled = process.extract(
             build_title_key(title),
             self._title_keys,
@@ -117,7 +114,7 @@ class ConsoleIndex:
             score_cutoff=_MIN_SPELLING_SCORE,
             limit=_SHORTLIST_SIZE,
         )
-        shortlist = {*sharing_words[:_SHORTLIST_SIZE], *(index for *_, index in similarly_spelled)}
+        shortlist = {*sharing_words, *(index for *_, index in similarly_spelled)}
         return [self._games[index] for index in sorted(shortlist)]
 
 
@@ -145,21 +142,33 @@ _EQUIVALENCES: list[Callable[[list[str], CatalogGame], bool]] = [
 ]
 
 
-def _score_similarity(words: list[str], game: CatalogGame) -> float:
-    """Return up to 100. A game that has every one of `words` scores at least 72."""
-    text = " ".join(words)
-    # Search keys include abbreviations, as in "GTA 3".
-    has_all_words = set(words) <= set(game.search_keys.split())
-    scores = []
-    for spelling in game.spellings:
-        other_text = " ".join(spelling)
-        has_shared_words = len(set(words) & set(spelling)) > 1
-        overlap_score = fuzz.token_set_ratio(text, other_text) if has_shared_words else 0
-        subset_score = 100 if has_all_words else overlap_score
-        spelling_score = fuzz.ratio(text, other_text)
+def _has_every_word(words: list[str], game: CatalogGame) -> bool:
+    """Numbers aside. Search keys include abbreviations, as in "GTA 3"."""
+    names = {word for word in words if not word.isdigit()}
+    return bool(names) and names <= set(game.search_keys.split())
+
+
+def _score_similarity(words: list[str], spelling: list[str], *, has_every_word: bool) -> float:
+    """Return up to 100; with `has_every_word`, always enough for a candidate."""
+    text, other_text = " ".join(words), " ".join(spelling)
+    spelling_score = fuzz.ratio(text, other_text)
+    has_shared_words = len(set(words) & set(spelling)) > 1
+    overlap_score = fuzz.token_set_ratio(text, other_text) if has_shared_words else 0
+    subset_score = 100 if has_every_word else overlap_score
+    blended_score = _SUBSET_WEIGHT * subset_score + (1 - _SUBSET_WEIGHT) * spelling_score
+    has_other_number = set(filter(str.isdigit, words)) != set(filter(str.isdigit, spelling))
+    return max(spelling_score, blended_score) - _OTHER_NUMBER_PENALTY * has_other_number
+
+
+def _rank_candidates(words: list[str], games: list[CatalogGame]) -> list[CatalogGame]:
+    """Keep the similar games. Among them, "Mario 64" more likely means the popular one."""
+    rank_by_game = {}
+    for game in games:
+        has_every_word = _has_every_word(words, game)
         score = max(
-            spelling_score, _SUBSET_WEIGHT * subset_score + (1 - _SUBSET_WEIGHT) * spelling_score
+            _score_similarity(words, spelling, has_every_word=has_every_word)
+            for spelling in game.spellings
         )
-        has_other_number = set(filter(str.isdigit, words)) != set(filter(str.isdigit, spelling))
-        scores.append(score - _OTHER_NUMBER_PENALTY * has_other_number)
-    return max(scores)
+        if score >= _MIN_CANDIDATE_SCORE:
+            rank_by_game[game] = (has_every_word, score + _POPULARITY_WEIGHT * game.popularity)
+    return sorted(rank_by_game, key=lambda game: rank_by_game[game], reverse=True)
