@@ -42,6 +42,7 @@ export const catalog: Translation<typeof french> = {
     ownedCopies_one: "Your copy",
     ownedCopies_other: "Your {{count}} copies",
     addedOn: "Added on {{date}}",
+    partlyLoaded: "This game’s listings or sets could not be loaded.",
     otherReleases: "Other releases",
     offlineNotice: "Offline: these are the last saved prices.",
     status: {

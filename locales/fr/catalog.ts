@@ -39,6 +39,7 @@ export const catalog = {
     ownedCopies_one: "Votre exemplaire",
     ownedCopies_other: "Vos {{count}} exemplaires",
     addedOn: "Ajouté le {{date}}",
+    partlyLoaded: "Les annonces ou les séries de ce jeu n’ont pas pu être chargées.",
     otherReleases: "Autres versions",
     offlineNotice: "Hors ligne : voici la dernière cote enregistrée.",
     status: {

@@ -1,5 +1,6 @@
 // A catalog game in a list, with its main price and whether the user already owns it.
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { GameTags } from "./GameTags";
 
@@ -11,8 +12,9 @@ import type { Game } from "@/sync/types";
 import { findMainCondition } from "@/utils/priceHistory";
 import { joinDetails } from "@/utils/text";
 
-// A longer name would push the region and the year to a second line.
+// Past either limit, the console's full name pushes the region and the year to a second line.
 const MAX_CONSOLE_NAME_LENGTH = 15;
+const MIN_SCREEN_WIDTH = 375;
 
 export function CatalogGameRow({ game, onPress }: { game: Game; onPress: () => void }) {
   const { t } = useTranslation();
@@ -20,8 +22,9 @@ export function CatalogGameRow({ game, onPress }: { game: Game; onPress: () => v
   const ownership = useOwnership(game);
   const condition = findMainCondition(game.prices);
   const price = condition ? game.prices[condition] : null;
-  const consoleName =
-    game.console.length > MAX_CONSOLE_NAME_LENGTH ? game.consoleShortName : game.console;
+  const isNarrow = useWindowDimensions().width < MIN_SCREEN_WIDTH;
+  const isNameTooLong = isNarrow || game.console.length > MAX_CONSOLE_NAME_LENGTH;
+  const consoleName = isNameTooLong ? game.consoleShortName : game.console;
   const priceLabel =
     !condition || price === null ? undefined : (
       <YStack alignItems="flex-end">

@@ -6,7 +6,7 @@ import type { Schemas } from "@/api/types";
 import { storeCollection } from "@/test/builders/collection";
 import { buildCopy } from "@/test/builders/copy";
 import { buildGame } from "@/test/builders/game";
-import { replyWithError } from "@/test/fakeApi";
+import { fakeApi, replyWithError } from "@/test/fakeApi";
 import { renderScreen } from "@/test/render";
 
 const params = { gameId: "game-1" };
@@ -22,6 +22,8 @@ function buildReplies(overrides: Partial<Schemas["GameDetailResponse"]> = {}) {
   return {
     "GET /games/{id}": { ...buildGame({ prices: PRICES }), otherReleases: [], ...overrides },
     "GET /games/{id}/price-history": { points: [], referenceName: null, referenceDate: null },
+    "GET /games/{id}/listings": { items: [], totalCount: 0, nextCursor: null },
+    "GET /games/{id}/sets": { items: [] },
     "POST /games/{id}/barcodes": { isConfirmed: false },
   };
 }
@@ -97,6 +99,20 @@ test("a private game explains why it cannot be sold", async () => {
   await renderScreen(GameDetailScreen, { params, api: buildReplies({ status: "pending" }) });
 
   expect(await screen.findByText(/visible que par vous/)).toBeOnTheScreen();
+});
+
+test("listings that failed to load can be retried", async () => {
+  const api = {
+    ...buildReplies(),
+    "GET /games/{id}/listings": replyWithError(500, "server_error"),
+  };
+  await renderScreen(GameDetailScreen, { params, api });
+  const retryLink = await screen.findByRole("link", { name: "Réessayer" });
+  fakeApi.reply(buildReplies());
+
+  fireEvent.press(retryLink);
+
+  expect(await screen.findByRole("heading", { name: /annonces/i })).toBeOnTheScreen();
 });
 
 test("offline, an owned game opens from the phone", async () => {

@@ -33,6 +33,8 @@ export function GameSections({ game, otherReleases, barcode }: GameSectionsProps
   const history = usePriceHistory(gameId);
   const listings = useGameListings(gameId);
   const sets = useGameSets(gameId);
+  const failedQueries = [listings, sets].filter((query) => query.isLoadingError);
+  const retryFailedQueries = () => failedQueries.forEach((query) => void query.refetch());
 
   return (
     <>
@@ -57,6 +59,14 @@ export function GameSections({ game, otherReleases, barcode }: GameSectionsProps
         />
       )}
       {copies.length > 0 && <OwnedCopiesSection copies={copies} />}
+      {isOnline && failedQueries.length > 0 && (
+        <Notice
+          tone="neutral"
+          icon="warning-outline"
+          message={t("catalog.game.partlyLoaded")}
+          action={{ label: t("common.retry"), onPress: retryFailedQueries }}
+        />
+      )}
       {game.status === "approved" && (
         <GameListingsSection
           page={listings.data?.pages[0]}

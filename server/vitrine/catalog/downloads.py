@@ -13,8 +13,8 @@ from vitrine.core.schemas import CursorPage
 from vitrine.models.catalog import Console, Game
 
 DOWNLOAD_PAGE_SIZE = 500
-# The mean over the imported open sources.
-AVERAGE_GAME_BYTES = 800
+# Fixed fields, plus the mean title and search keys of the open sources' console games.
+AVERAGE_GAME_BYTES = 720
 
 
 async def list_downloads(session: AsyncSession) -> list[ConsoleDownloadResponse]:
