@@ -7,15 +7,15 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from pydantic_core import to_json
-from sqlalchemy import Text, column, func, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY, JSON, Insert, insert
+from sqlalchemy import Text, func, literal, select, update
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.consoles import CONSOLES
 from vitrine.catalog.merge import ConsoleMerge
 from vitrine.catalog.release import MergedGame, Release
 from vitrine.catalog.text import build_title_key, split_words
+from vitrine.core.bulk_insert import build_bulk_insert
 from vitrine.models.base import Base
 from vitrine.models.catalog import Barcode, CatalogWord, Console, Game, GameStatus
 from vitrine.models.change_tracking import CURRENT_TRANSACTION_ID
@@ -129,19 +129,8 @@ async def _write_games(
     ]
     await _upsert_rows(session, Game, rows, change_id=CURRENT_TRANSACTION_ID)
     if barcodes := [{"gtin": gtin, "game_id": game.id} for game in games for gtin in game.barcodes]:
-        await session.execute(_build_insert(Barcode, barcodes).on_conflict_do_nothing())
+        await session.execute(build_bulk_insert(Barcode, barcodes).on_conflict_do_nothing())
     await store_words(session, (title for game in games for title in (game.title, *game.aliases)))
-
-
-def _build_insert(model: type[Base], rows: Sequence[dict[str, Any]]) -> Insert:
-    """Send `rows` as one JSON parameter, which is several times faster than binding each value."""
-    names = list(rows[0])
-    records = (
-        func.json_to_recordset(literal(to_json(rows).decode()).cast(JSON))
-        .table_valued(*(column(name, model.__table__.c[name].type) for name in names))
-        .render_derived(with_types=True)
-    )
-    return insert(model).from_select(names, select(records), include_defaults=False)
 
 
 async def _upsert_rows(
@@ -150,7 +139,7 @@ async def _upsert_rows(
     rows: Sequence[dict[str, Any]],
     **updated_values: object,
 ) -> None:
-    statement = _build_insert(model, rows)
+    statement = build_bulk_insert(model, rows)
     new_values = {name: statement.excluded[name] for name in rows[0] if name != "id"}
     await session.execute(
         statement.on_conflict_do_update(index_elements=["id"], set_=new_values | updated_values)
