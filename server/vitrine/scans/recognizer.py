@@ -55,6 +55,7 @@ class Recognizer:
         settings = context.settings
         self._sessions = context.sessions
         self._free_slot_count = settings.max_pending_scans
+        self._thread_semaphore = asyncio.Semaphore(settings.recognition_threads)
         self._executor = ThreadPoolExecutor(
             settings.recognition_threads, thread_name_prefix="recognition", initializer=use_one_core
         )
@@ -84,10 +85,12 @@ class Recognizer:
         if version is None:
             return []
         index = await self._index_cache.get_index(version.storage_key)
-        photo, short_list = await self._run_in_thread(lambda: _search_index(index, content))
-        async with self._sessions() as session:
-            references = await _read_references(session, short_list)
-        return await self._run_in_thread(lambda: _rank_references(photo, references))
+        # A photo keeps its thread for both steps. Interleaved, a whole burst would finish last.
+        async with self._thread_semaphore:
+            photo, short_list = await self._run_in_thread(lambda: _search_index(index, content))
+            async with self._sessions() as session:
+                references = await _read_references(session, short_list)
+            return await self._run_in_thread(lambda: _rank_references(photo, references))
 
     async def _run_in_thread(self, function: Callable[[], ResultT]) -> ResultT:
         return await asyncio.get_running_loop().run_in_executor(self._executor, function)
