@@ -128,6 +128,10 @@ def test_a_file_with_too_many_rows_is_refused():
     assert catch_refusal(text).code == "import_too_many_rows"
 
 
+def test_millions_of_empty_lines_are_refused():
+    assert catch_refusal("\n" * 2_000_000).code == "import_too_many_rows"
+
+
 def test_a_file_over_ten_megabytes_is_refused():
     assert catch_refusal(b"a" * (10 * MEGABYTE + 1)).code == "import_too_large"
 

@@ -6,7 +6,7 @@ import { Card, Tag, Text, XStack } from "@/components/ui";
 import type { CollectionImport } from "@/hooks/imports/useImports";
 
 const COVER_COUNT = 4;
-const COVER_WIDTH = 58;
+const COVER_WIDTH = 52;
 
 export function SummaryCard({ preview }: { preview: CollectionImport }) {
   const { t } = useTranslation();

@@ -33,6 +33,8 @@ _DELIMITERS = ";,\t|"
 _ZIP_SIGNATURE = b"PK\x03\x04"
 _CONTROL_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1a]")
 _MAX_CONTROL_RATIO = 0.05
+# Empty rows included: Excel can write all the rows of a worksheet.
+_MAX_LINE_COUNT = 1_048_576
 # Formatting alone can extend a worksheet to a million rows.
 _MAX_SCANNED_ROW_COUNT = 10 * MAX_ROW_COUNT
 
@@ -88,6 +90,8 @@ def _read_csv(content: bytes) -> Iterator[list[str]]:
     text, control_count = _CONTROL_CHARACTERS.subn("", str(decoding))
     if not decodings or control_count > len(text) * _MAX_CONTROL_RATIO:
         raise FileProblemError(ProblemCode.UNREADABLE, "the file is neither CSV text nor XLSX")
+    if max(text.count("\n"), text.count("\r")) > _MAX_LINE_COUNT:
+        raise TooLargeError("import_too_many_rows", f"a file is limited to {_MAX_LINE_COUNT} lines")
     # The added line makes a quote that is left open on the last row span two lines too.
     lines = [*io.StringIO(unicodedata.normalize("NFC", text), newline=""), "\n"]
     try:
