@@ -28,6 +28,7 @@ from vitrine.scans import router as scans
 from vitrine.valuation import router as valuation
 from vitrine.web import health
 from vitrine.web.body_limit import BodyLimitMiddleware
+from vitrine.web.cache_control import NoStoreMiddleware
 from vitrine.web.error_handlers import add_error_handlers
 from vitrine.web.request_log import RequestLogMiddleware
 from vitrine.wishlist import router as wishlist
@@ -73,6 +74,7 @@ def create_app(settings: ServerSettings, gateways: Gateways) -> FastAPI:
         app.include_router(router)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=1)
     app.add_middleware(
         CORSMiddleware,
