@@ -55,6 +55,8 @@ export interface Files {
   openFile(file: LocalFile): Promise<Blob>;
   /** Copies a file out of the cache directory, which the system may purge. */
   persistFile(file: LocalFile): Promise<LocalFile>;
+  /** Gives the current URI of a persisted file: iOS moves the app's container at each update. */
+  locatePersistedFile(file: LocalFile): LocalFile;
   /** Deletes a file that `persistFile` returned. A missing file is not an error. */
   deleteFile(file: LocalFile): Promise<void>;
   pickDocument(mimeTypes: string[]): Promise<(LocalFile & { size: number | null }) | null>;

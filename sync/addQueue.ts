@@ -10,8 +10,16 @@ const KEY_PREFIX = "queue.";
 
 export type AddQueue = ReturnType<typeof createAddQueue>;
 
-export function createAddQueue(storage: KeyValueStorage, files: Pick<Files, "deleteFile">) {
-  const storedAdds = readRecords<QueuedAdd>(storage, KEY_PREFIX);
+export function createAddQueue(
+  storage: KeyValueStorage,
+  files: Pick<Files, "locatePersistedFile" | "deleteFile">,
+) {
+  const storedAdds = readRecords<QueuedAdd>(storage, KEY_PREFIX).map((add) => ({
+    ...add,
+    photos: add.photos.map((photo) =>
+      photo.file ? { ...photo, file: files.locatePersistedFile(photo.file) } : photo,
+    ),
+  }));
   const store = createStore<{ adds: QueuedAdd[] }>(() => ({
     adds: storedAdds.sort((first, second) => first.sequence - second.sequence),
   }));
@@ -24,11 +32,18 @@ export function createAddQueue(storage: KeyValueStorage, files: Pick<Files, "del
     return store.getState().adds.find((add) => !add.failure);
   }
 
-  function appendAdd(newAdd: Omit<QueuedAdd, "sequence">): void {
-    const { adds } = store.getState();
-    const add = { ...newAdd, sequence: (adds.at(-1)?.sequence ?? 0) + 1 };
-    writeRecord(storage, KEY_PREFIX + add.id, add);
-    store.setState({ adds: [...adds, add] });
+  /** Notifies subscribers once. If the storage fills up midway, the stored adds stay queued. */
+  function appendAdds(newAdds: Omit<QueuedAdd, "sequence">[]): void {
+    const adds = [...store.getState().adds];
+    try {
+      for (const newAdd of newAdds) {
+        const add = { ...newAdd, sequence: (adds.at(-1)?.sequence ?? 0) + 1 };
+        writeRecord(storage, KEY_PREFIX + add.id, add);
+        adds.push(add);
+      }
+    } finally {
+      store.setState({ adds });
+    }
   }
 
   /** Does nothing when the add has left the queue. */
@@ -55,5 +70,5 @@ export function createAddQueue(storage: KeyValueStorage, files: Pick<Files, "del
     }
   }
 
-  return { store, findAdd, findNextAdd, appendAdd, updateAdd, removeAdd };
+  return { store, findAdd, findNextAdd, appendAdds, updateAdd, removeAdd };
 }

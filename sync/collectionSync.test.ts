@@ -31,6 +31,24 @@ describe("the queue", () => {
     expect(server.insertedIds).toEqual(ids);
   });
 
+  test("finds its photos after the app's directory has moved", async () => {
+    const { files, startApp } = createSyncFixture();
+    await startApp().addCopies([{ game, photos: [PHOTO] }]);
+    files.locatePersistedFile = ({ name }) => ({ name, uri: `moved/${name}` });
+
+    expect(listCopies(startApp())).toMatchObject([{ photoUrls: ["moved/box.jpg"] }]);
+  });
+
+  test("updates the list once for a batch of adds", async () => {
+    const sync = createSyncFixture().startApp();
+    const listener = jest.fn();
+    sync.store.subscribe(listener);
+
+    await sync.addCopies([{ game }, { game }, { game }]);
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   test.each([401, 408, 429, 503, "timeout"] as const)("keeps its order on %s", async (fault) => {
     const { server, startApp } = createSyncFixture();
     const sync = startApp();

@@ -14,7 +14,7 @@ import type { Files } from "@/device/types";
 export interface SyncDependencies {
   client: SyncClient;
   storage: KeyValueStorage;
-  files: Pick<Files, "persistFile" | "deleteFile">;
+  files: Pick<Files, "persistFile" | "locatePersistedFile" | "deleteFile">;
   getNow(): Date;
   createId(): string;
 }
@@ -88,7 +88,7 @@ export function createCollectionSync(dependencies: SyncDependencies) {
         barcode,
       })),
     );
-    adds.forEach(queue.appendAdd);
+    queue.appendAdds(adds);
     return adds.map((add) => add.id);
   }
 

@@ -63,11 +63,20 @@ function buildPendingCopy(add: QueuedAdd): OwnedCopy {
   };
 }
 
+// A stable identity lets the list skip sorting and rendering the adds that did not change.
+const pendingCopies = new WeakMap<QueuedAdd, OwnedCopy>();
+
+function getPendingCopy(add: QueuedAdd): OwnedCopy {
+  const copy = pendingCopies.get(add) ?? buildPendingCopy(add);
+  pendingCopies.set(add, copy);
+  return copy;
+}
+
 /** A queued add hides the server's copy of the same id, which exists after a lost response. */
 export function listOwnedCopies(copies: ReadonlyMap<string, Copy>, adds: QueuedAdd[]): OwnedCopy[] {
   const queuedIds = new Set(adds.map((add) => add.id));
   return [
-    ...adds.filter((add) => !add.needsDelete).map(buildPendingCopy),
+    ...adds.filter((add) => !add.needsDelete).map(getPendingCopy),
     ...[...copies.values()].filter((copy) => !queuedIds.has(copy.id)),
   ];
 }

@@ -12,7 +12,6 @@ const STORAGE_KEY = "savedLookups";
 export type Lookup =
   { barcode: string; title?: undefined } | { barcode?: undefined; title: string };
 export type SavedLookup = Lookup & { id: string; savedAt: string };
-export type SavedLookups = ReturnType<typeof createSavedLookups>;
 
 /** Two spellings of one barcode or title have the same id. */
 export function getLookupId(lookup: Lookup): string {

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from "./types";
 import { ApiError } from "@/api/errors";
 
 /** Increase it when the shape of a cached record changes. The queue is not affected. */
-export const CACHE_FORMAT_VERSION = "1";
+const CACHE_FORMAT_VERSION = "1";
 export const FORMAT_VERSION_KEY = "cacheFormatVersion";
 
 export function readRecord<Value>(storage: KeyValueStorage, key: string): Value | undefined {

@@ -32,6 +32,7 @@ export function createFakeDevice() {
     files: {
       openFile: jest.fn(async () => new Blob(["content"])),
       persistFile: jest.fn(async ({ name }) => ({ uri: `file:///documents/${name}`, name })),
+      locatePersistedFile: (file) => file,
       deleteFile: jest.fn().mockResolvedValue(undefined),
       pickDocument: jest.fn().mockResolvedValue(null),
     },

@@ -114,6 +114,7 @@ export function createSyncFixture() {
       persistedUris.add(`documents/${name}`);
       return { name, uri: `documents/${name}` };
     },
+    locatePersistedFile: (file: LocalFile) => file,
     deleteFile: async ({ uri }: LocalFile) => void persistedUris.delete(uri),
   };
   let idCount = 0;
@@ -125,5 +126,5 @@ export function createSyncFixture() {
       getNow: () => new Date("2027-01-04T10:00:00Z"),
       createId: () => `copy-${++idCount}`,
     });
-  return { server, storage, persistedUris, startApp };
+  return { server, storage, files, persistedUris, startApp };
 }

@@ -23,6 +23,7 @@ export const files: Files = {
     return new File([blob], name, { type: blob.type });
   },
   persistFile: async ({ uri, name }) => ({ uri: await encodeDataUrl(await fetchBlob(uri)), name }),
+  locatePersistedFile: (file) => file,
   deleteFile: async () => {},
   pickDocument: expoFiles.pickDocument,
 };

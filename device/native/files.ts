@@ -2,22 +2,16 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 
-import type { Files, LocalFile } from "../types";
+import type { Files } from "../types";
 
 function getPersistentDirectory(): Directory {
   return new Directory(Paths.document, "pending-files");
 }
 
-/** iOS moves the app's container at each update, which invalidates a stored URI but not a name. */
-function locateFile({ uri, name }: LocalFile): File {
-  const persistedFile = new File(getPersistentDirectory(), name);
-  return persistedFile.exists ? persistedFile : new File(uri);
-}
-
 export const files: Files = {
-  async openFile(localFile) {
-    const file = locateFile(localFile);
-    if (!file.exists) throw new Error(`File ${localFile.uri} does not exist`);
+  async openFile({ uri }) {
+    const file = new File(uri);
+    if (!file.exists) throw new Error(`File ${uri} does not exist`);
     return file;
   },
   async persistFile({ uri, name }) {
@@ -27,6 +21,8 @@ export const files: Files = {
     if (!destination.exists) await new File(uri).copy(destination);
     return { uri: destination.uri, name };
   },
+  locatePersistedFile: ({ name }) => ({ uri: new File(getPersistentDirectory(), name).uri, name }),
+
   async deleteFile({ name }) {
     const file = new File(getPersistentDirectory(), name);
     if (file.exists) file.delete();

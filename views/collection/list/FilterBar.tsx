@@ -2,7 +2,8 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { COPY_SORTS, type Completion, type CopyFilters, type CopySort } from "./copyFilters";
+import type { Completion, CopyFilters } from "./copyFilters";
+import { COPY_SORTS, type CopySort } from "./copySorts";
 import { useListPreferences } from "./useCopyList";
 
 import { ConsoleFilterPill, RegionFilterPill } from "@/components/CatalogFilterPills";

@@ -1,4 +1,5 @@
 // Says what is not on the server yet: one quiet line, and a card for each refused add.
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FailedAddCard } from "../FailedAddCard";
@@ -11,7 +12,8 @@ import type { OwnedCopy } from "@/sync/types";
 
 const MAX_FAILED_CARD_COUNT = 2;
 
-export function SyncStatus({ copies }: { copies: OwnedCopy[] }) {
+// Memoized, so that a filter change does not scan the collection again.
+export const SyncStatus = memo(function SyncStatus({ copies }: { copies: OwnedCopy[] }) {
   const { t } = useTranslation();
   const queuedCopies = copies.filter((copy) => copy.queuedAdd);
   const failedCopies = queuedCopies.filter((copy) => copy.queuedAdd?.failure);
@@ -29,7 +31,7 @@ export function SyncStatus({ copies }: { copies: OwnedCopy[] }) {
       )}
     </>
   );
-}
+});
 
 function SyncLine({ pendingCount }: { pendingCount: number }) {
   const { t } = useTranslation();

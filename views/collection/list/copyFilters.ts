@@ -1,18 +1,7 @@
-// The filters, sort orders and totals of the collection list.
+// The filters and totals of the collection list.
 import { createGameMatcher } from "@/sync/gameSearch";
-import type { Game, OwnedCopy } from "@/sync/types";
+import type { OwnedCopy } from "@/sync/types";
 import { foldText } from "@/utils/text";
-
-export const COPY_SORTS = [
-  "newest",
-  "title",
-  "console",
-  "highestValue",
-  "lowestValue",
-  "rise",
-] as const;
-
-export type CopySort = (typeof COPY_SORTS)[number];
 
 /** `complete` has all three parts; the others name the part that is missing. */
 export type Completion = "complete" | "box" | "manual" | "media";
@@ -80,47 +69,6 @@ export function filterCopies(
 export function getChangeRatio({ value, marketChange }: OwnedCopy): number | null {
   const startValue = (value ?? 0) - marketChange;
   return marketChange !== 0 && startValue > 0 ? marketChange / startValue : null;
-}
-
-// localeCompare calls into the platform for each pair on Hermes, which is too slow for a long list.
-const titleKeys = new WeakMap<Game, string>();
-
-/** Ignores case, accents and a leading article, and orders "Tekken 2" before "Tekken 10". */
-function getTitleKey(game: Game): string {
-  const titleKey =
-    titleKeys.get(game) ??
-    foldText(game.title)
-      .replace(/^(the |les? |la |l['’])/, "")
-      .replace(/\d+/g, (digits) => digits.padStart(6, "0"));
-  titleKeys.set(game, titleKey);
-  return titleKey;
-}
-
-const SORT_KEYS: Record<CopySort, (copy: OwnedCopy) => string | number> = {
-  newest: (copy) => -Date.parse(copy.createdAt),
-  title: () => 0,
-  console: (copy) => copy.game.console.toLowerCase(),
-  highestValue: (copy) => -(copy.value ?? -Infinity),
-  lowestValue: (copy) => copy.value ?? Infinity,
-  rise: (copy) => -(getChangeRatio(copy) ?? 0),
-};
-
-function compareKeys(first: string | number, second: string | number): number {
-  return Number(first > second) - Number(first < second);
-}
-
-/** Ties are ordered by title, which keeps duplicates together. A copy with no value is last. */
-export function sortCopies(copies: OwnedCopy[], sort: CopySort): OwnedCopy[] {
-  return copies
-    .map((copy) => ({ copy, key: SORT_KEYS[sort](copy), titleKey: getTitleKey(copy.game) }))
-    .sort(
-      (first, second) =>
-        compareKeys(first.key, second.key) ||
-        compareKeys(first.titleKey, second.titleKey) ||
-        compareKeys(first.copy.gameId, second.copy.gameId) ||
-        compareKeys(first.copy.id, second.copy.id),
-    )
-    .map(({ copy }) => copy);
 }
 
 export function sumValues(copies: OwnedCopy[]): number {

@@ -3,13 +3,8 @@ import { useDeferredValue, useMemo, useState } from "react";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-import {
-  type CopySort,
-  createDuplicateCounter,
-  filterCopies,
-  NO_FILTERS,
-  sortCopies,
-} from "./copyFilters";
+import { createDuplicateCounter, filterCopies, NO_FILTERS } from "./copyFilters";
+import { type CopySort, createCopySorter } from "./copySorts";
 
 import { deviceStorage, toStringStorage } from "@/stores/storage";
 import type { OwnedCopy } from "@/sync/types";
@@ -33,7 +28,8 @@ export function useCopyList(copies: OwnedCopy[]) {
   const chosenSort = useListPreferences((preferences) => preferences.sort);
   // Duplicates are compared side by side, which the order of addition would prevent.
   const sort = appliedFilters.isDuplicatesOnly && chosenSort === "newest" ? "title" : chosenSort;
-  const sortedCopies = useMemo(() => sortCopies(copies, sort), [copies, sort]);
+  const sortCopies = useMemo(() => createCopySorter(sort), [sort]);
+  const sortedCopies = useMemo(() => sortCopies(copies), [copies, sortCopies]);
   const countDuplicates = useMemo(() => createDuplicateCounter(copies), [copies]);
   const visibleCopies = useMemo(
     () => filterCopies(sortedCopies, appliedFilters, countDuplicates),
