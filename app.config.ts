@@ -27,6 +27,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Expo's template requests it for the development menu, and the app draws over no other app.
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
     intentFilters: SHARED_LINK_HOSTS.map((host) => ({
       action: "VIEW",
       autoVerify: true,

@@ -8,6 +8,7 @@ export async function uploadPhoto(client: ApiClient, file: Blob): Promise<string
   return url;
 }
 
+/** A file on the device has no thumbnail, so its URI is returned as is. */
 export function getThumbnailUrl(photoUrl: string): string {
-  return photoUrl.replace(/\.jpg$/, ".thumbnail.jpg");
+  return photoUrl.startsWith("file:") ? photoUrl : photoUrl.replace(/\.jpg$/, ".thumbnail.jpg");
 }

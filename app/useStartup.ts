@@ -1,9 +1,9 @@
 // What must happen before the first screen: address, language, fonts, session and connection state.
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { useEffect } from "react";
 import { AppState } from "react-native";
-import Ionicons from "@expo/vector-icons/Ionicons";
 
 import { resolveApiUrl, setApiUrl } from "@/api/address";
 import type { Device } from "@/device/types";
@@ -17,9 +17,10 @@ const FONTS = {
   ...Ionicons.font,
 };
 
+/** iOS is `inactive` under a system dialog or Control Center, where the app keeps running. */
 function watchForeground(setFocused: (isFocused: boolean) => void): () => void {
   const subscription = AppState.addEventListener("change", (state) =>
-    setFocused(state === "active"),
+    setFocused(state !== "background"),
   );
   return () => subscription.remove();
 }

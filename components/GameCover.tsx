@@ -63,9 +63,10 @@ export function GameCover({
             contentFit="contain"
             cachePolicy="memory-disk"
             transition={TRANSITION_DURATION_MS}
-            onLoad={({ source }) =>
-              setLoadedImage({ url, aspectRatio: source.width / source.height })
-            }
+            // Android decodes again at each resize, and reports a slightly different ratio.
+            onLoad={({ source }) => {
+              if (!isLoaded) setLoadedImage({ url, aspectRatio: source.width / source.height });
+            }}
             style={[coverStyle, styles.image]}
           />
         ) : null}

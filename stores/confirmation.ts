@@ -1,4 +1,5 @@
 // The question that the confirmation dialog is asking.
+import { Keyboard } from "react-native";
 import { create } from "zustand";
 
 export interface Confirmation {
@@ -21,6 +22,7 @@ export const useConfirmationStore = create<ConfirmationState>(() => ({
 
 /** Resolves to the user's answer. iOS cannot show the dialog while a sheet is open. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  Keyboard.dismiss();
   useConfirmationStore.getState().resolve?.(false);
   return new Promise((resolve) => useConfirmationStore.setState({ confirmation, resolve }));
 }

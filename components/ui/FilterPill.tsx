@@ -1,5 +1,6 @@
 // A pill that shows the chosen option and opens the sheet of options.
 import { useState } from "react";
+import { Keyboard } from "react-native";
 
 import { OptionSheet, type Option } from "./OptionSheet";
 import { Pill } from "./Pill";
@@ -17,13 +18,18 @@ export function FilterPill<Value>({ label, options, value, onChange }: FilterPil
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption =
     value === null ? undefined : options.find((option) => option.value === value);
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
       <Pill
         label={selectedOption?.label ?? label}
         isActive={selectedOption !== undefined}
         hasChevron
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <OptionSheet
         isOpen={isOpen}

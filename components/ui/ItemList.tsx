@@ -1,7 +1,8 @@
 // A virtualized list inside the page margin: rows in one card, separate cards, or a grid.
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { YStack } from "@tamagui/stacks";
-import type { ReactElement, ReactNode } from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
 
 import { GroupedRow } from "./RowGroup";
 import { useBottomInset } from "./useBottomInset";
@@ -52,6 +53,8 @@ export function ItemList<Item>({
 }: ItemListProps<Item>) {
   const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh(onRefresh);
+  const list = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(list);
 
   function renderCell({ item, index }: { item: Item; index: number }) {
     const content = renderItem(item, index);
@@ -76,6 +79,7 @@ export function ItemList<Item>({
 
   return (
     <FlashList
+      ref={list}
       data={items}
       renderItem={renderCell}
       keyExtractor={getKey}

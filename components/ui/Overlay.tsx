@@ -1,6 +1,6 @@
 // The dimmed modal under sheets and dialogs.
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { Platform, Pressable, StyleSheet } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -20,6 +20,9 @@ export function Overlay({ isOpen, placement, onClose, onClosed, children }: Over
   const backgroundColor = useColors().scrim;
   const isMotionReduced = useReducedMotion();
   const isSliding = placement === "bottom" && !isMotionReduced;
+  // On iOS `onModalHide` precedes the view controller's dismissal, which would also dismiss a
+  // picker presented from it. `onDismiss` follows the dismissal, and exists on iOS only.
+  const closedHandler = Platform.OS === "ios" ? { onDismiss: onClosed } : { onModalHide: onClosed };
   return (
     <Modal
       isVisible={isOpen}
@@ -40,7 +43,7 @@ export function Overlay({ isOpen, placement, onClose, onClosed, children }: Over
         />
       }
       onBackButtonPress={onClose}
-      onModalHide={onClosed}
+      {...closedHandler}
       statusBarTranslucent
     >
       {children}

@@ -1,11 +1,11 @@
 // The real phone, through Expo's modules.
-import NetInfo from "@react-native-community/netinfo";
 import * as Haptics from "expo-haptics";
 import { Linking } from "react-native";
 
 import type { Device } from "../types";
 import { browser } from "./browser";
 import { camera } from "./camera";
+import { watchConnection } from "./connection";
 import { datePicker } from "./datePicker";
 import { files } from "./files";
 import { photos } from "./photos";
@@ -29,11 +29,5 @@ export const nativeDevice: Device = {
   // A phone without a vibration motor rejects, and the feedback is optional.
   playHaptic: (kind) => void HAPTICS[kind]().catch(() => {}),
   openSettings: () => Linking.openSettings(),
-  watchConnection(probeUrl, listener) {
-    // Without `reachabilityUrl`, NetInfo probes a Google address. Any response proves a connection.
-    NetInfo.configure({ reachabilityUrl: probeUrl, reachabilityTest: async () => true });
-    return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-      listener(isConnected !== false && isInternetReachable !== false),
-    );
-  },
+  watchConnection,
 };

@@ -11,7 +11,7 @@ import { sessionTokens } from "@/stores/session";
 const ROUTES_BY_EVENT: Record<Exclude<LiveEvent["type"], "ready">, string[]> = {
   notification: ["/notifications"],
   thread: ["/threads", "/messages"],
-  order: ["/orders", "/listings/{listing_id}", "/copies", "/me"],
+  order: ["/orders", "/listings/{listing_id}", "/copies", "/portfolio", "/me"],
   collection: ["/copies", "/collection"],
   progress: ["/progress", "/sets", "/wishlist", "/games/{game_id}/sets", "/me"],
   account: ["/me", "/copies/{copy_id}/listing-draft"],

@@ -15,6 +15,7 @@ function refetchListings(): void {
     "/games/{game_id}/listings",
     "/threads",
     "/copies",
+    "/portfolio",
   );
 }
 

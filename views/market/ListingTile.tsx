@@ -12,6 +12,7 @@ import { GameCover } from "@/components/GameCover";
 import { GameHintTag } from "@/components/progress/GameHintTag";
 import { OwnedTag } from "@/components/OwnedTag";
 import { Card, Skeleton, Text, Touchable, XStack, YStack } from "@/components/ui";
+import { useOwnership } from "@/hooks/collection/useOwnedCopies";
 import { useFormat } from "@/locales/useFormat";
 import { useListingText } from "@/locales/useListingText";
 import { CARD_GAP, PAGE_MARGIN } from "@/tamagui.config";
@@ -25,7 +26,9 @@ function useTileWidth(): number {
 
 /** A tile has room for one tag: the one that matters most before buying. */
 function TileTag({ listing }: { listing: Listing }) {
-  const { ownedCount, hints } = listing;
+  const { hints } = listing;
+  // The feed stays mounted in its tab, so the server's count misses the copies added since.
+  const ownedCount = Math.max(listing.ownedCount, useOwnership(listing.game).ownedCount);
   if (ownedCount > 0) return <OwnedTag count={ownedCount} />;
   const isBargain = compareWithEstimate(listing)?.position === "below";
   if (isBargain && !hints.isWishlisted) return <EstimateTag listing={listing} />;

@@ -16,6 +16,7 @@ import { useDevice } from "@/device/context";
 import { useCameraPermission } from "@/hooks/scans/useCameraPermission";
 import { useScan, type ScanInput, type ScanMode } from "@/hooks/scans/useScan";
 import { useBatchScanner, useScanBatch } from "@/hooks/scans/useScanBatch";
+import { showErrorToast } from "@/stores/toast";
 
 export function ScanScreen({ navigation }: ScreenProps<"ScanTab">) {
   const { t } = useTranslation();
@@ -64,7 +65,7 @@ export function ScanScreen({ navigation }: ScreenProps<"ScanTab">) {
 
   const fallbackActions = {
     onTypeBarcode: () => setIsTyping(true),
-    onPickPhoto: pickPhoto,
+    onPickPhoto: () => pickPhoto().catch(showErrorToast),
     onSearch: () => openSearch(),
   };
   return (

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { MarketScreen } from "./MarketScreen";
 
+import { getOfflineData } from "@/sync/runtime";
 import { buildListing } from "@/test/builders/listing";
 import { buildPage } from "@/test/builders/page";
 import { fakeApi } from "@/test/fakeApi";
@@ -39,6 +40,21 @@ test("a tile warns that the game is already owned", async () => {
   await renderFeed(buildListing({ ownedCount: 2 }));
 
   expect(screen.getByText("Déjà possédé ×2")).toBeOnTheScreen();
+});
+
+test("a tile counts a copy that was added after the feed loaded", async () => {
+  const listing = buildListing({ ownedCount: 0 });
+  const { device } = await renderScreen(MarketScreen, {
+    profile: { id: "recent-buyer" },
+    api: { "GET /listings": buildPage([listing]) },
+  });
+  await screen.findByText("Super Metroid");
+
+  await act(() =>
+    getOfflineData("recent-buyer", device.files).collection.addCopies([{ game: listing.game }]),
+  );
+
+  expect(screen.getByText("Déjà possédé ×1")).toBeOnTheScreen();
 });
 
 test("a tile opens its listing", async () => {

@@ -1,7 +1,7 @@
 // The field in which a message is written, and its send button. The draft is kept per thread.
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput } from "react-native";
-import { useMMKVString } from "react-native-mmkv";
 
 import { MAX_MESSAGE_LENGTH } from "../limits";
 
@@ -19,15 +19,21 @@ export function Composer({
 }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const [text = "", setText] = useMMKVString(
-    `draft.${threadId}`,
-    getAccountStorage(useProfile().id),
-  );
+  const storage = getAccountStorage(useProfile().id);
+  const draftKey = `draft.${threadId}`;
+  // MMKV's hooks update asynchronously, which makes a controlled input revert each keystroke.
+  const [text, setText] = useState(() => storage.getString(draftKey) ?? "");
   const placeholder = t("market.threads.placeholder");
+
+  function changeText(newText: string) {
+    setText(newText);
+    if (newText) storage.set(draftKey, newText);
+    else storage.remove(draftKey);
+  }
 
   function sendText() {
     onSend(text.trim());
-    setText(undefined);
+    changeText("");
   }
 
   return (
@@ -38,7 +44,7 @@ export function Composer({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
         multiline
         numberOfLines={text === "" ? 1 : undefined}
         maxLength={MAX_MESSAGE_LENGTH}
