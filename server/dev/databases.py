@@ -1,28 +1,51 @@
-"""Temporary databases on the PostgreSQL server of DATABASE_URL."""
+"""Databases for tests and benchmarks, on the PostgreSQL server of DATABASE_URL."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
 from secrets import token_hex
 
-from sqlalchemy import NullPool, create_engine, make_url, text
+from sqlalchemy import Connection, NullPool, create_engine, make_url, text
 
 from vitrine.core.database import get_engine_url, migrate_database
+
+
+def _connect(server_url: str) -> Connection:
+    return create_engine(
+        get_engine_url(server_url), isolation_level="AUTOCOMMIT", poolclass=NullPool
+    ).connect()
+
+
+def _build_database_url(server_url: str, name: str) -> str:
+    return make_url(server_url).set(database=name).render_as_string(hide_password=False)
+
+
+def find_database(server_url: str, name: str) -> str | None:
+    """Return the URL of the database `name`, or None when it does not exist."""
+    with _connect(server_url) as connection:
+        names = connection.scalars(text("SELECT datname FROM pg_database")).all()
+    return _build_database_url(server_url, name) if name in names else None
+
+
+def create_database(server_url: str, name: str) -> str:
+    """Return the URL of a new, empty database."""
+    with _connect(server_url) as connection:
+        connection.execute(text(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'"))
+        connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
+    return _build_database_url(server_url, name)
+
+
+def drop_database(server_url: str, name: str) -> None:
+    with _connect(server_url) as connection:
+        connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
 
 
 @contextmanager
 def create_temporary_database(server_url: str) -> Iterator[str]:
     """Yield the URL of a new, migrated database, and drop it afterwards."""
     name = f"vitrine_temporary_{token_hex(6)}"
-    engine = create_engine(
-        get_engine_url(server_url), isolation_level="AUTOCOMMIT", poolclass=NullPool
-    )
-    with engine.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'"))
-        connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
+    database_url = create_database(server_url, name)
     try:
-        database_url = make_url(server_url).set(database=name).render_as_string(hide_password=False)
         migrate_database(database_url)
         yield database_url
     finally:
-        with engine.connect() as connection:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+        drop_database(server_url, name)
