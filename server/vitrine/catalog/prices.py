@@ -1,9 +1,29 @@
 """The prices that every game in a response carries."""
 
 from datetime import datetime
+from typing import Any
+
+from sqlalchemy import Row
 
 from vitrine.core.schemas import ApiModel
 from vitrine.models.valuation import MIN_SAMPLE_COUNT, PriceEstimate, PriceSource
+
+PRICE_COLUMNS = (
+    PriceEstimate.loose,
+    PriceEstimate.cib,
+    PriceEstimate.new,
+    PriceEstimate.cib_without_manual,
+    PriceEstimate.loose_source,
+    PriceEstimate.cib_source,
+    PriceEstimate.new_source,
+    PriceEstimate.loose_sample_count,
+    PriceEstimate.cib_sample_count,
+    PriceEstimate.new_sample_count,
+    PriceEstimate.loose_market_change,
+    PriceEstimate.cib_market_change,
+    PriceEstimate.new_market_change,
+    PriceEstimate.priced_at,
+)
 
 
 class PriceDetails(ApiModel):
@@ -28,8 +48,9 @@ class GamePrices(ApiModel):
     updated_at: datetime | None = None
 
 
-def build_game_prices(estimate: PriceEstimate | None) -> GamePrices:
-    if estimate is None:
+def build_game_prices(estimate: Row[*tuple[Any, ...]]) -> GamePrices:
+    """`estimate` has the `PRICE_COLUMNS`, which are null for a game that was never priced."""
+    if estimate.priced_at is None:
         return GamePrices()
     return GamePrices(
         loose=estimate.loose,

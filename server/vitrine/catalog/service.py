@@ -1,12 +1,13 @@
 """Reads games and consoles as the API returns them."""
 
 from collections.abc import Collection, Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ARRAY, ColumnElement, Row, Uuid, any_, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vitrine.catalog.prices import build_game_prices
+from vitrine.catalog.prices import PRICE_COLUMNS, build_game_prices
 from vitrine.catalog.schemas import ConsoleResponse, GameDetailResponse, GameResponse
 from vitrine.core.errors import NotFoundError
 from vitrine.core.sql import match_any
@@ -17,6 +18,29 @@ from vitrine.models.valuation import PriceEstimate
 
 MAX_OTHER_RELEASES = 20
 
+# Most responses embed games, so this statement is built once and loads no ORM object.
+_SELECT_GAMES = (
+    select(
+        Game.id,
+        Game.title,
+        Game.console_id,
+        Game.region,
+        Game.release_year,
+        Game.work_id,
+        Game.status,
+        Game.is_download_only,
+        Game.cover_url,
+        Game.search_keys,
+        Console.name.label("console"),
+        Console.short_name.label("console_short_name"),
+        select(func.array_agg(Barcode.gtin)).where(Barcode.game_id == Game.id).label("barcodes"),
+        *PRICE_COLUMNS,
+    )
+    .join(Console, Console.id == Game.console_id)
+    .outerjoin(PriceEstimate, PriceEstimate.game_id == Game.id)
+    .where(Game.id == any_(bindparam("game_ids", type_=ARRAY(Uuid))))
+)
+
 
 def is_visible_to(user_id: UUID) -> ColumnElement[bool]:
     """Return the condition that a game is public or is the user's own private game."""
@@ -25,14 +49,8 @@ def is_visible_to(user_id: UUID) -> ColumnElement[bool]:
 
 async def get_games(session: AsyncSession, game_ids: Collection[UUID]) -> dict[UUID, GameResponse]:
     """Return the games of `game_ids` in one statement, whoever may see them."""
-    barcodes = select(func.array_agg(Barcode.gtin)).where(Barcode.game_id == Game.id)
-    rows = await session.execute(
-        select(Game, Console, PriceEstimate, barcodes.scalar_subquery())
-        .join(Console, Console.id == Game.console_id)
-        .outerjoin(PriceEstimate, PriceEstimate.game_id == Game.id)
-        .where(match_any(Game.id, game_ids))
-    )
-    return {row.Game.id: _build_response(*row) for row in rows}
+    rows = await session.execute(_SELECT_GAMES, {"game_ids": list(game_ids)})
+    return {row.id: _build_response(row) for row in rows}
 
 
 async def list_games(session: AsyncSession, game_ids: Sequence[UUID]) -> list[GameResponse]:
@@ -45,16 +63,14 @@ def get_cover_url(game_id: UUID, stored_url: str | None) -> str:
     return stored_url or f"/generated-covers/{game_id}.jpg"
 
 
-def _build_response(
-    game: Game, console: Console, estimate: PriceEstimate | None, barcodes: Sequence[str] | None
-) -> GameResponse:
+def _build_response(game: Row[*tuple[Any, ...]]) -> GameResponse:
     cover_url = get_cover_url(game.id, game.cover_url)
     return GameResponse(
         id=game.id,
         title=game.title,
-        console_id=console.id,
-        console=console.name,
-        console_short_name=console.short_name,
+        console_id=game.console_id,
+        console=game.console,
+        console_short_name=game.console_short_name,
         region=game.region,
         release_year=game.release_year,
         work_id=game.work_id,
@@ -62,9 +78,9 @@ def _build_response(
         is_download_only=game.is_download_only,
         cover_url=cover_url,
         thumbnail_url=get_thumbnail_url(cover_url),
-        barcodes=sorted(barcodes or ()),
+        barcodes=sorted(game.barcodes or ()),
         search_keys=game.search_keys,
-        prices=build_game_prices(estimate),
+        prices=build_game_prices(game),
     )
 
 

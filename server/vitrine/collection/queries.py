@@ -1,6 +1,7 @@
 """Reads copies as the API returns them: with their game and their value."""
 
 from collections.abc import Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -28,7 +29,7 @@ from vitrine.valuation.copy_value import (
 COPY_SORT_COLUMNS = [Copy.created_at, Copy.id]
 
 
-def is_in_collection(owner_id: UUID) -> ColumnElement[bool]:
+def is_in_collection(owner_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
     return and_(Copy.owner_id == owner_id, Copy.removed_at.is_(None))
 
 
@@ -36,6 +37,7 @@ def build_not_found_error(copy_id: UUID) -> NotFoundError:
     return NotFoundError("copy_not_found", f"copy {copy_id} is not in this collection")
 
 
+@cache
 def select_valued_copies() -> Select[*tuple[Any, ...]]:
     live_listing_id = select(Listing.id).where(
         Listing.copy_id == Copy.id, Listing.status != ListingStatus.WITHDRAWN

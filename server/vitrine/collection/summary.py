@@ -1,9 +1,11 @@
 """The total value of a collection and its change over 30 days."""
 
 from datetime import date, timedelta
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, func, or_, select
+from sqlalchemy import Date, Select, Uuid, bindparam, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -53,10 +55,10 @@ async def _find_valid_summary(
     return CollectionSummaryResponse.model_validate(cached.summary)
 
 
-async def compute_summary(
-    session: AsyncSession, owner_id: UUID, today: date
-) -> CollectionSummaryResponse:
-    start_date = today - CHANGE_PERIOD
+@cache
+def _select_totals() -> Select[*tuple[Any, ...]]:
+    """The parameters are `owner_id`, `start_date` and `start_date_end`."""
+    owner_id, start_date = bindparam("owner_id", type_=Uuid), bindparam("start_date", type_=Date)
     start_value = (
         select(CollectionSnapshot.total_value)
         .where(CollectionSnapshot.owner_id == owner_id, CollectionSnapshot.date <= start_date)
@@ -64,7 +66,7 @@ async def compute_summary(
         .limit(1)
         .scalar_subquery()
     )
-    was_held = Copy.created_at < get_day_end(start_date)
+    was_held = Copy.created_at < bindparam("start_date_end")
     sums = {
         "total_value": func.sum(COPY_VALUE),
         "own_estimate_value": func.sum(Copy.own_estimate).filter(COPY_USES_OWN_ESTIMATE),
@@ -72,7 +74,7 @@ async def compute_summary(
         "held_catalog_value": func.sum(COPY_VALUE).filter(was_held, ~COPY_USES_OWN_ESTIMATE),
         "start_value": start_value,
     }
-    statement = (
+    return (
         select(
             func.count().label("copy_count"),
             func.count().filter(COPY_VALUE.is_(None)).label("unvalued_count"),
@@ -82,7 +84,18 @@ async def compute_summary(
         .outerjoin(PriceEstimate, PriceEstimate.game_id == Copy.game_id)
         .where(is_in_collection(owner_id))
     )
-    totals = (await session.execute(statement)).one()
+
+
+async def compute_summary(
+    session: AsyncSession, owner_id: UUID, today: date
+) -> CollectionSummaryResponse:
+    start_date = today - CHANGE_PERIOD
+    parameters = {
+        "owner_id": owner_id,
+        "start_date": start_date,
+        "start_date_end": get_day_end(start_date),
+    }
+    totals = (await session.execute(_select_totals(), parameters)).one()
     total_change = totals.total_value - totals.start_value
     market_base = totals.held_catalog_value - totals.market_change
     return CollectionSummaryResponse(

@@ -14,6 +14,11 @@ SessionFactory = async_sessionmaker[AsyncSession]
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 12
+# The default random_page_cost suits rotating disks: with it, valuing a large collection scans the
+# whole catalog. JIT and parallel workers take longer to start than a request's statements run.
+SESSION_OPTIONS = (
+    "-c timezone=UTC -c random_page_cost=1.1 -c jit=off -c max_parallel_workers_per_gather=0"
+)
 
 
 def get_engine_url(database_url: str) -> URL:
@@ -31,7 +36,7 @@ async def open_database(settings: DatabaseSettings) -> AsyncIterator[SessionFact
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": "-c timezone=UTC -c jit=off",
+            "options": SESSION_OPTIONS,
         },
     )
     try:

@@ -26,7 +26,7 @@ def build_has_rows(statement: Select[*tuple[Any, ...]]) -> ColumnElement[bool]:
     return statement.with_only_columns(func.count()).scalar_subquery() > 0
 
 
-def build_slot_is_owned(user_id: UUID) -> ColumnElement[bool]:
+def build_slot_is_owned(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
     """Return the condition that the user owns any language variant of the row's `SetMember`."""
     return build_has_rows(
         select(Copy.id)
@@ -52,7 +52,8 @@ async def recount_sets(
     )
     abandoned_sets = delete(SetProgress).where(SetProgress.set_id.in_(set_ids))
     if user_id is not None:
-        counts = counts.where(Copy.owner_id == user_id)
+        # Inlined, because a generic plan assumes an average collection and scans all of it.
+        counts = counts.where(Copy.owner_id == literal(user_id, literal_execute=True))
         abandoned_sets = abandoned_sets.where(SetProgress.user_id == user_id)
 
     counted = counts.cte("counted")

@@ -10,7 +10,6 @@ from sqlalchemy import (
     and_,
     delete,
     except_,
-    exists,
     func,
     literal,
     null,
@@ -45,6 +44,8 @@ async def rebuild_sets(session: AsyncSession, now: datetime) -> None:
     """Make the sets match the catalog, and recount the users of those that changed."""
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("rebuild_sets"))))
     set_ids = await _store_sets(session)
+    # The statistics of the previous catalog can be orders of magnitude too low.
+    await session.execute(text("ANALYZE consoles, game_sets, set_members"))
     changed_ids = await _store_members(session, set_ids)
     obsolete_ids = set(await session.scalars(select(GameSet.id))) - set(set_ids)
     if not changed_ids and not obsolete_ids:
@@ -104,10 +105,14 @@ def _group_by_region(groups: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...
 
 async def _store_members(session: AsyncSession, set_ids: list[UUID]) -> set[UUID]:
     """Write only the difference, and return the ids of the sets that it changed."""
-    members = _select_members(set_ids)
-    expected = members.subquery()
-    is_expected = exists().where(*(column == expected.c[column.key] for column in MEMBER_COLUMNS))
-    removed = delete(SetMember).where(~is_expected).returning(SetMember.set_id).cte()
+    expected = _select_members(set_ids).subquery()
+    # EXCEPT reads each side once. On stale statistics, NOT EXISTS becomes a quadratic nested loop.
+    stale = except_(select(*MEMBER_COLUMNS), select(expected)).subquery()
+    removed = (
+        delete(SetMember)
+        .where(SetMember.set_id == stale.c.set_id, SetMember.game_id == stale.c.game_id)
+        .returning(SetMember.set_id)
+    ).cte()
     changed_ids = set(await session.scalars(select(removed.c.set_id).distinct()))
 
     missing_members = except_(select(expected), select(*MEMBER_COLUMNS))
@@ -116,7 +121,7 @@ async def _store_members(session: AsyncSession, set_ids: list[UUID]) -> set[UUID
     ).cte()
     changed_ids.update(await session.scalars(select(added.c.set_id).distinct()))
     if changed_ids:
-        await session.execute(text("ANALYZE game_sets, set_members"))
+        await session.execute(text("ANALYZE set_members"))
 
     # Merging two games changes a count without the statements above seeing a difference.
     game_count = select(func.count()).where(SetMember.set_id == GameSet.id, SetMember.is_primary)

@@ -1,9 +1,10 @@
 """Tells whether games are on a user's wishlist or missing from a set that they started."""
 
 from collections.abc import Collection
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.models.catalog import Game
@@ -16,10 +17,10 @@ from vitrine.wishlist.schemas import GameHints
 MIN_FULL_SET_PERCENTAGE = 10
 
 
-async def get_game_hints(
-    session: AsyncSession, user_id: UUID, game_ids: Collection[UUID]
-) -> dict[UUID, GameHints]:
-    """Return the hints of each of `game_ids`, in one statement."""
+@cache
+def _select_hints() -> Select[UUID, bool, bool]:
+    """The parameters are `user_id` and `game_ids`."""
+    user_id = bindparam("user_id", type_=Uuid)
     is_wishlisted = exists().where(WishlistItem.user_id == user_id, WishlistItem.game_id == Game.id)
     incomplete_sets = (
         select(SetMember.set_id)
@@ -31,12 +32,17 @@ async def get_game_hints(
             ~build_slot_is_owned(user_id),
         )
     )
-    rows = await session.execute(
-        select(
-            Game.id,
-            is_wishlisted.label("is_wishlisted"),
-            incomplete_sets.exists().label("is_missing_from_set"),
-        ).where(Game.id.in_(game_ids))
-    )
+    return select(
+        Game.id,
+        is_wishlisted.label("is_wishlisted"),
+        incomplete_sets.exists().label("is_missing_from_set"),
+    ).where(Game.id == any_(bindparam("game_ids", type_=ARRAY(Uuid))))
+
+
+async def get_game_hints(
+    session: AsyncSession, user_id: UUID, game_ids: Collection[UUID]
+) -> dict[UUID, GameHints]:
+    """Return the hints of each of `game_ids`, in one statement."""
+    rows = await session.execute(_select_hints(), {"user_id": user_id, "game_ids": list(game_ids)})
     hints = {row.id: GameHints.model_validate(row) for row in rows}
     return {game_id: hints.get(game_id, GameHints()) for game_id in game_ids}
