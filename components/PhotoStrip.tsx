@@ -10,6 +10,11 @@ import { Touchable, XStack } from "./ui";
 import { resolveApiUrl } from "@/api/address";
 import { getThumbnailUrl } from "@/api/media";
 
+/** A photo that waits in the offline queue has a local URI, and no thumbnail. */
+function getImageSource(url: string) {
+  return url.startsWith("/") ? resolveApiUrl(getThumbnailUrl(url)) : url;
+}
+
 export function PhotoStrip({ photoUrls }: { photoUrls: string[] }) {
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
@@ -26,7 +31,7 @@ export function PhotoStrip({ photoUrls }: { photoUrls: string[] }) {
           backgroundColor="$tile"
         >
           <Image
-            source={resolveApiUrl(getThumbnailUrl(url))}
+            source={getImageSource(url)}
             accessibilityLabel=""
             contentFit="contain"
             style={styles.thumbnail}

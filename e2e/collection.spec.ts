@@ -74,6 +74,18 @@ test("an edit is saved and shown in the list", async ({ app, page }) => {
   expect(await listCopies(user)).toMatchObject([{ condition: "new", purchasePrice: 1250 }]);
 });
 
+test("swiping a copy left offers to sell it", async ({ app, page }) => {
+  const user = await createUser();
+  await addCopy(user);
+  await app.signIn(user);
+  await app.open("collection");
+
+  await app.swipeLeft(getCopyRows(page));
+  await page.getByRole("button", { name: "Vendre", exact: true }).click();
+
+  await expect(page).toHaveURL(/copyId=/);
+});
+
 test("deleting the last copy returns to the first scan prompt", async ({ app, page }) => {
   const user = await createUser();
   const copy = await addCopy(user);

@@ -26,6 +26,13 @@ test("choosing a longer range starts the chart earlier", async () => {
   expect(screen.getByRole("img")).toHaveAccessibleName(/10 janvier 2026/);
 });
 
+test("the scale gives the lowest and highest values of the range", async () => {
+  await renderComponent(<ValueChart points={POINTS} hasScale />);
+
+  expect(screen.getByText("Plus bas 20 €")).toBeOnTheScreen();
+  expect(screen.getByText("Plus haut 30 €")).toBeOnTheScreen();
+});
+
 test("a single point gives a sentence instead of a line", async () => {
   await renderComponent(<ValueChart points={POINTS.slice(0, 1)} />);
 

@@ -24,14 +24,15 @@ interface ValueChartProps {
   points: ChartPoint[];
   height?: number;
   initialRange?: ChartRange;
-  hasRangeControl?: boolean;
+  /** Writes the lowest and highest values of the range under the line. */
+  hasScale?: boolean;
 }
 
 export function ValueChart({
   points,
   height = 84,
   initialRange = "month",
-  hasRangeControl = true,
+  hasScale = false,
 }: ValueChartProps) {
   const { t } = useTranslation();
   const [range, setRange] = useState(initialRange);
@@ -41,18 +42,33 @@ export function ValueChart({
   return (
     <YStack gap={8}>
       <DraggablePlot points={visiblePoints} height={height} />
-      {hasRangeControl && (
-        <SegmentedControl
-          label={t("common.chart.period")}
-          options={CHART_RANGES.map((value) => ({
-            value,
-            label: t(`common.chart.ranges.${value}`),
-          }))}
-          value={range}
-          onChange={setRange}
-        />
-      )}
+      {hasScale && <Scale points={visiblePoints} />}
+      <SegmentedControl
+        label={t("common.chart.period")}
+        options={CHART_RANGES.map((value) => ({
+          value,
+          label: t(`common.chart.ranges.${value}`),
+        }))}
+        value={range}
+        onChange={setRange}
+      />
     </YStack>
+  );
+}
+
+function Scale({ points }: { points: ChartPoint[] }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  const values = points.map((point) => point.value);
+  return (
+    <XStack flexWrap="wrap" justifyContent="space-between" columnGap={12} marginTop={-4}>
+      <Text variant="caption" color="$textSecondary">
+        {t("common.chart.lowest", { value: formatPrice(Math.min(...values)) })}
+      </Text>
+      <Text variant="caption" color="$textSecondary">
+        {t("common.chart.highest", { value: formatPrice(Math.max(...values)) })}
+      </Text>
+    </XStack>
   );
 }
 

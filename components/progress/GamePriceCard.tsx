@@ -12,7 +12,7 @@ import type { Condition } from "@/constants/conditions";
 import { useFormat } from "@/locales/useFormat";
 import { buildPricePoints, findMainCondition } from "@/utils/priceHistory";
 
-const CHART_SKELETON_HEIGHT = 126;
+const CHART_SKELETON_HEIGHT = 146;
 
 type HistoryQuery = QueryState<Schemas["PriceHistoryResponse"]>;
 
@@ -21,7 +21,7 @@ function PriceHistory({ history, condition }: { history: HistoryQuery; condition
   const { data } = history;
   const points = useMemo(() => data && buildPricePoints(data.points, condition), [data, condition]);
 
-  if (points) return <ValueChart points={points} initialRange="year" />;
+  if (points) return <ValueChart points={points} initialRange="year" hasScale />;
   if (history.isPaused)
     return <Text variant="secondary">{t("progress.prices.historyOffline")}</Text>;
   if (history.error) {

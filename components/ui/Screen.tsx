@@ -1,7 +1,7 @@
 // The frame of a screen: safe areas, header, content and a pinned footer, all clear of the keyboard.
 import { YStack } from "@tamagui/stacks";
 import { useState, type ReactNode } from "react";
-import { RefreshControl, StyleSheet } from "react-native";
+import { RefreshControl, StyleSheet, type ScrollViewProps } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -17,8 +17,12 @@ import { CARD_GAP, PAGE_MARGIN } from "@/tamagui.config";
 
 // Leaves room for the error line under the focused field.
 const FOCUSED_FIELD_MARGIN = 44;
+// The height of a cover and the first line of the heading under it.
+const SCROLLED_TITLE_OFFSET = 200;
 
 interface ScreenProps extends ScreenHeaderProps {
+  /** Appears in the header once the heading under a cover has scrolled out of view. */
+  scrolledTitle?: string;
   /** The main action, pinned above the home indicator or the keyboard. */
   footer?: ReactNode;
   /** Set to false when the content scrolls by itself, as a list does. It then gets no margin. */
@@ -28,6 +32,8 @@ interface ScreenProps extends ScreenHeaderProps {
 }
 
 export function Screen({
+  title,
+  scrolledTitle,
   footer,
   isScrollable = true,
   onRefresh,
@@ -38,6 +44,10 @@ export function Screen({
   const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isHeadingHidden, setIsHeadingHidden] = useState(false);
+
+  const trackScrollOffset: ScrollViewProps["onScroll"] = ({ nativeEvent }) =>
+    setIsHeadingHidden(nativeEvent.contentOffset.y > SCROLLED_TITLE_OFFSET);
 
   const footerPadding = Math.max(bottomInset - 6, CARD_GAP);
   // The keyboard covers the home indicator, so the footer drops that padding while it is open.
@@ -59,12 +69,13 @@ export function Screen({
 
   return (
     <YStack flex={1} paddingTop={topInset} backgroundColor="$page">
-      <ScreenHeader {...headerProps} />
+      <ScreenHeader {...headerProps} title={isHeadingHidden ? scrolledTitle : title} />
       {isScrollable ? (
         <>
           <KeyboardAwareScrollView
             bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
             keyboardShouldPersistTaps="handled"
+            onScroll={scrolledTitle ? trackScrollOffset : undefined}
             refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
             contentContainerStyle={[
               styles.content,

@@ -43,19 +43,19 @@ export function ToastHost() {
   return (
     <Animated.View
       entering={FadeInUp.duration(TRANSITION_DURATION_MS)}
-      style={[styles.frame, { top: insets.top + 6, pointerEvents: action ? "auto" : "none" }]}
+      style={[styles.frame, { top: insets.top, pointerEvents: action ? "auto" : "none" }]}
     >
       <XStack
         alignItems="center"
         gap={10}
-        minHeight="$touch"
+        minHeight={52}
         paddingHorizontal={16}
         paddingVertical={10}
         borderRadius="$card"
         backgroundColor="$text"
       >
         <Icon name={ICONS[tone]} color="surface" />
-        <Text color="$surface" fontSize={14} flexShrink={1}>
+        <Text color="$surface" fontSize={14} flex={1}>
           {message}
         </Text>
         {action && (
@@ -71,5 +71,5 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  frame: { position: "absolute", left: PAGE_MARGIN, right: PAGE_MARGIN, alignItems: "center" },
+  frame: { position: "absolute", left: PAGE_MARGIN, right: PAGE_MARGIN },
 });

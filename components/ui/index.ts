@@ -42,6 +42,7 @@ export { SheetHandle } from "./SheetHandle";
 export { Skeleton, SkeletonGroup, SkeletonRows } from "./Skeleton";
 export { Spinner } from "./Spinner";
 export { StarPicker, Stars } from "./Stars";
+export { SwipeableRow, type SwipeAction } from "./SwipeableRow";
 export { Tag } from "./Tag";
 export { Text } from "./Text";
 export { TextLink } from "./TextLink";

@@ -30,6 +30,9 @@ defineScreenshots("collection", [
   ),
   defineListScene("no-match", ({ page }) => page.getByRole("searchbox").fill("xyz")),
   defineListScene("menu", ({ page }) => page.getByText("Super Metroid").click({ delay: 800 })),
+  defineListScene("swipe", ({ app, page }) =>
+    app.swipeLeft(page.getByRole("button", { name: /Super Metroid/ })),
+  ),
   {
     name: "pending",
     user: createCollector,

@@ -1,6 +1,6 @@
 // Drives the app in one browser page: session, deep links, connection and the stand-in camera.
 import AxeBuilder from "@axe-core/playwright";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 import { API_URL } from "./environment";
 import type { TestUser } from "./users";
@@ -86,6 +86,19 @@ export class AppDriver {
   async chooseFile(filePath: string, openPicker: () => Promise<void>) {
     const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), openPicker()]);
     await chooser.setFiles(filePath);
+  }
+
+  /** Uses touch events, since a browser reports the end of a mouse drag as a click. */
+  async swipeLeft(row: Locator) {
+    await row.hover();
+    const { x, y, width, height } = (await row.boundingBox())!;
+    const devTools = await this.page.context().newCDPSession(this.page);
+    await devTools.send("Input.synthesizeScrollGesture", {
+      x: x + width * 0.9,
+      y: y + height / 2,
+      xDistance: -width * 0.8,
+      gestureSourceType: "touch",
+    });
   }
 
   async expectAccessible() {

@@ -21,7 +21,7 @@ export const common: Translation<typeof french> = {
   seeAll: "See all",
   unreadLabel_one: "{{label}}, {{count}} unread",
   unreadLabel_other: "{{label}}, {{count}} unread",
-  noPrice: "No estimate yet",
+  noPrice: "No price yet",
   tabs: {
     CollectionTab: "Collection",
     MarketTab: "Market",
@@ -73,6 +73,8 @@ export const common: Translation<typeof french> = {
   chart: {
     ranges: { month: "1M", halfYear: "6M", year: "1Y", all: "All" },
     period: "Period",
+    lowest: "Low {{value}}",
+    highest: "High {{value}}",
     summary: "From {{startValue}} on {{startDate}} to {{endValue}} on {{endDate}}",
     empty: "The chart will take shape as the days go by.",
   },

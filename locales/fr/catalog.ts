@@ -15,15 +15,15 @@ export const catalog = {
     popular: "Les incontournables",
     approximate: "Aucun titre exact. Voici les plus proches.",
     barcodeTitle: "Code-barres {{barcode}}",
-    barcodeMessage: "Nous ne le connaissons pas encore. Trouvez le jeu pour les associer.",
+    barcodeMessage: "Ce code est encore inconnu. Cherchez le jeu pour le lui associer.",
     emptyTitle: "Aucun jeu trouvé",
     emptyMessage:
       "Essayez un seul mot du titre, ou son titre anglais. S’il manque au catalogue, créez sa fiche.",
     emptyFilteredMessage: "Il existe peut-être sur une autre console ou dans une autre région.",
-    clearFilters: "Retirer les filtres",
+    clearFilters: "Effacer les filtres",
     create: "Créer un jeu",
     createEntry: "Créer sa fiche",
-    offlineNotice: "Hors ligne : la recherche se limite à vos jeux et aux consoles téléchargées.",
+    offlineNotice: "Hors ligne : la recherche se limite à vos jeux et aux consoles téléchargées.",
     offlineEmptyTitle: "Rien trouvé hors ligne",
     offlineEmptyMessage:
       "Tout le catalogue reviendra avec le réseau. Téléchargez vos consoles avant la prochaine brocante.",
@@ -41,7 +41,7 @@ export const catalog = {
     addedOn: "Ajouté le {{date}}",
     partlyLoaded: "Les annonces ou les séries de ce jeu n’ont pas pu être chargées.",
     otherReleases: "Autres versions",
-    offlineNotice: "Hors ligne : voici la dernière cote enregistrée.",
+    offlineNotice: "Hors ligne : voici la dernière cote enregistrée.",
     status: {
       pending:
         "Cette fiche n’est visible que par vous. Vous pourrez vendre ce jeu dès qu’un modérateur l’aura validée.",
@@ -50,10 +50,10 @@ export const catalog = {
     },
   },
   barcode: {
-    question: "C’est bien le jeu que vous avez scanné ? Il sera reconnu la prochaine fois.",
+    question: "C’est bien le jeu que vous avez scanné ? Il sera reconnu la prochaine fois.",
     attach: "Associer à ce jeu",
-    attached: "Associé à ce jeu : votre prochain scan le reconnaîtra.",
-    confirmed: "Associé à ce jeu pour tous les collectionneurs. Merci !",
+    attached: "Associé à ce jeu : votre prochain scan le reconnaîtra.",
+    confirmed: "Associé à ce jeu pour tous les collectionneurs. Merci !",
     detach: "Annuler l’association",
   },
   create: {
@@ -61,7 +61,7 @@ export const catalog = {
     intro:
       "Ajoutez-le tout de suite à votre collection. Sa fiche reste privée jusqu’à sa validation par un modérateur.",
     titleHint: "Tel qu’il est écrit sur la boîte.",
-    similarGames: "Déjà au catalogue ?",
+    similarGames: "Déjà au catalogue ?",
     submit: "Créer la fiche",
     created: "Fiche créée",
     alreadyExists: "Ce jeu était déjà au catalogue",
@@ -73,7 +73,7 @@ export const catalog = {
   errors: {
     game_not_found: "Ce jeu n’est pas, ou n’est plus, au catalogue.",
     console_not_found: "Cette console n’est pas au catalogue.",
-    game_duplicate: "Ce jeu existe déjà au catalogue : fusionnez les deux fiches.",
+    game_duplicate: "Ce jeu existe déjà au catalogue : fusionnez les deux fiches.",
     game_not_pending: "Cette fiche a déjà été examinée.",
     game_merge_same: "Choisissez une autre fiche pour la fusion.",
     game_merge_private: "Une fiche ne peut être fusionnée qu’avec un jeu du catalogue public.",

@@ -70,6 +70,8 @@ export const common = {
   chart: {
     ranges: { month: "1 M", halfYear: "6 M", year: "1 A", all: "Tout" },
     period: "Période",
+    lowest: "Plus bas {{value}}",
+    highest: "Plus haut {{value}}",
     summary: "Évolution de {{startValue}} le {{startDate}} à {{endValue}} le {{endDate}}",
     empty: "La courbe se dessinera au fil des jours.",
   },

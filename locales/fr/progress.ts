@@ -110,12 +110,12 @@ export const progress = {
       for_sale: "Aucun jeu manquant en vente",
     },
     forSaleEmptyMessage:
-      "Ajoutez-les à vos envies : Vitrine vous prévient dès la première annonce.",
+      "Ajoutez-les à vos envies : Vitrine vous prévient dès la première annonce.",
   },
   celebrations: {
-    level: "Niveau {{level}} atteint !",
-    badge: "Nouveau badge : {{name}}",
-    set: "Set terminé !",
+    level: "Niveau {{level}} atteint !",
+    badge: "Nouveau badge : {{name}}",
+    set: "Set terminé !",
     levelDetail: "Votre vitrine prend de l’ampleur.",
     more_one: "Et {{count}} autre récompense",
     more_other: "Et {{count}} autres récompenses",
@@ -140,9 +140,9 @@ export const progress = {
     maxPriceTag: "Max. {{price}}",
     offer_one: "En vente à {{price}}",
     offer_other: "{{count}} annonces dès {{price}}",
-    offline: "Hors ligne : les annonces peuvent avoir changé.",
+    offline: "Hors ligne : les annonces peuvent avoir changé.",
     emptyTitle: "Aucune envie pour l’instant",
-    emptyMessage: "Touchez le cœur d’un jeu : Vitrine vous prévient dès qu’il est mis en vente.",
+    emptyMessage: "Touchez le cœur d’un jeu : Vitrine vous prévient dès qu’il est mis en vente.",
     search: "Chercher un jeu",
   },
   prices: {

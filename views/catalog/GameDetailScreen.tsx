@@ -42,6 +42,7 @@ export function GameDetailScreen({ route, navigation }: ScreenProps<"GameDetail"
 
   return (
     <Screen
+      scrolledTitle={game?.title}
       actions={game && <WishButton {...wishProps} />}
       footer={addButton}
       onRefresh={() => invalidateRoutes("/games/{game_id}")}

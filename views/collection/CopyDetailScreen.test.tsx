@@ -29,6 +29,12 @@ test("the gain is the value minus the purchase price", async () => {
   expect(screen.getByText("+35,00 €")).toBeOnTheScreen();
 });
 
+test("a missing part is announced to screen readers", async () => {
+  await renderCopy({ hasManual: false });
+
+  expect(screen.getByRole("img", { name: /Notice\s: non/ })).toBeOnTheScreen();
+});
+
 test("a copy with no price says so instead of 0 €", async () => {
   await renderCopy({ value: null });
 

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { CopyRow, StatusTag } from "./CopyRow";
 import { CopyFactsCard } from "./detail/CopyFactsCard";
-import { CopyPhotos } from "./detail/CopyPhotos";
 import { CopyValueCard } from "./detail/CopyValueCard";
 import { FailedAddCard } from "./FailedAddCard";
 import { MissingCopyScreen } from "./MissingCopyScreen";
@@ -41,6 +40,7 @@ export function CopyDetailScreen({ route, navigation }: ScreenProps<"CopyDetail"
   const otherCopies = gameCopies.filter(({ id }) => id !== copy.id).slice(0, MAX_OTHER_COPY_COUNT);
   return (
     <Screen
+      scrolledTitle={copy.game.title}
       actions={
         <IconButton icon="create-outline" label={t("common.edit")} onPress={() => editCopy(copy)} />
       }
@@ -59,7 +59,6 @@ export function CopyDetailScreen({ route, navigation }: ScreenProps<"CopyDetail"
       <FailedAddCard copy={copy} onDiscard={navigation.goBack} />
       <CopyValueCard copy={copy} onEdit={() => editCopy(copy)} />
       <SectionHeader title={t("collection.detail.copy")} />
-      {copy.photoUrls.length > 0 && <CopyPhotos urls={copy.photoUrls} />}
       <CopyFactsCard copy={copy} />
       {otherCopies.length > 0 && (
         <>

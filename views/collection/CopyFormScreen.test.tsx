@@ -95,6 +95,6 @@ test("cancelling the confirmation deletes nothing", async () => {
   pressButton("Supprimer cet exemplaire");
   fireEvent.press(await screen.findByRole("button", { name: "Annuler" }));
 
-  await waitFor(() => expect(screen.queryByText(/quitteront votre collection/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/sera supprimé, avec sa note/)).toBeNull());
   expect(fakeApi.getRequests("DELETE /copies/{id}")).toEqual([]);
 });

@@ -62,6 +62,13 @@ test("the percentage is that of the market movement", async () => {
   expect(screen.getByText("Dont +2,00 € de cote (+10,0 %)")).toBeOnTheScreen();
 });
 
+test("a change that comes from additions alone is not presented as a market gain", async () => {
+  const summary = { totalValue: 4500, totalChange: 4500, marketChange: 0, marketChangeRatio: null };
+  await renderScreen(OwnedCopiesScreen, { api: buildSyncReplies([buildCopy()], summary) });
+
+  expect(await screen.findByText("Sans variation de cote")).toBeOnTheScreen();
+});
+
 test("a search with no match continues in the catalog", async () => {
   const profile = storeCollection([buildCopy()]);
   const { navigations } = await renderScreen(OwnedCopiesScreen, { profile, isOnline: false });

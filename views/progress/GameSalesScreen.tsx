@@ -2,19 +2,20 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConditionTag } from "@/components/ConditionTag";
+import { GameRow } from "@/components/GameRow";
 import {
   EmptyState,
   PagedList,
   Row,
+  RowGroup,
   Screen,
   SegmentedControl,
   Text,
-  XStack,
 } from "@/components/ui";
 import { ValueLabel } from "@/components/ValueLabel";
 import { CONDITIONS } from "@/constants/conditions";
 import type { ScreenProps } from "@/constants/routes";
+import { useGame } from "@/hooks/catalog/useGame";
 import { useGameSales } from "@/hooks/progress/usePrices";
 import { useFormat } from "@/locales/useFormat";
 
@@ -23,9 +24,15 @@ export function GameSalesScreen({ route }: ScreenProps<"GameSales">) {
   const { formatDate } = useFormat();
   const [condition, setCondition] = useState(route.params.condition ?? "cib");
   const sales = useGameSales(route.params.gameId, condition);
+  const game = useGame(route.params.gameId).data;
 
   const header = (
     <>
+      {game && (
+        <RowGroup>
+          <GameRow game={game} />
+        </RowGroup>
+      )}
       <SegmentedControl
         size="large"
         label={t("progress.wishlist.condition")}
@@ -44,17 +51,7 @@ export function GameSalesScreen({ route }: ScreenProps<"GameSales">) {
         header={header}
         getKey={(sale) => sale.id}
         renderItem={(sale) => (
-          <Row
-            title={formatDate(sale.date)}
-            trailing={
-              <XStack alignItems="center" gap={12}>
-                <XStack>
-                  <ConditionTag condition={sale.condition} />
-                </XStack>
-                <ValueLabel cents={sale.price} />
-              </XStack>
-            }
-          />
+          <Row title={formatDate(sale.date)} trailing={<ValueLabel cents={sale.price} />} />
         )}
         empty={
           <EmptyState

@@ -1,7 +1,9 @@
-// What the owner recorded about a copy: contents, wear, purchase and note.
+// What the owner recorded about a copy: photos, contents, wear, purchase and note.
 import { useTranslation } from "react-i18next";
 
-import { Card, DetailLine, Separator, Text } from "@/components/ui";
+import { PartTiles } from "@/components/PartTiles";
+import { PhotoStrip } from "@/components/PhotoStrip";
+import { Card, DetailLine, Separator, Text, YStack } from "@/components/ui";
 import { useFormat } from "@/locales/useFormat";
 import type { OwnedCopy } from "@/sync/types";
 
@@ -10,13 +12,8 @@ export function CopyFactsCard({ copy }: { copy: OwnedCopy }) {
   const { formatMoney, formatMoneyChange, formatDate } = useFormat();
   const { wearGrade, edition, purchasePrice, purchaseDate, ownEstimate, value } = copy;
   const gain = value === null || purchasePrice === null ? null : value - purchasePrice;
-  const describePart = (isPresent: boolean) =>
-    t(isPresent ? "collection.detail.hasPart" : "collection.detail.lacksPart");
 
   const lines = [
-    { label: t("collection.parts.media"), value: describePart(copy.hasMedia) },
-    { label: t("collection.parts.box"), value: describePart(copy.hasBox) },
-    { label: t("collection.parts.manual"), value: describePart(copy.hasManual) },
     wearGrade && {
       label: t("collection.form.wearGrade"),
       value: t(`collection.wearGrades.${wearGrade}`),
@@ -39,7 +36,13 @@ export function CopyFactsCard({ copy }: { copy: OwnedCopy }) {
   ];
 
   return (
-    <Card paddingVertical={12}>
+    <Card paddingBottom={12}>
+      <YStack gap={12} marginBottom={10}>
+        <PhotoStrip photoUrls={copy.photoUrls} />
+        <PartTiles
+          completion={{ box: copy.hasBox, manual: copy.hasManual, media: copy.hasMedia }}
+        />
+      </YStack>
       {lines.map((line) => line && <DetailLine key={line.label} {...line} />)}
       {gain !== null && (
         <DetailLine

@@ -81,7 +81,9 @@ function ValueHistory({ copyId, value }: { copyId: string; value: number }) {
   if (history) {
     const today = formatIsoDate(new Date());
     const pastPoints = history.items.filter((point) => point.date < today);
-    return <ValueChart points={[...pastPoints, { date: today, value }]} initialRange="year" />;
+    return (
+      <ValueChart points={[...pastPoints, { date: today, value }]} initialRange="year" hasScale />
+    );
   }
   if (isPaused) return <Text variant="secondary">{t("collection.detail.historyOffline")}</Text>;
   if (isError) {
@@ -94,7 +96,7 @@ function ValueHistory({ copyId, value }: { copyId: string; value: number }) {
   }
   return (
     <SkeletonGroup>
-      <Skeleton height={126} borderRadius="$control" />
+      <Skeleton height={146} borderRadius="$control" />
     </SkeletonGroup>
   );
 }

@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CopyRow } from "../CopyRow";
 import { useGameCountLabel } from "../useGameCountLabel";
 import { hasActiveFilter, NO_FILTERS, sumValues } from "./copyFilters";
 import { CopyMenu } from "./CopyMenu";
@@ -11,6 +10,7 @@ import { NoMatchState } from "./EmptyStates";
 import { FilterBar } from "./FilterBar";
 import { SavedLookupList } from "./SavedLookupList";
 import { SHELF_COLUMN_COUNT, ShelfTile } from "./ShelfTile";
+import { SwipeableCopyRow } from "./SwipeableCopyRow";
 import { SyncStatus } from "./SyncStatus";
 import { useCopyList, useListPreferences } from "./useCopyList";
 import { ValueCard } from "./ValueCard";
@@ -85,7 +85,7 @@ const CopyCell = memo(function CopyCell({ isShelf, onMenuChange, ...itemProps }:
   const navigation = useNavigation();
   const { playHaptic } = useDevice();
   const { copy } = itemProps;
-  const CopyItem = isShelf ? ShelfTile : CopyRow;
+  const CopyItem = isShelf ? ShelfTile : SwipeableCopyRow;
 
   function openMenu() {
     playHaptic("light");

@@ -70,7 +70,7 @@ function ChangeLine({ summary, totalValue }: { summary: CollectionSummary; total
         amount: formatMoneyChange(marketChange),
         ratio: formatPercentChange(marketChangeRatio),
       })
-    : null;
+    : t("collection.value.noMarket");
   return (
     <>
       <Text variant="secondary">
@@ -79,7 +79,7 @@ function ChangeLine({ summary, totalValue }: { summary: CollectionSummary; total
         </Text>{" "}
         {t("collection.value.period")}
       </Text>
-      {market && <Text variant="secondary">{market}</Text>}
+      <Text variant="secondary">{market}</Text>
     </>
   );
 }
