@@ -83,7 +83,7 @@ test("swiping a copy left offers to sell it", async ({ app, page }) => {
   await app.swipeLeft(getCopyRows(page));
   await page.getByRole("button", { name: "Vendre", exact: true }).click();
 
-  await expect(page).toHaveURL(/copyId=/);
+  await expect(page).toHaveURL(/\/sell$/);
 });
 
 test("deleting the last copy returns to the first scan prompt", async ({ app, page }) => {

@@ -58,7 +58,13 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {action && <Button marginTop={14} {...action} />}
+      {action && (
+        <Button
+          marginTop={14}
+          backgroundColor={isCream ? "$primaryOnCream" : "$primary"}
+          {...action}
+        />
+      )}
       {secondaryAction && <Button variant="plain" marginTop={-4} {...secondaryAction} />}
     </Card>
   );

@@ -19,6 +19,7 @@ export const progress: Translation<typeof french> = {
   badges: {
     title: "Badges",
     count: "{{current}} of {{target}}",
+    sentence_zero: "<orange>{{total}} badges</orange> are waiting for you.",
     sentence_one: "You have earned <green>{{count}} badge</green> out of {{total}}.",
     sentence_other: "You have earned <green>{{count}} badges</green> out of {{total}}.",
     earned: "Earned",

@@ -2,7 +2,7 @@
 export const progress = {
   level: {
     title: "Niveau {{level}}",
-    remaining: "{{xp}} XP · encore {{remainingXp}} avant le niveau {{nextLevel}}",
+    remaining: "{{xp}} XP · encore {{remainingXp}} avant le niveau {{nextLevel}}",
     bar: "Progression vers le niveau {{nextLevel}}",
   },
   xp: {
@@ -17,6 +17,7 @@ export const progress = {
   badges: {
     title: "Badges",
     count: "{{current}} sur {{target}}",
+    sentence_zero: "<orange>{{total}} badges</orange> vous attendent.",
     sentence_one: "Vous avez obtenu <green>{{count}} badge</green> sur {{total}}.",
     sentence_other: "Vous avez obtenu <green>{{count}} badges</green> sur {{total}}.",
     earned: "Obtenus",

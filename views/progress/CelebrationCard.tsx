@@ -75,7 +75,14 @@ export function CelebrationCard({ celebrations }: { celebrations: Celebration[] 
       exiting={ZoomOut.duration(TRANSITION_DURATION_MS)}
       style={[styles.frame, { top: insets.top + TOP_OFFSET }]}
     >
-      <Card gap={10} padding={14} borderRadius="$sheet" backgroundColor="$cream">
+      <Card
+        gap={10}
+        padding={14}
+        borderWidth={2}
+        borderColor="$accent"
+        borderRadius="$sheet"
+        backgroundColor="$cream"
+      >
         {shownItems.map((celebration, index) => (
           <XStack key={celebration.id} alignItems="center" gap={12}>
             <Animated.View
