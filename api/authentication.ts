@@ -13,7 +13,7 @@ export interface TokenSource {
 }
 
 export interface Authenticator {
-  send(request: Request, timeoutMs: number): Promise<Response>;
+  sendRequest(request: Request, timeoutMs: number): Promise<Response>;
   /** Rotates the tokens. Concurrent callers share one request. */
   refreshTokens(): Promise<void>;
 }
@@ -67,7 +67,7 @@ export function createAuthenticator(
     return sendWithTimeout(attempt, timeoutMs);
   }
 
-  async function send(request: Request, timeoutMs: number): Promise<Response> {
+  async function sendRequest(request: Request, timeoutMs: number): Promise<Response> {
     if (request.headers.has("Authorization")) return sendWithTimeout(request, timeoutMs);
     const sentTokens = tokenSource.getTokens();
     const sessionId = tokenSource.getSessionId();
@@ -82,5 +82,5 @@ export function createAuthenticator(
     }
   }
 
-  return { send, refreshTokens };
+  return { sendRequest, refreshTokens };
 }

@@ -21,7 +21,7 @@ export function createApiClient(
 ): ApiClient {
   return createClient<paths>({
     Request: ApiRequest,
-    fetch: (request) => authenticator.send(request, timeoutMs),
+    fetch: (request) => authenticator.sendRequest(request, timeoutMs),
   });
 }
 

@@ -12,7 +12,7 @@ jest.useFakeTimers();
 
 const Stack = createStackNavigator();
 
-function HomeScreen() {
+function OriginScreen() {
   const navigation = useNavigation();
   return <Button label="Open" onPress={() => navigation.navigate("Form" as never)} />;
 }
@@ -34,7 +34,7 @@ function EditedFormScreen() {
 function FormStack() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation: "none" }}>
-      <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="Home" component={OriginScreen} />
       <Stack.Screen name="Form" component={EditedFormScreen} />
     </Stack.Navigator>
   );

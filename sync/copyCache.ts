@@ -38,7 +38,7 @@ export function createCopyCache(storage: KeyValueStorage) {
   let isStorageFull = false;
 
   /** When the storage is full, the cache continues in memory and leaves its space to the queue. */
-  function persist(write: () => void): void {
+  function writeToStorage(write: () => void): void {
     if (isStorageFull) return;
     try {
       write();
@@ -50,7 +50,7 @@ export function createCopyCache(storage: KeyValueStorage) {
 
   function applyChanges(changedCopies: Copy[], removedIds: string[]): void {
     if (changedCopies.length === 0 && removedIds.length === 0) return;
-    persist(() => {
+    writeToStorage(() => {
       for (const copy of changedCopies) writeRecord(storage, COPY_KEY_PREFIX + copy.id, copy);
       for (const id of removedIds) storage.remove(COPY_KEY_PREFIX + id);
     });
@@ -61,12 +61,12 @@ export function createCopyCache(storage: KeyValueStorage) {
   }
 
   function saveProgress(progress: SyncProgress): void {
-    persist(() => writeRecord(storage, PROGRESS_KEY, progress));
+    writeToStorage(() => writeRecord(storage, PROGRESS_KEY, progress));
     store.setState({ progress });
   }
 
   function saveValuation(valuation: Valuation): void {
-    persist(() => writeRecord(storage, VALUATION_KEY, valuation));
+    writeToStorage(() => writeRecord(storage, VALUATION_KEY, valuation));
     store.setState({ valuation });
   }
 

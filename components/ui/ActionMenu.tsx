@@ -1,11 +1,11 @@
 // A sheet of actions. List a destructive action last.
 import { YStack } from "@tamagui/stacks";
-import { useRef } from "react";
 
 import type { IconName } from "./Icon";
 import { Row, ROW_PADDING } from "./Row";
 import { RowGroup } from "./RowGroup";
 import { Sheet } from "./Sheet";
+import { useActionAfterClose } from "./useActionAfterClose";
 
 export interface MenuAction {
   label: string;
@@ -23,20 +23,10 @@ interface ActionMenuProps {
 
 /** An action runs once the menu has closed, so it can open a dialog or a picker: keep the menu mounted. */
 export function ActionMenu({ actions, ...sheetProps }: ActionMenuProps) {
-  const chosenAction = useRef<MenuAction | null>(null);
-
-  function chooseAction(action: MenuAction) {
-    chosenAction.current = action;
-    sheetProps.onClose();
-  }
-
-  function runChosenAction() {
-    chosenAction.current?.onPress();
-    chosenAction.current = null;
-  }
+  const { closeWithAction, onClosed } = useActionAfterClose(sheetProps.onClose);
 
   return (
-    <Sheet {...sheetProps} onClosed={runChosenAction}>
+    <Sheet {...sheetProps} onClosed={onClosed}>
       <YStack marginHorizontal={-ROW_PADDING}>
         <RowGroup>
           {actions.map((action) => (
@@ -46,7 +36,7 @@ export function ActionMenu({ actions, ...sheetProps }: ActionMenuProps) {
               icon={action.icon}
               isDestructive={action.isDestructive}
               trailing={null}
-              onPress={() => chooseAction(action)}
+              onPress={() => closeWithAction(action.onPress)}
             />
           ))}
         </RowGroup>

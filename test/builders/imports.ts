@@ -3,7 +3,7 @@ import type { CollectionImport, ImportRow } from "@/hooks/imports/useImports";
 
 export const SOURCE_FILE = { uri: "file:///cache/jeux.csv", name: "jeux.csv" };
 
-export function buildImportGame(id: string, title: string): NonNullable<ImportRow["game"]> {
+function buildImportGame(id: string, title: string): NonNullable<ImportRow["game"]> {
   return {
     id,
     title,

@@ -1,10 +1,10 @@
 // A sheet that finds a game: among the matches of a barcode, or else by its title.
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { GameRow } from "@/components/GameRow";
-import { Button, QueryView, RowGroup, SearchField, Sheet, Text, YStack } from "@/components/ui";
-import { ROW_PADDING } from "@/components/ui/Row";
+import { GameChoices } from "@/components/GameChoices";
+import { Button, QueryView, SearchField, Sheet, Text } from "@/components/ui";
+import { useActionAfterClose } from "@/components/ui/useActionAfterClose";
 import { useGameCandidates } from "@/hooks/collection/useGameCandidates";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useIsOnline } from "@/stores/connection";
@@ -27,24 +27,14 @@ export function GamePickerSheet(props: GamePickerSheetProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [text, setText] = useState(initialText);
-  const chosenAction = useRef<(() => void) | null>(null);
+  const { closeWithAction, onClosed } = useActionAfterClose(onClose);
   const searchText = useDebouncedValue(text.trim());
-
-  function closeWith(action: () => void) {
-    chosenAction.current = action;
-    onClose();
-  }
-
-  function runChosenAction() {
-    chosenAction.current?.();
-    chosenAction.current = null;
-  }
 
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
-      onClosed={runChosenAction}
+      onClosed={onClosed}
       title={title}
       isTall
       header={
@@ -59,14 +49,14 @@ export function GamePickerSheet(props: GamePickerSheetProps) {
       <Candidates
         text={searchText}
         barcode={barcode}
-        onPick={(game) => closeWith(() => onPick(game))}
+        onPick={(game) => closeWithAction(() => onPick(game))}
       />
       {onCreate && isOnline && searchText !== "" && (
         <Button
           variant="secondary"
           icon="add"
           label={t("collection.picker.create")}
-          onPress={() => closeWith(() => onCreate(searchText))}
+          onPress={() => closeWithAction(() => onCreate(searchText))}
         />
       )}
     </Sheet>
@@ -81,21 +71,13 @@ function Candidates({ text, barcode, onPick }: CandidatesProps) {
   const prompt = t(barcode ? "collection.picker.unknownBarcode" : "collection.picker.prompt");
   return (
     <QueryView query={candidates}>
-      {(games) =>
-        games.length === 0 ? (
-          <Text color="$textSecondary" textAlign="center" padding={24}>
-            {text ? t("common.noResults") : prompt}
-          </Text>
-        ) : (
-          <YStack marginHorizontal={-ROW_PADDING}>
-            <RowGroup>
-              {games.map((game) => (
-                <GameRow key={game.id} game={game} onPress={() => onPick(game)} />
-              ))}
-            </RowGroup>
-          </YStack>
-        )
-      }
+      {(games) => (
+        <GameChoices
+          games={games}
+          emptyMessage={text ? t("common.noResults") : prompt}
+          onPick={onPick}
+        />
+      )}
     </QueryView>
   );
 }

@@ -9,7 +9,7 @@ import { joinDetails } from "@/utils/text";
 
 interface ConversationProps {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Schemas["MessageResponse"][] }>, unknown>;
-  /** The user under scrutiny, whose messages are highlighted. */
+  /** The reported user or the seller, whose messages are highlighted. */
   subject: { id: string; displayName: string } | null;
   peerName: string | undefined;
 }

@@ -47,7 +47,7 @@ export function ImportColumnsScreen({ navigation, route }: ScreenProps<"ImportCo
     navigation.popTo("ImportDetail", params);
   }
 
-  function submit() {
+  function submitHints() {
     createImport.mutate(
       { file, hints },
       {
@@ -72,7 +72,7 @@ export function ImportColumnsScreen({ navigation, route }: ScreenProps<"ImportCo
         label={t("common.continue")}
         disabled={!hasTitle}
         isLoading={createImport.isPending}
-        onPress={submit}
+        onPress={submitHints}
       />
     </>
   );

@@ -54,7 +54,7 @@ export function ImportPreview({ preview, file, isStale }: ImportPreviewProps) {
     setOptions.mutate({ ...options, ...changes }, { onError: showErrorToast });
   }
 
-  async function confirm() {
+  async function confirmPreview() {
     const isAccepted =
       reviewCount === 0 ||
       (await requestConfirmation({
@@ -65,7 +65,7 @@ export function ImportPreview({ preview, file, isStale }: ImportPreviewProps) {
     if (isAccepted) confirmImport.mutate(undefined, { onSuccess: () => playHaptic("success") });
   }
 
-  async function discard() {
+  async function discardPreview() {
     const isAccepted = await requestConfirmation({
       title: t("imports.preview.discardTitle"),
       message: t("imports.preview.discardMessage"),
@@ -101,7 +101,7 @@ export function ImportPreview({ preview, file, isStale }: ImportPreviewProps) {
           variant={reviewCount > 0 ? "plain" : "primary"}
           disabled={isBusy || preview.needsExchangeRate}
           isLoading={confirmImport.isPending}
-          onPress={confirm}
+          onPress={confirmPreview}
         />
       )}
       {importedCount + reviewCount === 0 && (
@@ -114,7 +114,11 @@ export function ImportPreview({ preview, file, isStale }: ImportPreviewProps) {
     <Screen
       title={t("imports.preview.title")}
       actions={
-        <IconButton icon="trash-outline" label={t("imports.preview.discard")} onPress={discard} />
+        <IconButton
+          icon="trash-outline"
+          label={t("imports.preview.discard")}
+          onPress={discardPreview}
+        />
       }
       footer={footer}
     >

@@ -25,7 +25,7 @@ export function ImportResult({ result }: { result: CollectionImport }) {
   const { copyCount, wishCount, keptCopyCount } = result;
   const isUndone = result.status === "undone";
 
-  async function undo() {
+  async function confirmUndo() {
     const isAccepted = await requestConfirmation({
       title: t("imports.result.undoTitle"),
       message: t("imports.result.undoMessage"),
@@ -48,7 +48,7 @@ export function ImportResult({ result }: { result: CollectionImport }) {
           label={t("imports.result.undo")}
           variant="plainDanger"
           isLoading={undoImport.isPending}
-          onPress={undo}
+          onPress={confirmUndo}
         />
       )}
     </>

@@ -2,9 +2,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { GameRow } from "@/components/GameRow";
-import { QueryView, RowGroup, SearchField, Sheet, Text, YStack } from "@/components/ui";
-import { ROW_PADDING } from "@/components/ui/Row";
+import { GameChoices } from "@/components/GameChoices";
+import { QueryView, SearchField, Sheet } from "@/components/ui";
 import { useGameSearch } from "@/hooks/catalog/useGameSearch";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 
@@ -42,21 +41,13 @@ function SearchResults({ text, onChoose }: { text: string; onChoose: (gameId: st
   const search = useGameSearch({ text: useDebouncedValue(text) });
   return (
     <QueryView query={search}>
-      {({ pages: [page] }) =>
-        page?.items.length ? (
-          <YStack marginHorizontal={-ROW_PADDING}>
-            <RowGroup>
-              {page.items.map((game) => (
-                <GameRow key={game.id} game={game} onPress={() => onChoose(game.id)} />
-              ))}
-            </RowGroup>
-          </YStack>
-        ) : (
-          <Text color="$textSecondary" textAlign="center" padding={24}>
-            {t("imports.review.noResults")}
-          </Text>
-        )
-      }
+      {({ pages: [page] }) => (
+        <GameChoices
+          games={page?.items ?? []}
+          emptyMessage={t("imports.review.noResults")}
+          onPick={(game) => onChoose(game.id)}
+        />
+      )}
     </QueryView>
   );
 }

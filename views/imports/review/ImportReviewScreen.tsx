@@ -75,7 +75,7 @@ function ReviewQueue({ importId, rows }: { importId: string; rows: ImportRow[] }
     else navigation.goBack();
   }
 
-  function decide(body: RowDecision) {
+  function sendDecision(body: RowDecision) {
     if (decideRow.isPending) return;
     decideRow.mutate(
       { rowIndex, body },
@@ -96,7 +96,7 @@ function ReviewQueue({ importId, rows }: { importId: string; rows: ImportRow[] }
         label={t("imports.review.skip")}
         variant="secondary"
         isLoading={decideRow.isPending}
-        onPress={() => decide({ decision: "skip" })}
+        onPress={() => sendDecision({ decision: "skip" })}
       />
     </>
   );
@@ -130,7 +130,7 @@ function ReviewQueue({ importId, rows }: { importId: string; rows: ImportRow[] }
         key={rowIndex}
         row={row}
         chosenGameId={rowIndex in chosenGameIds ? chosenGameIds[rowIndex] : row.game?.id}
-        onDecide={decide}
+        onDecide={sendDecision}
       />
     </Screen>
   );
