@@ -2,7 +2,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { readRecord, readRecords, removeRecords, writeRecord } from "./storage";
-import type { CollectionSummary, Copy, KeyValueStorage, Snapshot } from "./types";
+import type { ValueSummary, Copy, KeyValueStorage, Snapshot } from "./types";
 
 const KEY_PREFIX = "cache.collection.";
 const COPY_KEY_PREFIX = `${KEY_PREFIX}copy.`;
@@ -16,7 +16,7 @@ interface SyncProgress {
 }
 
 export interface Valuation {
-  summary: CollectionSummary;
+  summary: ValueSummary;
   snapshots: Snapshot[];
 }
 

@@ -5,7 +5,7 @@ import type { LocalFile } from "@/device/types";
 export type Game = Schemas["GameResponse"];
 export type Copy = Schemas["CopyResponse"];
 export type CopyChanges = Schemas["CopyChangesResponse"];
-export type CollectionSummary = Schemas["CollectionSummaryResponse"];
+export type ValueSummary = Schemas["CollectionSummaryResponse"];
 export type Snapshot = Schemas["SnapshotResponse"];
 
 /** What the owner says about a copy, apart from its game and photos. */
@@ -43,7 +43,7 @@ export type OwnedCopy = Omit<Copy, "ownerId"> & { queuedAdd?: QueuedAdd };
 /** Every method rejects with an ApiError when the request fails. */
 export interface SyncClient {
   getChanges(cursor: string | undefined): Promise<CopyChanges>;
-  getSummary(): Promise<CollectionSummary>;
+  getSummary(): Promise<ValueSummary>;
   getSnapshots(): Promise<Snapshot[]>;
   uploadPhoto(file: LocalFile): Promise<string>;
   createCopy(body: Schemas["CopyCreateRequest"]): Promise<Copy>;

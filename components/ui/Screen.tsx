@@ -1,11 +1,13 @@
 // The frame of a screen: safe areas, header, content and a pinned footer, all clear of the keyboard.
+import { useScrollToTop } from "@react-navigation/native";
 import { YStack } from "@tamagui/stacks";
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { RefreshControl, StyleSheet, type ScrollViewProps } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -45,6 +47,8 @@ export function Screen({
   const refreshProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isHeadingHidden, setIsHeadingHidden] = useState(false);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollView);
 
   const trackScrollOffset: ScrollViewProps["onScroll"] = ({ nativeEvent }) =>
     setIsHeadingHidden(nativeEvent.contentOffset.y > SCROLLED_TITLE_OFFSET);
@@ -73,8 +77,11 @@ export function Screen({
       {isScrollable ? (
         <>
           <KeyboardAwareScrollView
+            ref={scrollView}
             bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
             keyboardShouldPersistTaps="handled"
+            // The numeric keypads of iOS have no key that closes them.
+            keyboardDismissMode="interactive"
             onScroll={scrolledTitle ? trackScrollOffset : undefined}
             refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
             contentContainerStyle={[

@@ -4,7 +4,7 @@ import { randomUUID } from "node:crypto";
 import { buildGame } from "./game";
 
 import { buildDefaultFields } from "@/sync/ownedCopies";
-import type { CollectionSummary, Copy } from "@/sync/types";
+import type { ValueSummary, Copy } from "@/sync/types";
 
 export function buildCopy(overrides: Partial<Copy> = {}): Copy {
   const { game = buildGame() } = overrides;
@@ -26,7 +26,7 @@ export function buildCopy(overrides: Partial<Copy> = {}): Copy {
   };
 }
 
-export function buildSummary(overrides: Partial<CollectionSummary> = {}): CollectionSummary {
+export function buildSummary(overrides: Partial<ValueSummary> = {}): ValueSummary {
   return {
     date: "2027-01-04",
     copyCount: 0,

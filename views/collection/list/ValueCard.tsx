@@ -1,5 +1,6 @@
 // The collection's total, its change over 30 days and its chart. The figures open the portfolio.
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGameCountLabel } from "../useGameCountLabel";
@@ -9,7 +10,7 @@ import { ValueChart } from "@/components/chart/ValueChart";
 import { Card, Icon, Text, Touchable, XStack } from "@/components/ui";
 import { useValuation } from "@/hooks/collection/useValuation";
 import { useFormat } from "@/locales/useFormat";
-import type { CollectionSummary, OwnedCopy } from "@/sync/types";
+import type { ValueSummary, OwnedCopy } from "@/sync/types";
 import { joinDetails } from "@/utils/text";
 
 export function EmptyValueCard() {
@@ -24,7 +25,7 @@ export function EmptyValueCard() {
 }
 
 /** The total is summed on the device, so that it includes pending adds, but not refused ones. */
-export function ValueCard({ ownedCopies }: { ownedCopies: OwnedCopy[] }) {
+export const ValueCard = memo(function ValueCard({ ownedCopies }: { ownedCopies: OwnedCopy[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
@@ -55,9 +56,9 @@ export function ValueCard({ ownedCopies }: { ownedCopies: OwnedCopy[] }) {
       {points && <ValueChart points={points} />}
     </Card>
   );
-}
+});
 
-function ChangeLine({ summary, totalValue }: { summary: CollectionSummary; totalValue: number }) {
+function ChangeLine({ summary, totalValue }: { summary: ValueSummary; totalValue: number }) {
   const { t } = useTranslation();
   const { formatMoneyChange, formatPercentChange } = useFormat();
   const { marketChange, marketChangeRatio } = summary;
