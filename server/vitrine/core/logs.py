@@ -9,9 +9,16 @@ from structlog.typing import EventDict, Processor, WrappedLogger
 
 def describe_exception(_: WrappedLogger, __: str, event: EventDict) -> EventDict:
     """Keep each exception's type and frames. Drop its message, which can quote personal data."""
-    for exception in event.get("exception", []):
-        del exception["exc_value"]
+    _drop_messages(event.get("exception", []))
     return event
+
+
+def _drop_messages(exceptions: list[EventDict]) -> None:
+    for exception in exceptions:
+        del exception["exc_value"], exception["exc_notes"]
+        # The members of an exception group, each with its own chain of causes.
+        for chain in exception["exceptions"]:
+            _drop_messages(chain)
 
 
 def configure_logging() -> None:
