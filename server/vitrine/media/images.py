@@ -1,6 +1,7 @@
 """Decodes untrusted images and encodes clean JPEG files, without EXIF or GPS data."""
 
 from io import BytesIO
+from math import ceil
 
 from PIL import Image, ImageOps
 
@@ -9,6 +10,7 @@ from vitrine.core.errors import InvalidInputError, TooLargeError
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_MEGAPIXELS = 50
 JPEG_QUALITY = 84
+DRAFT_OVERSAMPLING = 2
 
 
 def decode_image(content: bytes, max_side: int) -> Image.Image:
@@ -20,6 +22,9 @@ def decode_image(content: bytes, max_side: int) -> Image.Image:
         image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise too_large_error
+        # A large JPEG decodes at a fraction of its size. `thumbnail` alone goes by the short side.
+        scale = DRAFT_OVERSAMPLING * max_side / max(image.size)
+        image.draft(None, (ceil(image.width * scale), ceil(image.height * scale)))
         image.thumbnail((max_side, max_side))
         image = ImageOps.exif_transpose(image).convert("RGBA")
     except Image.DecompressionBombError as error:

@@ -26,6 +26,8 @@ MAX_UNPACKED_MEGABYTES = 100
 MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 100
 MAX_CELL_LENGTH = 2000
+# openpyxl builds objects for each element, and 100 MB of XML can hold 25 million of them.
+MAX_XML_ELEMENT_COUNT = 2_000_000
 
 # The first that is valid wins: almost any bytes are valid Windows-1252.
 _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
@@ -104,7 +106,8 @@ def _read_csv(content: bytes) -> Iterator[list[str]]:
 def _score_delimiter(lines: list[str], delimiter: str) -> tuple[int, int, int]:
     """Prefer the delimiter that reveals known headers, then the one that gives even rows."""
     first_lines = islice(filter(str.strip, lines), HEADER_SEARCH_ROW_COUNT)
-    records = list(csv.reader(first_lines, delimiter=delimiter, skipinitialspace=True))
+    reader = csv.reader(first_lines, delimiter=delimiter, skipinitialspace=True)
+    records = [record[:MAX_COLUMN_COUNT] for record in reader]
     widths = Counter(len(record) for record in records if len(record) > 1)
     width, row_count = widths.most_common(1)[0] if widths else (0, 0)
     return max(map(count_known_headers, records), default=0), row_count, width
@@ -128,10 +131,7 @@ def _split_records(lines: list[str], delimiter: str) -> Iterator[list[str]]:
 def _read_workbook(content: bytes) -> list[Sheet]:
     try:
         with zipfile.ZipFile(io.BytesIO(content)) as archive:
-            unpacked_size = sum(member.file_size for member in archive.infolist())
-        if unpacked_size > MAX_UNPACKED_MEGABYTES * MEGABYTE:
-            detail = f"a workbook is limited to {MAX_UNPACKED_MEGABYTES} MB unpacked"
-            raise TooLargeError("import_too_large", detail)
+            _check_unpacked_size(archive)
         return _read_worksheets(content)
     except ApiError:
         raise
@@ -139,6 +139,20 @@ def _read_workbook(content: bytes) -> list[Sheet]:
     except Exception as error:
         cause = f"the file is not a valid XLSX workbook ({type(error).__name__})"
         raise FileProblemError(ProblemCode.UNREADABLE, cause) from error
+
+
+def _check_unpacked_size(archive: zipfile.ZipFile) -> None:
+    if sum(member.file_size for member in archive.infolist()) > MAX_UNPACKED_MEGABYTES * MEGABYTE:
+        detail = f"a workbook is limited to {MAX_UNPACKED_MEGABYTES} MB unpacked"
+        raise TooLargeError("import_too_large", detail)
+    element_count = 0
+    for member in archive.infolist():
+        with archive.open(member) as part:
+            while chunk := part.read(MEGABYTE):
+                element_count += chunk.count(b"<") - chunk.count(b"</")
+    if element_count > MAX_XML_ELEMENT_COUNT:
+        detail = f"a workbook is limited to {MAX_XML_ELEMENT_COUNT} XML elements"
+        raise TooLargeError("import_too_large", detail)
 
 
 def _read_worksheets(content: bytes) -> list[Sheet]:
