@@ -72,11 +72,13 @@ def start_command(
 
 
 @contextmanager
-def run_api(environment: dict[str, str]) -> Iterator[tuple[str, subprocess.Popen[bytes]]]:
-    """Run `python -m vitrine serve`, and yield its URL and its process."""
+def run_api(
+    environment: dict[str, str], *arguments: str
+) -> Iterator[tuple[str, subprocess.Popen[bytes]]]:
+    """Run `python -m vitrine serve` with `arguments`, and yield its URL and its process."""
     port = find_free_port()
     base_url = f"http://127.0.0.1:{port}"
-    with start_command(["serve", "--port", str(port)], environment) as process:
+    with start_command(["serve", "--port", str(port), *arguments], environment) as process:
         try:
             wait_until(lambda: process.poll() is not None or is_url_ready(f"{base_url}/ready"))
             if process.returncode is not None:
