@@ -56,6 +56,18 @@ test("verifying the address in a browser clears the notice in the open app", asy
   await expect(page.getByText("Confirmez votre adresse pour vendre")).toBeHidden();
 });
 
+test("a mistyped address is corrected from the verification notice", async ({ app, page }) => {
+  const correctedEmail = buildEmail();
+  await app.signIn(await createUser());
+  await app.open("profile");
+
+  await page.getByRole("link", { name: "Corriger l’adresse" }).click();
+  await page.getByLabel("Nouvelle adresse").fill(correctedEmail);
+  await page.getByRole("button", { name: "Changer d’adresse" }).click();
+
+  await expect(page.getByText(`Ouvrez le lien envoyé à ${correctedEmail}`)).toBeVisible();
+});
+
 test("an account from a provider exports its data after signing in there again", async ({
   app,
   page,

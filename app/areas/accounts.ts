@@ -7,6 +7,7 @@ import { AccountScreen } from "@/views/accounts/AccountScreen";
 import { AccountSecurityScreen } from "@/views/accounts/AccountSecurityScreen";
 import { AccountsRuntime } from "@/views/accounts/AccountsRuntime";
 import { BlockedUsersScreen } from "@/views/accounts/BlockedUsersScreen";
+import { EmailFormScreen } from "@/views/accounts/EmailFormScreen";
 import { ForgotPasswordScreen } from "@/views/accounts/ForgotPasswordScreen";
 import { MailPreferencesScreen } from "@/views/accounts/MailPreferencesScreen";
 import { PasswordFormScreen } from "@/views/accounts/PasswordFormScreen";
@@ -26,6 +27,7 @@ export const accountsArea: Area = {
     },
     ProfileForm: { component: ProfileFormScreen, path: "settings/profile" },
     AccountSecurity: { component: AccountSecurityScreen, path: "settings/account" },
+    EmailForm: { component: EmailFormScreen, path: "settings/email" },
     PasswordForm: { component: PasswordFormScreen, path: "settings/password" },
     MailPreferences: { component: MailPreferencesScreen, path: "settings/mail" },
     BlockedUsers: { component: BlockedUsersScreen, path: "settings/blocked" },

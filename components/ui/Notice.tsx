@@ -8,12 +8,18 @@ import { TONE_COLORS, type Tone } from "./tones";
 
 import { getErrorMessage } from "@/locales/errorMessages";
 
+interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface NoticeProps {
   message: string;
   title?: string;
   tone?: Tone;
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: NoticeAction;
+  secondaryAction?: NoticeAction;
 }
 
 export function Notice({
@@ -22,6 +28,7 @@ export function Notice({
   tone = "orange",
   icon = "information-circle-outline",
   action,
+  secondaryAction,
 }: NoticeProps) {
   return (
     <XStack gap={10} padding={12} borderRadius="$control" backgroundColor={TONE_COLORS[tone]}>
@@ -31,7 +38,12 @@ export function Notice({
         <Text fontSize={14} lineHeight={20} role={tone === "red" ? "alert" : undefined}>
           {message}
         </Text>
-        {action && <TextLink {...action} />}
+        {action && (
+          <XStack flexWrap="wrap" maxWidth="100%" columnGap={26} rowGap={12}>
+            <TextLink {...action} />
+            {secondaryAction && <TextLink {...secondaryAction} />}
+          </XStack>
+        )}
       </YStack>
     </XStack>
   );

@@ -5,6 +5,7 @@ export type AccountsRoutes = {
   ForgotPassword: { email?: string } | undefined;
   ProfileForm: undefined;
   AccountSecurity: undefined;
+  EmailForm: undefined;
   PasswordForm: undefined;
   MailPreferences: undefined;
   BlockedUsers: undefined;

@@ -38,6 +38,7 @@ const formSpecs: ScreenshotSpec[] = [
   },
   { name: "profile-form", path: "settings/profile" },
   { name: "security", path: "settings/account" },
+  { name: "email", path: "settings/email" },
   { name: "password", path: "settings/password" },
   { name: "mail", path: "settings/mail" },
   { name: "forgot-password", path: "forgot-password", user: null },

@@ -1,4 +1,4 @@
-// Changes to the user's own account: profile, password, personal data and deletion.
+// Changes to the user's own account: profile, address, password, personal data and deletion.
 import { useMutation } from "@tanstack/react-query";
 
 import { readData } from "@/api/client";
@@ -21,6 +21,14 @@ export function useUpdateProfile() {
       queryClient.setQueryData(api.queryOptions("get", "/me").queryKey, profile);
       updateSessionProfile(profile);
     },
+  });
+}
+
+export function useChangeEmail() {
+  return useMutation({
+    mutationFn: (body: Schemas["EmailChangeRequest"]) =>
+      runWithReauthentication(() => apiClient.PUT("/auth/email", { body })),
+    onSuccess: () => void invalidateRoutes("/me"),
   });
 }
 

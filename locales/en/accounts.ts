@@ -47,9 +47,10 @@ export const accounts: Translation<typeof french> = {
   verification: {
     title: "Confirm your address to sell",
     message: "Open the link sent to {{email}}.",
-    resend: "Send the link again",
+    resend: "Resend the link",
     sent: "Link sent to {{email}}",
-    verified: "Confirmed",
+    correct: "Correct the address",
+    verified: "Confirmed e-mail address",
   },
   suspension: {
     title: "Account suspended since {{date}}",
@@ -106,6 +107,14 @@ export const accounts: Translation<typeof french> = {
     privacySection: "Privacy",
     export: "Download my data",
     exportHint: "A complete copy, in one file",
+  },
+  email: {
+    current: "Current address",
+    new: "New address",
+    hint: "You’ll also use it to sign in.",
+    unchanged: "This is already your account’s address.",
+    notice: "We’ll send a link to it. Open that link before you publish new listings.",
+    submit: "Change address",
   },
   password: {
     change: "Change password",

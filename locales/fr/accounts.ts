@@ -46,7 +46,8 @@ export const accounts = {
     message: "Ouvrez le lien envoyé à {{email}}.",
     resend: "Renvoyer le lien",
     sent: "Lien envoyé à {{email}}",
-    verified: "Confirmée",
+    correct: "Corriger l’adresse",
+    verified: "Adresse e-mail confirmée",
   },
   suspension: {
     title: "Compte suspendu depuis le {{date}}",
@@ -104,6 +105,14 @@ export const accounts = {
     privacySection: "Confidentialité",
     export: "Télécharger mes données",
     exportHint: "Une copie complète, en un fichier",
+  },
+  email: {
+    current: "Adresse actuelle",
+    new: "Nouvelle adresse",
+    hint: "Elle servira aussi à vous connecter.",
+    unchanged: "C’est déjà l’adresse de votre compte.",
+    notice: "Vous y recevrez un lien. Ouvrez-le pour pouvoir publier de nouvelles annonces.",
+    submit: "Changer d’adresse",
   },
   password: {
     change: "Changer de mot de passe",

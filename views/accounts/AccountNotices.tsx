@@ -5,7 +5,7 @@ import { useOpenMail } from "./useOpenMail";
 
 import { Notice } from "@/components/ui";
 import { useAbout } from "@/hooks/accounts/useAccountSettings";
-import { useResendVerificationMail } from "@/hooks/accounts/useVerificationMail";
+import { useVerificationActions } from "@/hooks/accounts/useVerificationActions";
 import { useFormat } from "@/locales/useFormat";
 import { useProfile } from "@/stores/profile";
 
@@ -33,14 +33,14 @@ export function SuspensionNotice({ suspendedAt }: { suspendedAt: string }) {
 export function VerificationNotice() {
   const { t } = useTranslation();
   const { email } = useProfile();
-  const resendMail = useResendVerificationMail();
+  const actions = useVerificationActions();
   return (
     <Notice
       tone="blue"
       icon="mail-outline"
       title={t("accounts.verification.title")}
       message={t("accounts.verification.message", { email })}
-      action={{ label: t("accounts.verification.resend"), onPress: () => resendMail.mutate() }}
+      {...actions}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { VerificationNotice } from "./AccountNotices";
 
-import { Row, RowGroup, Screen, SectionHeader, Spinner, Tag, YStack } from "@/components/ui";
+import { Row, RowGroup, Screen, SectionHeader, Spinner, Text } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useExportPersonalData } from "@/hooks/accounts/useAccountSettings";
 import { useProfile } from "@/stores/profile";
@@ -18,11 +18,6 @@ export function AccountSecurityScreen({ navigation }: ScreenProps<"AccountSecuri
     if (!exportData.isPending) exportData.mutate(undefined, { onError: showErrorToast });
   }
 
-  const verifiedTag = (
-    <YStack>
-      <Tag tone="green" icon="checkmark" label={t("accounts.verification.verified")} />
-    </YStack>
-  );
   return (
     <Screen title={t("accounts.security.title")}>
       {!emailVerified && <VerificationNotice />}
@@ -30,10 +25,13 @@ export function AccountSecurityScreen({ navigation }: ScreenProps<"AccountSecuri
       <RowGroup>
         <Row
           icon="at-outline"
-          title={t("accounts.fields.email")}
-          subtitle={email}
-          trailing={emailVerified && verifiedTag}
-        />
+          title={t(emailVerified ? "accounts.verification.verified" : "accounts.fields.email")}
+          onPress={() => navigation.navigate("EmailForm")}
+        >
+          <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </Text>
+        </Row>
         <Row
           icon="key-outline"
           title={t(hasPassword ? "accounts.password.change" : "accounts.password.create")}

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { AboutScreen } from "./AboutScreen";
 import { BlockedUsersScreen } from "./BlockedUsersScreen";
+import { EmailFormScreen } from "./EmailFormScreen";
 import { MailPreferencesScreen } from "./MailPreferencesScreen";
 import { PasswordFormScreen } from "./PasswordFormScreen";
 import { ProfileFormScreen } from "./ProfileFormScreen";
@@ -49,6 +50,38 @@ describe("the profile form", () => {
 
     expect(await screen.findByText(/Connexion requise/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Pseudo")).toHaveDisplayValue("Samus");
+  });
+});
+
+describe("the address form", () => {
+  function submitAddress(email: string) {
+    fireEvent.changeText(screen.getByLabelText("Nouvelle adresse"), email);
+    fireEvent.press(screen.getByRole("button", { name: "Changer d’adresse" }));
+  }
+
+  test("says where the verification link went", async () => {
+    await renderScreen(EmailFormScreen, { api: { "PUT /auth/email": null } });
+
+    submitAddress(" samus@example.com ");
+
+    expect(await screen.findByText("Lien envoyé à samus@example.com")).toBeOnTheScreen();
+  });
+
+  test("shows that another account uses the address", async () => {
+    const api = { "PUT /auth/email": replyWithError(409, "email_taken") };
+    await renderScreen(EmailFormScreen, { api });
+
+    submitAddress("samus@example.com");
+
+    expect(await screen.findByText("Un compte existe déjà avec cette adresse.")).toBeOnTheScreen();
+  });
+
+  test("refuses the current address", async () => {
+    await renderScreen(EmailFormScreen, { profile: { email: "samus@example.com" } });
+
+    submitAddress("Samus@example.com");
+
+    expect(await screen.findByText("C’est déjà l’adresse de votre compte.")).toBeOnTheScreen();
   });
 });
 

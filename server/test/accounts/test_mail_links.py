@@ -3,9 +3,7 @@ import asyncio
 import pytest
 from sqlalchemy import select
 
-from dev.stand_ins.mail import get_body
 from test.accounts.requests import (
-    extract_link,
     get_profile,
     post_reset_request,
     post_sign_in,
@@ -19,15 +17,6 @@ from vitrine.models.accounts import FederatedIdentity
 from vitrine.notifications.jobs import send_queued_mail
 
 NEW_PASSWORD = "majora's mask"
-
-
-@pytest.fixture
-def read_last_link(context, inbox):
-    async def read_link():
-        await send_queued_mail(context)
-        return extract_link(get_body(inbox.messages[-1]))
-
-    return read_link
 
 
 @pytest.fixture

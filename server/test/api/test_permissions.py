@@ -21,6 +21,7 @@ ALLOWED_CALLERS = {
     "refresh_tokens": EVERYONE,
     "sign_out": EVERYONE,
     "reauthenticate": SIGNED_IN,
+    "change_email": SIGNED_IN,
     "change_password": SIGNED_IN,
     "request_password_reset": EVERYONE,
     "resend_verification_mail": SIGNED_IN,

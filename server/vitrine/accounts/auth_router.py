@@ -1,4 +1,4 @@
-"""Routes that start, renew and end a login, and that manage the password."""
+"""Routes that start, renew and end a login, and that manage the address and the password."""
 
 from datetime import timedelta
 
@@ -7,6 +7,7 @@ from fastapi import APIRouter
 from vitrine.accounts import logins, service
 from vitrine.accounts.dependencies import (
     ADDRESS_RATE_LIMIT,
+    RECENT_AUTHENTICATION,
     Credentials,
     CurrentUser,
     LoginId,
@@ -14,6 +15,7 @@ from vitrine.accounts.dependencies import (
 )
 from vitrine.accounts.mail_links import queue_reset_mail, queue_verification_mail
 from vitrine.accounts.schemas import (
+    EmailChangeRequest,
     PasswordChangeRequest,
     PasswordResetRequest,
     ReauthenticationRequest,
@@ -84,6 +86,15 @@ async def reauthenticate(
     """Allow sensitive actions on this login for the next 10 minutes."""
     await require_password(session, context.settings, user, body.password, now)
     await logins.record_reauthentication(session, login_id, now)
+
+
+@router.put("/email", status_code=204, dependencies=[RECENT_AUTHENTICATION])
+async def change_email(
+    body: EmailChangeRequest, user: CurrentUser, context: Context, session: Session, now: Now
+) -> None:
+    """Set the address and mail it a verification link. Links sent to the old one stop working."""
+    await enforce_rate_limit(session, get_account_mail_limit(context.settings), user.id, now)
+    await service.replace_email(session, context.settings, user, body.email, now)
 
 
 @router.put("/password", status_code=204)

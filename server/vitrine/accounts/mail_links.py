@@ -42,6 +42,7 @@ async def lock_token_user(
         .join(MailToken)
         .where(
             MailToken.token_hash == _hash_token(token),
+            MailToken.recipient == User.email,
             MailToken.purpose == purpose,
             MailToken.expires_at > now,
         )
@@ -70,6 +71,7 @@ def _issue_token(
         MailToken(
             token_hash=_hash_token(token),
             user_id=user.id,
+            recipient=user.email,
             purpose=purpose,
             expires_at=now + TOKEN_LIFETIMES[purpose],
         )

@@ -6,12 +6,22 @@ VERIFICATION_SUBJECT = LocalizedText(
     fr="Confirmez votre adresse e-mail", en="Confirm your e-mail address"
 )
 VERIFICATION_BODY = LocalizedText(
-    fr="Bienvenue sur Vitrine ! Confirmez votre adresse pour pouvoir vendre vos doubles. "
-    "Ce lien est valable 7 jours.\n\nVous n’avez pas créé de compte ? Ignorez ce message.",
-    en="Welcome to Vitrine! Confirm your address so that you can sell your duplicates. "
-    "This link is valid for 7 days.\n\nDidn’t create an account? Ignore this message.",
+    fr="Confirmez votre adresse pour pouvoir vendre vos doublons sur Vitrine. "
+    "Ce lien est valable 7 jours.\n\nVous n’avez pas de compte Vitrine ? Ignorez ce message.",
+    en="Confirm your address so that you can sell your duplicates on Vitrine. "
+    "This link is valid for 7 days.\n\nDon’t have a Vitrine account? Ignore this message.",
 )
 VERIFICATION_ACTION = LocalizedText(fr="Confirmer mon adresse", en="Confirm my address")
+
+EMAIL_CHANGED_SUBJECT = LocalizedText(
+    fr="Votre adresse e-mail a été modifiée", en="Your e-mail address was changed"
+)
+EMAIL_CHANGED_BODY = LocalizedText(
+    fr="Votre compte Vitrine utilise désormais l’adresse {email}.\n\n"
+    "Ce n’était pas vous ? Écrivez sans attendre à {contact}.",
+    en="Your Vitrine account now uses the address {email}.\n\n"
+    "Wasn’t it you? Write to {contact} right away.",
+)
 
 RESET_SUBJECT = LocalizedText(fr="Réinitialisez votre mot de passe", en="Reset your password")
 RESET_BODY = LocalizedText(

@@ -90,6 +90,10 @@ class PasswordResetRequest(ApiModel):
     email: Email
 
 
+class EmailChangeRequest(ApiModel):
+    email: Email
+
+
 class PasswordChangeRequest(ApiModel):
     """`current_password` is required unless the account has only federated sign-in."""
 

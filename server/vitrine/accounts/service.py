@@ -1,4 +1,4 @@
-"""Creates accounts and changes their profile and password."""
+"""Creates accounts and changes their profile, e-mail address and password."""
 
 from datetime import datetime
 from uuid import UUID
@@ -38,12 +38,16 @@ async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
 
 async def register_user(session: AsyncSession, user: User, now: datetime) -> None:
     session.add(user)
+    await _flush_unique_email(session)
+    if user.email_verified_at is None:
+        queue_verification_mail(session, user, now)
+
+
+async def _flush_unique_email(session: AsyncSession) -> None:
     try:
         await session.flush()
     except IntegrityError as error:
         raise ConflictError("email_taken", "an account already uses this email") from error
-    if user.email_verified_at is None:
-        queue_verification_mail(session, user, now)
 
 
 async def create_password_user(
@@ -83,6 +87,25 @@ async def store_suspension(
     user = await get_user(session, user_id)
     user.suspended_at, user.suspension_reason = suspended_at, reason
     await publish_live_event(session, user_id, LiveEventType.ACCOUNT)
+
+
+async def replace_email(
+    session: AsyncSession, settings: ServerSettings, user: User, email: str, now: datetime
+) -> None:
+    """Set `email` as the unverified address of `user`, and notify the old one if it is verified."""
+    # Without the lock, a concurrent verification of the old address would apply to `email`.
+    await session.refresh(user, with_for_update=True)
+    if email == user.email:
+        return
+    if user.email_verified_at is not None:
+        body = notices.EMAIL_CHANGED_BODY.fill_placeholders(
+            email=email, contact=get_contact_email(settings)
+        )
+        queue_mail(session, user, notices.EMAIL_CHANGED_SUBJECT, body, None, now)
+    user.email, user.email_verified_at = email, None
+    await _flush_unique_email(session)
+    queue_verification_mail(session, user, now)
+    await publish_live_event(session, user.id, LiveEventType.ACCOUNT)
 
 
 async def replace_password(

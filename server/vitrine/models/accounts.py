@@ -69,6 +69,8 @@ class MailToken(Base):
 
     token_hash: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    # The link is valid only while this is the user's address.
+    recipient: Mapped[str]
     purpose: Mapped[MailTokenPurpose]
     expires_at: Mapped[datetime] = mapped_column(index=True)
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/api/types";
 import { Notice, type IconName } from "@/components/ui";
-import { useResendVerificationMail } from "@/hooks/accounts/useVerificationMail";
+import { useVerificationActions } from "@/hooks/accounts/useVerificationActions";
 import { useProfile } from "@/stores/profile";
 
 const ICONS: Record<Schemas["PublishBlocker"], IconName> = {
@@ -18,17 +18,13 @@ const ICONS: Record<Schemas["PublishBlocker"], IconName> = {
 export function BlockerNotice({ blocker }: { blocker: Schemas["PublishBlocker"] }) {
   const { t } = useTranslation();
   const { email } = useProfile();
-  const resendMail = useResendVerificationMail();
-  const resendAction = {
-    label: t("accounts.verification.resend"),
-    onPress: () => resendMail.mutate(),
-  };
+  const verificationActions = useVerificationActions();
   return (
     <Notice
       icon={ICONS[blocker]}
       title={t(`market.blockers.${blocker}.title`)}
       message={t(`market.blockers.${blocker}.message`, { email })}
-      action={blocker === "email_not_verified" ? resendAction : undefined}
+      {...(blocker === "email_not_verified" && verificationActions)}
     />
   );
 }

@@ -358,6 +358,7 @@ def upgrade() -> None:
         "mail_tokens",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
         sa.Column(
             "purpose",
             sa.Enum(
