@@ -91,7 +91,7 @@ test("two collectors go from a listing to a mutual rating", async ({ app, openSe
     await expect(sellerPage.getByText("Malik vous a donné")).toBeVisible();
   });
 
-  await expect(sellerPage.getByText("Virement envoyé")).toBeVisible();
+  await expect(sellerPage.getByText("Versement envoyé")).toBeVisible();
   expect((await readData(seller.api.GET("/copies"))).items).toEqual([]);
   expect((await readData(buyer.api.GET("/copies"))).items).toMatchObject([{ purchasePrice: 3000 }]);
 });

@@ -32,7 +32,7 @@ export const accounts: Translation<typeof french> = {
   reset: {
     title: "Forgotten password",
     heading: "It happens to the best of us",
-    message: "Enter your address and you’ll get a link to choose a new one.",
+    message: "Enter your address and you’ll get a link to choose a new password.",
     submit: "Send the link",
     sentTitle: "Check your e-mail",
     sentMessage:
@@ -79,7 +79,7 @@ export const accounts: Translation<typeof french> = {
     listings: "My listings",
     wishlist: "My wishlist",
     payouts: "Payouts",
-    payoutStatuses: { none: "Not set up", pending: "Being checked", active: "Active" },
+    payoutStatuses: { none: "Not set up", pending: "Being verified", active: "Active" },
     collectionSection: "My collection",
     offlineCatalog: "Offline catalog",
     importCollection: "Import a file",
@@ -162,7 +162,7 @@ export const accounts: Translation<typeof french> = {
     waitingFor: {
       pending_payment: "awaiting payment",
       paid: "awaiting shipment",
-      shipped: "receipt to be confirmed",
+      shipped: "delivery to be confirmed",
       disputed: "dispute in progress",
       completed: "payout pending",
       cancelled: "refund pending",

@@ -45,13 +45,14 @@ export const market: Translation<typeof french> = {
     priceBetween: "{{min}} – {{max}}",
     invertedRange: "The maximum must be above the minimum.",
     apply: "Show listings",
-    noMatchTitle: "No listing matches",
+    noMatchTitle: "No matching listings",
     noMatchMessage:
       "Widen your search, or add the game to your wishlist to hear as soon as it is for sale.",
     clearFilters: "Clear filters",
     searchCatalog: "Search the catalog",
     emptyTitle: "No listings yet",
-    emptyMessage: "A duplicate on your shelves? Sell it to another collector, with no commission.",
+    emptyMessage:
+      "Got a duplicate on your shelves? Sell it to another collector, with no commission.",
   },
   listing: {
     title: "Listing",
@@ -128,7 +129,7 @@ export const market: Translation<typeof french> = {
       message: "To publish, enter the bank account that will receive the money from your sales.",
     },
     payout_setup_pending: {
-      title: "Your bank account is being checked",
+      title: "Your bank account is being verified",
       message: "You can publish as soon as it is accepted.",
     },
     email_not_verified: {
@@ -154,7 +155,7 @@ export const market: Translation<typeof french> = {
   },
   gameListings: {
     title: "Listings",
-    emptyTitle: "No copy for sale",
+    emptyTitle: "No copies for sale",
     emptyMessage: "Add this game to your wishlist to be notified.",
     seeGame: "View game details",
   },
@@ -178,9 +179,10 @@ export const market: Translation<typeof french> = {
   },
   threads: {
     title: "Messages",
+    peerMessage: "{{name}}: {{text}}",
     ownMessage: "You: {{text}}",
     emptyTitle: "No messages",
-    emptyMessage: "A question about a game? Write to the seller from their listing.",
+    emptyMessage: "Got a question about a game? Write to the seller from their listing.",
     startTitle: "Write to {{name}}",
     safetyHint: "Always pay in Vitrine: that is what protects you if something goes wrong.",
     placeholder: "Your message",
@@ -203,10 +205,10 @@ export const market: Translation<typeof french> = {
     listing_in_order: "This game is reserved or sold, so its listing can no longer change.",
     copy_already_listed: "This copy is already for sale.",
     payout_setup_required: "Set up your payouts to publish a listing.",
-    payout_setup_pending: "Your bank account is being checked.",
+    payout_setup_pending: "Your bank account is being verified.",
     email_not_verified: "Confirm your e-mail address to continue.",
     game_not_approved: "A moderator must approve this game before it can be sold.",
     thread_not_found: "This conversation no longer exists.",
-    user_blocked: "You can no longer deal with this member.",
+    user_blocked: "You can no longer contact this member or buy from them.",
   },
 };

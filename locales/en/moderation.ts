@@ -38,7 +38,7 @@ export const moderation: Translation<typeof french> = {
     threadPrivacy:
       "Moderators will be able to read your conversation. This member won’t know who reported them.",
     submit: "Send report",
-    sentTitle: "Thanks, it’s reported",
+    sentTitle: "Thanks for your report",
     repeatedTitle: "You’ve already reported this",
     sentMessage: "Moderators review every report and tell you what they decide.",
   },
@@ -115,12 +115,12 @@ export const moderation: Translation<typeof french> = {
     unusual: "Unusual",
     byGame: "By game",
     unusualHint:
-      "Sales of the last 90 days that are far from the price, or repeated between two members. Tap one to leave it out.",
-    gameHint: "This game’s sales over 90 days. Tap one to leave it out of the price.",
-    outlier: "Odd price",
+      "Sales of the last 90 days that are far from the estimate, or repeated between two members. Tap one to leave it out.",
+    gameHint: "This game’s sales over 90 days. Tap one to leave it out of the estimate.",
+    outlier: "Unusual price",
     repeated: "Repeated",
-    estimate: "worth {{price}}",
-    emptyTitle: "No sale to review",
+    estimate: "est. {{price}}",
+    emptyTitle: "No sales to review",
     emptyMessage: "Sales that were left out are in the decision log.",
   },
   log: {
@@ -142,7 +142,7 @@ export const moderation: Translation<typeof french> = {
       refund_order: "Dispute: buyer refunded",
       release_payout: "Payout released",
       refund_payout: "Payout refunded to the buyer",
-      exclude_sale: "Sale left out of prices",
+      exclude_sale: "Sale left out of the estimate",
       include_sale: "Sale counted again",
       approve_game: "Game accepted",
       reject_game: "Game rejected",
@@ -222,7 +222,7 @@ export const moderation: Translation<typeof french> = {
       consequence: "It stays private, in the collection of its creator, who will read your reason.",
       suggestions: {
         unknown: "We found no trace of this release.",
-        notAGame: "The catalog lists only games that were sold.",
+        notAGame: "The catalog lists only commercial releases.",
       },
     },
     reject_barcode: {
@@ -245,9 +245,9 @@ export const moderation: Translation<typeof french> = {
     },
     exclude_sale: {
       button: "Leave out",
-      label: "Leave out of the price",
+      label: "Leave out of the estimate",
       consequence:
-        "The price is recomputed without this sale. The order does not change. The seller will read your reason.",
+        "The estimate is recomputed without this sale. The order does not change. The seller will read your reason.",
       suggestions: {
         price: "This price does not reflect the market.",
         arranged: "This sale looks arranged between two accounts.",
@@ -274,7 +274,7 @@ export const moderation: Translation<typeof french> = {
     include_sale: {
       button: "Count again",
       label: "Count the sale again",
-      consequence: "The price is recomputed with this sale. The seller will read your reason.",
+      consequence: "The estimate is recomputed with this sale. The seller will read your reason.",
       suggestions: { reviewed: "After a second review, this price is justified." },
     },
   },

@@ -14,7 +14,7 @@ export const orders: Translation<typeof french> = {
   },
   cancellationReasons: {
     payment_timeout: "not paid in time",
-    buyer_cancelled: "reservation given up",
+    buyer_cancelled: "reservation cancelled",
     listing_unavailable: "the listing was no longer available",
     seller_cancelled: "sale cancelled before shipping",
     shipping_timeout: "not shipped in time",
@@ -66,7 +66,7 @@ export const orders: Translation<typeof french> = {
     summary: "Summary",
     pay: "Pay {{total}}",
     paid: "Payment accepted",
-    timeLeft: "Reserved for you for {{time}}",
+    timeLeft: "Reserved for you · {{time}} left",
     release: "Cancel the reservation",
     reservationHint: "The game is reserved for {{minutes}} minutes while you pay.",
     unavailable: "This game has just been reserved, sold or withdrawn.",
@@ -130,7 +130,7 @@ export const orders: Translation<typeof french> = {
     seller: { shipTitle: "Ship to {{name}}", shipBy: "By {{date}}" },
     track: "Track the parcel",
     receipt: "Delivery",
-    awaitingReceipt: "Receipt to confirm",
+    awaitingReceipt: "Delivery to be confirmed",
     confirmBy: "Confirmed automatically on {{date}}",
     disputeOpen: "Dispute in progress",
     disputeSince: "Since {{date}} · the payment is on hold",
@@ -161,7 +161,7 @@ export const orders: Translation<typeof french> = {
     receipt: {
       title: "Is everything in order?",
       message: "{{name}} will be paid, and you will no longer be able to report a problem.",
-      confirm: "Confirm receipt",
+      confirm: "Confirm delivery",
     },
     sale: {
       title: "Cancel this sale?",
@@ -220,7 +220,7 @@ export const orders: Translation<typeof french> = {
   },
   payouts: {
     title: "Payouts",
-    formTitle: "Where should your sales go?",
+    formTitle: "Where should we pay you?",
     holderName: "Account holder",
     ibanHint: "An account in the SEPA area. The IBAN is on your bank statement.",
     ibanEnding: "IBAN ending in {{last4}}",
@@ -233,11 +233,11 @@ export const orders: Translation<typeof french> = {
     guide: {
       timing: {
         title: "One payout per sale",
-        detail: "Once receipt is confirmed, or {{days}} days after shipping.",
+        detail: "Once delivery is confirmed, or {{days}} days after shipping.",
       },
       cost: {
         title: "No commission",
-        detail: "Only the payment cost is deducted: {{rate}} + {{fixedCost}}.",
+        detail: "Only payment processing is deducted: {{rate}} + {{fixedCost}}.",
       },
       privacy: { title: "A private IBAN", detail: "Encrypted, and never shown to buyers." },
     },
@@ -250,13 +250,13 @@ export const orders: Translation<typeof french> = {
     too_many_reservations: "You already have 3 games reserved. Pay for one or cancel it.",
     order_not_found: "This order does not exist, or is not yours.",
     order_action_not_allowed: "This order has changed in the meantime: that is no longer possible.",
-    order_not_completed: "This sale is not completed.",
+    order_not_completed: "This sale is not complete yet.",
     already_rated: "You have already left a rating.",
     invalid_iban: "This IBAN is not valid. Check it against your bank details.",
     dispute_not_open: "This dispute has already been decided.",
     outcome_not_allowed: "The state of the parcel or the payment no longer allows this decision.",
     game_return_required: "Say whether the game was returned.",
-    payout_already_sent: "The payout has already left, so it cannot be refunded.",
+    payout_already_sent: "The payout has already been sent, so it cannot be refunded.",
     payout_not_held: "This payout has already been decided.",
   },
 };

@@ -29,7 +29,7 @@ export const accounts = {
   reset: {
     title: "Mot de passe oublié",
     heading: "Ça arrive aux meilleurs",
-    message: "Indiquez votre adresse : vous recevrez un lien pour en choisir un nouveau.",
+    message: "Indiquez votre adresse : vous recevrez un lien pour choisir un nouveau mot de passe.",
     submit: "Envoyer le lien",
     sentTitle: "Regardez vos e-mails",
     sentMessage:
@@ -76,7 +76,7 @@ export const accounts = {
     listings: "Mes annonces",
     wishlist: "Mes envies",
     payouts: "Versements",
-    payoutStatuses: { none: "À configurer", pending: "En vérification", active: "Activés" },
+    payoutStatuses: { none: "À configurer", pending: "En validation", active: "Activés" },
     collectionSection: "Ma collection",
     offlineCatalog: "Catalogue hors ligne",
     importCollection: "Importer un fichier",

@@ -63,7 +63,7 @@ export const orders = {
     summary: "Récapitulatif",
     pay: "Payer {{total}}",
     paid: "Paiement accepté",
-    timeLeft: "Réservé pour vous encore {{time}}",
+    timeLeft: "Réservé pour vous · il reste {{time}}",
     release: "Annuler la réservation",
     reservationHint: "Le jeu vous est réservé {{minutes}} minutes, le temps de payer.",
     unavailable: "Ce jeu vient d’être réservé, vendu ou retiré.",
@@ -95,7 +95,7 @@ export const orders = {
     seller: {
       tab: "Ventes",
       emptyTitle: "Aucune vente pour l’instant",
-      emptyMessage: "Mettez un doublon en vente : vous suivrez ici son envoi et votre virement.",
+      emptyMessage: "Mettez un doublon en vente : vous suivrez ici son envoi et votre versement.",
     },
     todo: {
       pay: "À payer",
@@ -112,7 +112,7 @@ export const orders = {
     claimed: "Ajouté à votre collection",
     see: "Voir",
     numberCopied: "Numéro de suivi copié",
-    payoutRefused: "La banque a refusé le virement. Vérifiez votre IBAN.",
+    payoutRefused: "La banque a refusé le versement. Vérifiez votre IBAN.",
   },
   timeline: {
     states: { done: "Fait", current: "En cours", upcoming: "À venir", stopped: "Interrompu" },
@@ -133,11 +133,11 @@ export const orders = {
     disputeOpen: "Litige en cours",
     disputeSince: "Depuis le {{date}} · le paiement reste bloqué",
     disputeClosed: "Litige clos",
-    payout: "Virement",
+    payout: "Versement",
     payoutAfterReceipt: "{{amount}} après réception",
     rating: "Évaluation",
     rateNow: "Comment cela s’est-il passé avec {{name}} ?",
-    rateLater: "Notez {{name}} après réception",
+    rateLater: "Évaluez {{name}} après réception",
   },
   refund: {
     pending: { title: "Remboursement en cours", detail: "Vers le moyen de paiement utilisé" },
@@ -148,12 +148,12 @@ export const orders = {
     charged_back: { title: "Remboursée par la banque", detail: "À la suite de la contestation" },
   },
   payout: {
-    pending: { title: "Virement en préparation", detail: "{{amount}} vers votre compte" },
-    retrying: { title: "Virement refusé", detail: "Un nouvel essai est prévu pour {{amount}}" },
-    frozen: { title: "Virement suspendu", detail: "La banque examine une contestation" },
-    held: { title: "Virement retenu", detail: "La modération l’examine" },
-    succeeded: { title: "Virement envoyé", detail: "{{amount}} vers votre compte" },
-    charged_back: { title: "Virement annulé", detail: "La banque a repris le paiement" },
+    pending: { title: "Versement en préparation", detail: "{{amount}} vers votre compte" },
+    retrying: { title: "Versement refusé", detail: "Un nouvel essai est prévu pour {{amount}}" },
+    frozen: { title: "Versement suspendu", detail: "La banque examine une contestation" },
+    held: { title: "Versement retenu", detail: "La modération l’examine" },
+    succeeded: { title: "Versement envoyé", detail: "{{amount}} vers votre compte" },
+    charged_back: { title: "Versement annulé", detail: "La banque a repris le paiement" },
   },
   confirmations: {
     receipt: {
@@ -230,7 +230,7 @@ export const orders = {
     guideTitle: "Comment ça marche",
     guide: {
       timing: {
-        title: "Un virement par vente",
+        title: "Un versement par vente",
         detail: "Dès la réception confirmée, ou {{days}} jours après l’envoi.",
       },
       cost: {
@@ -257,7 +257,7 @@ export const orders = {
     dispute_not_open: "Ce litige a déjà été tranché.",
     outcome_not_allowed: "L’état du colis ou du paiement ne permet plus cette décision.",
     game_return_required: "Précisez si le jeu a été renvoyé.",
-    payout_already_sent: "Le virement est déjà parti : il ne peut plus être remboursé.",
-    payout_not_held: "Ce virement a déjà fait l’objet d’une décision.",
+    payout_already_sent: "Le versement est déjà parti : il ne peut plus être remboursé.",
+    payout_not_held: "Ce versement a déjà fait l’objet d’une décision.",
   },
 } as const;

@@ -7,7 +7,7 @@ VERIFICATION_SUBJECT = LocalizedText(
 )
 VERIFICATION_BODY = LocalizedText(
     fr="Confirmez votre adresse pour pouvoir vendre vos doublons sur Vitrine. "
-    "Ce lien est valable 7 jours.\n\nVous n’avez pas de compte Vitrine ? Ignorez ce message.",
+    "Ce lien est valable 7 jours.\n\nVous n’avez pas de compte Vitrine ? Ignorez ce message.",
     en="Confirm your address so that you can sell your duplicates on Vitrine. "
     "This link is valid for 7 days.\n\nDon’t have a Vitrine account? Ignore this message.",
 )
@@ -18,7 +18,7 @@ EMAIL_CHANGED_SUBJECT = LocalizedText(
 )
 EMAIL_CHANGED_BODY = LocalizedText(
     fr="Votre compte Vitrine utilise désormais l’adresse {email}.\n\n"
-    "Ce n’était pas vous ? Écrivez sans attendre à {contact}.",
+    "Ce n’était pas vous ? Écrivez sans attendre à {contact}.",
     en="Your Vitrine account now uses the address {email}.\n\n"
     "Wasn’t it you? Write to {contact} right away.",
 )
@@ -26,7 +26,7 @@ EMAIL_CHANGED_BODY = LocalizedText(
 RESET_SUBJECT = LocalizedText(fr="Réinitialisez votre mot de passe", en="Reset your password")
 RESET_BODY = LocalizedText(
     fr="Ce lien est valable une heure et ne sert qu’une fois.\n\n"
-    "Vous n’avez rien demandé ? Ignorez ce message : votre mot de passe ne change pas.",
+    "Vous n’avez rien demandé ? Ignorez ce message : votre mot de passe ne change pas.",
     en="This link is valid for one hour and works once.\n\n"
     "Didn’t ask for it? Ignore this message: your password stays the same.",
 )
@@ -36,8 +36,8 @@ PASSWORD_CHANGED_SUBJECT = LocalizedText(
     fr="Votre mot de passe a été modifié", en="Your password was changed"
 )
 PASSWORD_CHANGED_BODY = LocalizedText(
-    fr="Vos autres appareils ont été déconnectés.\n\nCe n’était pas vous ? Touchez "
-    "« Mot de passe oublié ? » dans Vitrine pour reprendre la main sur votre compte.",
+    fr="Vos autres appareils ont été déconnectés.\n\nCe n’était pas vous ? Touchez "
+    "« Mot de passe oublié ? » dans Vitrine pour reprendre la main sur votre compte.",
     en="Your other devices were signed out.\n\nWasn’t it you? Tap “Forgot your password?” "
     "in Vitrine to get your account back.",
 )

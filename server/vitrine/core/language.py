@@ -46,7 +46,8 @@ def localize_euros(cents: int) -> LocalizedText:
 
 def localize_date(instant: datetime) -> LocalizedText:
     day = get_business_date(instant)
+    french_format = "d'er' MMMM y" if day.day == 1 else "long"
     return LocalizedText(
-        fr=dates.format_date(day, "long", locale="fr"),
+        fr=dates.format_date(day, french_format, locale="fr"),
         en=dates.format_date(day, "long", locale="en"),
     )

@@ -33,7 +33,7 @@ DECISION_TEXTS = {
     DecisionAction.AUTO_HIDE_LISTING: _define_text(
         fr=(
             "Annonce en cours de vérification",
-            "Plusieurs membres ont signalé votre annonce « {game} ». "
+            "Plusieurs membres ont signalé votre annonce « {game} ». "
             "Elle est masquée le temps que la modération l’examine.",
         ),
         en=(
@@ -44,12 +44,12 @@ DECISION_TEXTS = {
         is_contestable=True,
     ),
     DecisionAction.HIDE_LISTING: _define_text(
-        fr=("Annonce masquée", "La modération a masqué votre annonce « {game} »."),
+        fr=("Annonce masquée", "La modération a masqué votre annonce « {game} »."),
         en=("Listing hidden", "A moderator hid your listing “{game}”."),
         is_contestable=True,
     ),
     DecisionAction.UNHIDE_LISTING: _define_text(
-        fr=("Annonce rétablie", "Votre annonce « {game} » est de nouveau visible."),
+        fr=("Annonce rétablie", "Votre annonce « {game} » est de nouveau visible."),
         en=("Listing restored", "Your listing “{game}” is visible again."),
     ),
     DecisionAction.SUSPEND_USER: _define_text(
@@ -73,49 +73,49 @@ DECISION_TEXTS = {
         en=("Suspension lifted", "You can buy, sell and publish your listings again."),
     ),
     DecisionAction.EXCLUDE_SALE: _define_text(
-        fr=("Vente écartée de la cote", "Votre vente de « {game} » ne compte plus dans sa cote."),
-        en=("Sale left out of prices", "Your sale of “{game}” no longer counts toward its price."),
+        fr=("Vente écartée de la cote", "Votre vente de « {game} » ne compte plus dans sa cote."),
+        en=("Sale left out", "Your sale of “{game}” no longer counts toward its estimate."),
         is_contestable=True,
     ),
     DecisionAction.INCLUDE_SALE: _define_text(
-        fr=("Vente prise en compte", "Votre vente de « {game} » compte de nouveau dans sa cote."),
-        en=("Sale counted again", "Your sale of “{game}” counts toward its price again."),
+        fr=("Vente prise en compte", "Votre vente de « {game} » compte de nouveau dans sa cote."),
+        en=("Sale counted again", "Your sale of “{game}” counts toward its estimate again."),
     ),
     DecisionAction.APPROVE_GAME: _define_text(
-        fr=("Jeu ajouté au catalogue", "Merci ! « {game} » est visible de tous et peut se vendre."),
+        fr=("Jeu ajouté au catalogue", "Merci ! « {game} » est visible de tous et peut se vendre."),
         en=("Game added to the catalog", "Thank you! “{game}” is public and can be sold."),
     ),
     DecisionAction.REJECT_GAME: _define_text(
-        fr=("Jeu non retenu", "« {game} » reste privé. Votre exemplaire ne change pas."),
+        fr=("Jeu non retenu", "« {game} » reste privé. Votre exemplaire ne change pas."),
         en=("Game not accepted", "“{game}” stays private. Your copy does not change."),
         is_contestable=True,
     ),
     DecisionAction.MERGE_GAME: _define_text(
-        fr=("Jeu déjà au catalogue", "Le jeu que vous avez créé est rattaché à « {game} »."),
+        fr=("Jeu déjà au catalogue", "Le jeu que vous avez créé est rattaché à « {game} »."),
         en=("Game already in the catalog", "The game that you created is merged into “{game}”."),
     ),
     DecisionAction.APPROVE_BARCODE: _define_text(
-        fr=("Code-barres validé", "Merci ! Tout le monde peut maintenant scanner « {game} »."),
+        fr=("Code-barres validé", "Merci ! Tout le monde peut maintenant scanner « {game} »."),
         en=("Barcode confirmed", "Thank you! Everyone can now scan “{game}”."),
     ),
     DecisionAction.REJECT_BARCODE: _define_text(
-        fr=("Code-barres non retenu", "Il n’est plus associé à « {game} »."),
+        fr=("Code-barres non retenu", "Il n’est plus associé à « {game} »."),
         en=("Barcode not accepted", "It is no longer attached to “{game}”."),
         is_contestable=True,
     ),
     DecisionAction.APPROVE_PHOTO: _define_text(
-        fr=("Photo retenue", "Merci ! Votre photo aide le scanner à reconnaître « {game} »."),
+        fr=("Photo retenue", "Merci ! Votre photo aide le scanner à reconnaître « {game} »."),
         en=("Photo accepted", "Thank you! Your photo helps the scanner recognize “{game}”."),
     ),
     DecisionAction.REJECT_PHOTO: _define_text(
-        fr=("Photo non retenue", "Votre photo de « {game} » ne sera pas utilisée."),
+        fr=("Photo non retenue", "Votre photo de « {game} » ne sera pas utilisée."),
         en=("Photo not accepted", "Your photo of “{game}” will not be used."),
         is_contestable=True,
     ),
 }
 
 EXPLAINED_BODY = LocalizedText(
-    fr="{body}\n\nMotif : {explanation}", en="{body}\n\nReason: {explanation}"
+    fr="{body}\n\nMotif : {explanation}", en="{body}\n\nReason: {explanation}"
 )
 CONTESTABLE_BODY = LocalizedText(
     fr="{body}\n\nPour contester, écrivez à {contact}.",
@@ -123,7 +123,7 @@ CONTESTABLE_BODY = LocalizedText(
 )
 REPORT_TITLE = LocalizedText(fr="Votre signalement a été examiné", en="Your report was reviewed")
 REPORT_UPHELD_BODY = LocalizedText(
-    fr="Merci ! La modération vous a donné raison et a pris des mesures.",
+    fr="Merci ! La modération vous a donné raison et a pris des mesures.",
     en="Thank you! A moderator agreed with you and took action.",
 )
 REPORT_DISMISSED_BODY = LocalizedText(

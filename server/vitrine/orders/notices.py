@@ -54,7 +54,7 @@ PAYMENT_CONFIRMED = OrderNotice(
     ),
 )
 GAME_SOLD = OrderNotice(
-    LocalizedText("C’est vendu !", "Sold!"),
+    LocalizedText("C’est vendu !", "Sold!"),
     LocalizedText(
         "{game} a trouvé preneur. Expédiez-le au plus tard le {deadline} pour recevoir {proceeds}.",
         "{game} has a buyer. Ship it by {deadline} to receive {proceeds}.",
@@ -71,14 +71,14 @@ ORDER_SHIPPED = OrderNotice(
     LocalizedText("Votre colis est en route", "Your parcel is on its way"),
     LocalizedText(
         "{game} a été expédié. Confirmez sa réception ou signalez un problème d’ici le {deadline}.",
-        "{game} has been shipped. Confirm receipt or report a problem by {deadline}.",
+        "{game} has been shipped. Confirm delivery or report a problem by {deadline}.",
     ),
 )
 CONFIRMATION_REMINDER = OrderNotice(
-    LocalizedText("Avez-vous reçu votre jeu ?", "Has your game arrived?"),
+    LocalizedText("Avez-vous reçu votre jeu ?", "Has your game arrived?"),
     LocalizedText(
         "Sans signalement de votre part, la réception de {game} sera confirmée le {deadline}.",
-        "Unless you report a problem, receipt of {game} will be confirmed on {deadline}.",
+        "Unless you report a problem, delivery of {game} will be confirmed on {deadline}.",
     ),
 )
 PURCHASE_COMPLETED = OrderNotice(
@@ -91,7 +91,7 @@ PURCHASE_COMPLETED = OrderNotice(
 SALE_COMPLETED = OrderNotice(
     LocalizedText("Vente terminée", "Sale completed"),
     LocalizedText(
-        "La vente de {game} est terminée. Votre virement de {proceeds} est en préparation.",
+        "La vente de {game} est terminée. Votre versement de {proceeds} est en préparation.",
         "The sale of {game} is complete. Your payout of {proceeds} is being prepared.",
     ),
 )
@@ -105,7 +105,7 @@ PURCHASE_CANCELLED = OrderNotice(
 SALE_CANCELLED = OrderNotice(
     LocalizedText("Vente annulée", "Sale cancelled"),
     LocalizedText(
-        "N’expédiez pas {game} : la commande est remboursée. Le jeu reste dans votre collection.",
+        "N’expédiez pas {game} : la commande est remboursée. Le jeu reste dans votre collection.",
         "Do not ship {game}: the order is being refunded. The game stays in your collection.",
     ),
 )
@@ -127,16 +127,16 @@ CHARGEBACK_OPENED = OrderNotice(
     LocalizedText("Paiement contesté", "Payment disputed"),
     LocalizedText(
         "Le paiement de {game} est contesté auprès de la banque. "
-        "La commande est suspendue : n’expédiez rien pour le moment.",
+        "La commande est suspendue : n’expédiez rien pour le moment.",
         "The payment for {game} is disputed with the bank. "
         "The order is on hold: do not ship anything for now.",
     ),
     NotificationCategory.MODERATION,
 )
 RULED_FOR_SELLER = OrderNotice(
-    LocalizedText("Litige clos : vente confirmée", "Dispute closed: sale upheld"),
+    LocalizedText("Litige clos : vente confirmée", "Dispute closed: sale upheld"),
     LocalizedText(
-        "La vente de {game} est confirmée. Motif : {explanation}",
+        "La vente de {game} est confirmée. Motif : {explanation}",
         "The sale of {game} is upheld. Reason: {explanation}",
     ),
     NotificationCategory.MODERATION,
@@ -144,15 +144,15 @@ RULED_FOR_SELLER = OrderNotice(
 RULED_FOR_BUYER = OrderNotice(
     LocalizedText("Commande remboursée", "Order refunded"),
     LocalizedText(
-        "La modération a décidé de rembourser {game}. Motif : {explanation}",
+        "La modération a décidé de rembourser {game}. Motif : {explanation}",
         "A moderator decided to refund {game}. Reason: {explanation}",
     ),
     NotificationCategory.MODERATION,
 )
 PAYOUT_RELEASED = OrderNotice(
-    LocalizedText("Virement débloqué", "Payout released"),
+    LocalizedText("Versement débloqué", "Payout released"),
     LocalizedText(
-        "Votre virement de {proceeds} pour {game} est débloqué. Motif : {explanation}",
+        "Votre versement de {proceeds} pour {game} est débloqué. Motif : {explanation}",
         "Your payout of {proceeds} for {game} is released. Reason: {explanation}",
     ),
     NotificationCategory.MODERATION,
@@ -165,24 +165,24 @@ REFUND_SENT = OrderNotice(
     ),
 )
 PAYOUT_SENT = OrderNotice(
-    LocalizedText("Virement envoyé", "Payout sent"),
+    LocalizedText("Versement envoyé", "Payout sent"),
     LocalizedText(
-        "Votre virement de {amount} pour {game} est parti vers votre compte bancaire.",
+        "Votre versement de {amount} pour {game} est parti vers votre compte bancaire.",
         "Your payout of {amount} for {game} is on its way to your bank account.",
     ),
 )
 PAYOUT_FAILED = OrderNotice(
-    LocalizedText("Virement refusé", "Payout refused"),
+    LocalizedText("Versement refusé", "Payout refused"),
     LocalizedText(
-        "La banque a refusé le virement pour {game}. Vérifiez votre IBAN : nous réessaierons.",
+        "La banque a refusé le versement pour {game}. Vérifiez votre IBAN : nous réessaierons.",
         "The bank refused the payout for {game}. Check your IBAN: we will try again.",
     ),
     NotificationCategory.ACCOUNT,
 )
 PAYOUT_CHARGED_BACK = OrderNotice(
-    LocalizedText("Virement annulé", "Payout cancelled"),
+    LocalizedText("Versement annulé", "Payout cancelled"),
     LocalizedText(
-        "La banque a rendu le paiement de {game} à son titulaire. Le virement n’aura pas lieu.",
+        "La banque a rendu le paiement de {game} à son titulaire. Le versement n’aura pas lieu.",
         "The bank returned the payment for {game} to the cardholder. There will be no payout.",
     ),
     NotificationCategory.MODERATION,

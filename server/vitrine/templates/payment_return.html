@@ -3,7 +3,7 @@
 {% block content %}
 {% if language == "fr" %}
 <h1>La suite est dans Vitrine</h1>
-<p class="secondary">Vous pouvez fermer cette page : l’application affiche le résultat du paiement.</p>
+<p class="secondary">Vous pouvez fermer cette page&nbsp;: l’application affiche le résultat du paiement.</p>
 {% else %}
 <h1>Continue in Vitrine</h1>
 <p class="secondary">You can close this page: the app shows the result of your payment.</p>

@@ -14,13 +14,20 @@ type Message = Schemas["MessageResponse"];
 
 interface BubbleProps {
   text: string;
-  isOwn: boolean;
+  /** Absent on the user's own messages. */
+  senderName?: string;
   hasFailed?: boolean;
   /** The line under the bubble. */
   children: ReactNode;
 }
 
-function Bubble({ text, isOwn, hasFailed, children }: BubbleProps) {
+function Bubble({ text, senderName, hasFailed, children }: BubbleProps) {
+  const { t } = useTranslation();
+  const isOwn = senderName === undefined;
+  // A screen reader cannot tell the sender from the bubble's side.
+  const label = isOwn
+    ? t("market.threads.ownMessage", { text })
+    : t("market.threads.peerMessage", { name: senderName, text });
   const outlineColor = isOwn ? "$primary" : "$track";
   return (
     <YStack alignItems={isOwn ? "flex-end" : "flex-start"} gap={3} marginTop={8}>
@@ -35,7 +42,9 @@ function Bubble({ text, isOwn, hasFailed, children }: BubbleProps) {
         borderColor={hasFailed ? "$loss" : outlineColor}
         backgroundColor={isOwn ? "$orangeTint" : "$surface"}
       >
-        <Text userSelect="text">{text}</Text>
+        <Text userSelect="text" aria-label={label}>
+          {text}
+        </Text>
       </YStack>
       <XStack alignItems="center" gap={14} paddingHorizontal={4}>
         {children}
@@ -46,11 +55,11 @@ function Bubble({ text, isOwn, hasFailed, children }: BubbleProps) {
 
 function DeliveredBubble({
   message,
-  isOwn,
+  senderName,
   isFirstOfDay,
 }: {
   message: Message;
-  isOwn: boolean;
+  senderName?: string;
   isFirstOfDay: boolean;
 }) {
   const { t } = useTranslation();
@@ -63,7 +72,7 @@ function DeliveredBubble({
           {dayjs().isSame(sentAt, "day") ? t("market.threads.today") : formatDay(sentAt)}
         </Text>
       )}
-      <Bubble text={text} isOwn={isOwn}>
+      <Bubble text={text} senderName={senderName}>
         <Text variant="caption" color="$textSecondary">
           {formatTime(sentAt)}
         </Text>
@@ -76,7 +85,7 @@ function UnsentBubble({ message, outbox }: { message: UnsentMessage; outbox: Out
   const { t } = useTranslation();
   const hasFailed = message.status === "failed";
   return (
-    <Bubble text={message.text} isOwn hasFailed={hasFailed}>
+    <Bubble text={message.text} hasFailed={hasFailed}>
       <Text variant="caption" color={hasFailed ? "$loss" : "$textSecondary"}>
         {t(`market.threads.${message.status}`)}
       </Text>
@@ -106,18 +115,18 @@ interface MessageListProps {
   /** Newest first. */
   messages: Message[];
   outbox: Outbox;
-  peerId: string;
+  peer: Schemas["ThreadResponse"]["peer"];
   onEndReached: () => void;
 }
 
-export function MessageList({ messages, outbox, peerId, onEndReached }: MessageListProps) {
+export function MessageList({ messages, outbox, peer, onEndReached }: MessageListProps) {
   function renderMessage({ item: message, index }: { item: Message; index: number }) {
     const olderMessage = messages[index + 1];
     const isFirstOfDay = !olderMessage || !dayjs(message.sentAt).isSame(olderMessage.sentAt, "day");
     return (
       <DeliveredBubble
         message={message}
-        isOwn={message.senderId !== peerId}
+        senderName={message.senderId === peer.id ? peer.displayName : undefined}
         isFirstOfDay={isFirstOfDay}
       />
     );

@@ -42,6 +42,13 @@ test("marks an unread thread read up to its newest message", async () => {
   );
 });
 
+test("names a message's sender for screen readers", async () => {
+  const thread = buildThread();
+  await renderThread(thread);
+
+  expect(screen.getByLabelText(`${thread.peer.displayName} : Bonjour !`)).toBeOnTheScreen();
+});
+
 test("retries a failed message under the same id", async () => {
   await renderThread();
   await sendFailingMessage();

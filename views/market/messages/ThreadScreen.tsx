@@ -96,7 +96,7 @@ function Conversation({ thread }: { thread: Thread }) {
         <MessageList
           messages={messages}
           outbox={outbox}
-          peerId={peer.id}
+          peer={peer}
           onEndReached={loadOlderMessages}
         />
       ) : (

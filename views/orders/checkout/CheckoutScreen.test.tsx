@@ -101,7 +101,7 @@ test("a refused card is explained and can be retried", async () => {
 test("a checkout left midway resumes with its time left", async () => {
   await renderCheckout(replyWithEarlierOrder(buildUnpaidOrder({ remainingSeconds: 630 })));
 
-  expect(await screen.findByText(/Réservé pour vous encore 10:\d\d/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Réservé pour vous · il reste 10:\d\d/)).toBeOnTheScreen();
 });
 
 test("an expired reservation is explained", async () => {

@@ -1,11 +1,11 @@
 {% extends "page.html" %}
 {% block content %}
 {% if language == "fr" %}
-<h1>C’est bien votre compte ?</h1>
-<p class="secondary">Confirmez seulement si vous avez créé le compte « {{ user.display_name }} » avec l’adresse {{ user.email }}.</p>
+<h1>C’est bien votre compte&nbsp;?</h1>
+<p class="secondary">Confirmez seulement si vous utilisez le compte «&nbsp;{{ user.display_name }}&nbsp;» avec l’adresse {{ user.email }}.</p>
 {% else %}
 <h1>Is this your account?</h1>
-<p class="secondary">Confirm only if you created the account “{{ user.display_name }}” with the address {{ user.email }}.</p>
+<p class="secondary">Confirm only if you use the account “{{ user.display_name }}” with the address {{ user.email }}.</p>
 {% endif %}
 <form method="post" action="?">
   <input type="hidden" name="token" value="{{ token }}" />
