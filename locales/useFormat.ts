@@ -24,6 +24,7 @@ function bindFormatters(language: Language) {
     formatPercentChange: (ratio: number) => numbers.formatPercentChange(ratio, language),
     formatDate: (date: dates.DateInput) => dates.formatDate(date, language),
     formatDay: (date: dates.DateInput) => dates.formatDay(date, language),
+    formatShortDay: (date: dates.DateInput) => dates.formatShortDay(date, language),
     formatMonth: (date: dates.DateInput) => dates.formatMonth(date, language),
     formatTime: dates.formatTime,
     formatDateTime: (date: dates.DateInput) => dates.formatDateTime(date, language),

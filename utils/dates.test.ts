@@ -1,4 +1,4 @@
-import { formatDate, formatDay, formatRelativeTime } from "./dates";
+import { formatDate, formatDay, formatRelativeTime, formatShortDay } from "./dates";
 
 beforeAll(() => jest.useFakeTimers({ now: new Date(2027, 0, 11, 12) }));
 afterAll(() => jest.useRealTimers());
@@ -11,6 +11,11 @@ test("only French marks the first of the month", () => {
 test("a day names its year only when that is not the current one", () => {
   expect(formatDay("2027-01-04", "fr")).toBe("4 janvier");
   expect(formatDay("2026-12-24", "fr")).toBe("24 décembre 2026");
+});
+
+test("a short day of another year is written in digits", () => {
+  expect(formatShortDay("2027-01-04", "fr")).toBe("4 janv.");
+  expect(formatShortDay("2026-12-24", "fr")).toBe("24/12/26");
 });
 
 test("a recent instant is told relative to now", () => {

@@ -31,6 +31,12 @@ export function formatDay(date: DateInput, language: Language): string {
   return isCurrentYear ? formatDayAndMonth(date, language) : formatDate(date, language);
 }
 
+/** Gives "4 janv.", or "04/01/26" when the year is not the current one. For narrow rows. */
+export function formatShortDay(date: DateInput, language: Language): string {
+  const day = dayjs(date).locale(language);
+  return day.format(day.isSame(dayjs(), "year") ? "D MMM" : "DD/MM/YY");
+}
+
 /** Gives "janvier 2027". */
 export function formatMonth(date: DateInput, language: Language): string {
   return dayjs(date).locale(language).format("MMMM YYYY");

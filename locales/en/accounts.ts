@@ -3,7 +3,7 @@ import type { accounts as french } from "../fr/accounts";
 import type { Translation } from "../types";
 
 export const accounts: Translation<typeof french> = {
-  tagline: "Your game collection, what it’s worth, and collectors to sell your duplicates to.",
+  tagline: "Catalog your games, track their value and sell your duplicates.",
   fields: {
     email: "E-mail address",
     password: "Password",
@@ -19,7 +19,7 @@ export const accounts: Translation<typeof french> = {
   signUp: {
     title: "Create an account",
     heading: "Open your display case",
-    pitch: "It’s free, and your collection stays private.",
+    pitch: "Free, and your collection stays private.",
     displayNameHint: "Shown to other collectors.",
     submit: "Create my account",
     legal: "Terms of use and privacy",

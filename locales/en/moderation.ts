@@ -101,7 +101,7 @@ export const moderation: Translation<typeof french> = {
   },
   barcodes: {
     proposed: "Proposed barcode",
-    known: "Known for this game",
+    known: "Already known",
     none: "None",
     alreadyUsed: "This code already leads to {{game}}.",
   },

@@ -122,7 +122,7 @@ export const progress: Translation<typeof french> = {
     more_one: "And {{count}} more reward",
     more_other: "And {{count}} more rewards",
   },
-  hints: { wishlisted: "On your wishlist", missingFromSet: "Missing from your set" },
+  hints: { wishlisted: "On your wishlist", missingFromSet: "Missing from set" },
   wishlist: {
     title: "Wishlist",
     add: "Add to my wishlist",

@@ -95,7 +95,7 @@ export const moderation = {
   },
   barcodes: {
     proposed: "Code-barres proposé",
-    known: "Déjà connus pour ce jeu",
+    known: "Déjà connus",
     none: "Aucun",
     alreadyUsed: "Ce code mène déjà à {{game}}.",
   },

@@ -121,7 +121,7 @@ export const progress = {
     more_one: "Et {{count}} autre récompense",
     more_other: "Et {{count}} autres récompenses",
   },
-  hints: { wishlisted: "Dans vos envies", missingFromSet: "Manque à votre set" },
+  hints: { wishlisted: "Dans vos envies", missingFromSet: "Manque au set" },
   wishlist: {
     title: "Mes envies",
     add: "Ajouter à mes envies",

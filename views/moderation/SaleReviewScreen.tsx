@@ -8,17 +8,7 @@ import { useDecisionPrompt } from "./useDecisionPrompt";
 import type { Schemas } from "@/api/types";
 import { ConditionTag } from "@/components/ConditionTag";
 import { GameRow } from "@/components/GameRow";
-import {
-  EmptyState,
-  PagedList,
-  Pill,
-  PillBar,
-  Screen,
-  Sheet,
-  Tag,
-  Text,
-  YStack,
-} from "@/components/ui";
+import { EmptyState, PagedList, Pill, PillBar, Screen, Sheet, Tag, Text } from "@/components/ui";
 import { excludeSale } from "@/hooks/moderation/decisions";
 import { useCountedSales } from "@/hooks/moderation/useQueues";
 import { useFormat } from "@/locales/useFormat";
@@ -91,33 +81,29 @@ export function SaleReviewScreen() {
 
 function SaleRow({ sale, onPress }: { sale: Schemas["CountedSale"]; onPress: () => void }) {
   const { t } = useTranslation();
-  const { formatDay, formatPrice } = useFormat();
+  const { formatPrice, formatShortDay } = useFormat();
   const parties = [sale.sellerName, sale.buyerName].map(
     (name) => name ?? t("moderation.deletedAccount"),
   );
   return (
     <GameRow
       game={sale.game}
-      subtitle={joinDetails(parties.join(" → "), formatDay(sale.completedAt))}
+      subtitle={joinDetails(parties.join(" → "), formatShortDay(sale.completedAt))}
       tags={
         <>
           <ConditionTag condition={sale.condition} />
+          {sale.estimate !== null && (
+            <Tag label={t("moderation.sales.estimate", { price: formatPrice(sale.estimate) })} />
+          )}
           {sale.isOutlier && <Tag tone="red" label={t("moderation.sales.outlier")} />}
           {sale.isRepeated && <Tag tone="orange" label={t("moderation.sales.repeated")} />}
         </>
       }
       onPress={onPress}
       trailing={
-        <YStack alignItems="flex-end">
-          <Text bold numeric>
-            {formatPrice(sale.amount)}
-          </Text>
-          {sale.estimate !== null && (
-            <Text variant="secondary" numeric>
-              {t("moderation.sales.estimate", { price: formatPrice(sale.estimate) })}
-            </Text>
-          )}
-        </YStack>
+        <Text bold numeric>
+          {formatPrice(sale.amount)}
+        </Text>
       }
     />
   );

@@ -24,13 +24,13 @@ const EXPECTED_ACTIONS = ["pay", "ship", "confirm_receipt", "claim_copy", "rate"
 
 export function OrderRow({ order, onPress }: { order: Order; onPress: () => void }) {
   const { t } = useTranslation();
-  const { formatDay, formatMoney } = useFormat();
+  const { formatMoney, formatShortDay } = useFormat();
   const expectedAction = EXPECTED_ACTIONS.find((action) => order.actions.includes(action));
   const refundStatus = order.status === "cancelled" && order.refundStatus;
   return (
     <GameRow
       game={order.game}
-      subtitle={joinDetails(useOtherPartyName(order), formatDay(order.createdAt))}
+      subtitle={joinDetails(useOtherPartyName(order), formatShortDay(order.createdAt))}
       tags={
         <>
           <Tag label={t(`orders.statuses.${order.status}`)} tone={STATUS_TONES[order.status]} />

@@ -60,7 +60,7 @@ function OrderReferences({ order }: { order: Order }) {
       {trackingNumber && (
         <Row
           title={t("orders.shipment.trackingNumber")}
-          value={trackingNumber}
+          subtitle={trackingNumber}
           trailing={<Icon name="copy-outline" size={16} color="textSecondary" />}
           onPress={() => copyTrackingNumber(trackingNumber)}
         />
