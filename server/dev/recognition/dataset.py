@@ -79,7 +79,7 @@ def extract_references(images: Sequence[LabelledImage]) -> list[Reference]:
 def train_index(references: Sequence[Reference], capacity: int) -> FeatureIndex:
     """Return an empty index with cells sized for `capacity` references."""
     samples = references[:: max(1, len(references) // TRAINING_REFERENCE_COUNT)]
-    return FeatureIndex.train(samples, get_cell_bits(capacity))
+    return FeatureIndex.train_cells(samples, get_cell_bits(capacity))
 
 
 def build_index(references: Sequence[Reference]) -> FeatureIndex:

@@ -20,7 +20,7 @@ def write_synthetic_index(references: Sequence[Reference], cover_count: int, pat
     _add_random_features(index, references, cover_count)
     for reference_id, reference in enumerate(references):
         index.add_reference(reference_id, reference)
-    index.write(path)
+    index.write_file(path)
 
 
 def _add_random_features(

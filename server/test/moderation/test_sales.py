@@ -18,10 +18,10 @@ async def game(session):
 
 @pytest.fixture
 def create_sale(session, game, seller):
-    async def create(amount):
+    async def create_sale_at(amount):
         return await create_order(session, await create_user(session), seller, game, amount=amount)
 
-    return create
+    return create_sale_at
 
 
 @pytest.fixture

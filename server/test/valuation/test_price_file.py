@@ -12,12 +12,12 @@ EURO_RATE = Decimal(1)
 
 @pytest.fixture
 def read_text(tmp_path):
-    def read(text):
+    def write_and_read(text):
         path = tmp_path / "prices.csv"
         path.write_text(text, encoding="utf-8")
         return read_price_file(path, EURO_RATE)
 
-    return read
+    return write_and_read
 
 
 @given(

@@ -4,7 +4,7 @@ import asyncio
 from datetime import datetime
 
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.accounts.schemas import (
@@ -18,6 +18,7 @@ from vitrine.accounts.schemas import (
 from vitrine.accounts.service import find_user_by_email, register_user
 from vitrine.core.errors import ConflictError, ForbiddenError
 from vitrine.core.language import LocalizedText
+from vitrine.core.sql import acquire_advisory_lock
 from vitrine.gateways.identity import IdentityGateway, VerifiedIdentity
 from vitrine.models.accounts import FederatedIdentity, User
 
@@ -64,8 +65,7 @@ async def resolve_identity_user(
     now: datetime,
 ) -> User:
     """Return the account of `identity`, after linking or creating it on a first sign-in."""
-    lock_key = func.hashtext(f"identity:{identity.issuer}:{identity.subject}")
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_advisory_lock(session, f"identity:{identity.issuer}:{identity.subject}")
     if user := await find_identity_user(session, identity):
         return user
 

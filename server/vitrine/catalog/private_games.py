@@ -21,7 +21,7 @@ from vitrine.catalog.store import (
 )
 from vitrine.catalog.text import build_search_keys, build_title_key
 from vitrine.core.errors import ConflictError, InvalidInputError, NotFoundError
-from vitrine.core.sql import match_any
+from vitrine.core.sql import acquire_advisory_lock, match_any
 from vitrine.models.catalog import BarcodeClaim, Game, GameStatus, Region
 
 
@@ -39,7 +39,7 @@ async def create_private_games(
     """Return a game for each of `new_games`: one that the user already sees, or a private one."""
     if unknown_ids := {new_game.console_id for new_game in new_games} - CONSOLES.keys():
         raise InvalidInputError("console_not_found", f"no console has the id {min(unknown_ids)}")
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"games:{user_id}"))))
+    await acquire_advisory_lock(session, f"games:{user_id}")
     title_keys = [build_title_key(new_game.title) for new_game in new_games]
     namesakes = await session.scalars(
         select(Game)

@@ -16,6 +16,7 @@ from vitrine.catalog.merge import ConsoleMerge
 from vitrine.catalog.release import MergedGame, Release
 from vitrine.catalog.text import build_title_key, split_words
 from vitrine.core.bulk_insert import build_bulk_insert
+from vitrine.core.sql import acquire_advisory_lock
 from vitrine.models.base import Base
 from vitrine.models.catalog import Barcode, CatalogWord, Console, Game, GameStatus
 from vitrine.models.change_tracking import CURRENT_TRANSACTION_ID
@@ -81,7 +82,7 @@ async def store_releases(
 
 async def lock_catalog(session: AsyncSession) -> None:
     """Serialize bulk writers, and those that look for a duplicate before they publish."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("catalog"))))
+    await acquire_advisory_lock(session, "catalog")
 
 
 async def recount_public_games(session: AsyncSession, console_id: str) -> None:

@@ -35,11 +35,11 @@ def is_changed_between(
 ) -> ColumnElement[bool]:
     """Match every row committed between the checkpoints, and none committed before `previous`."""
     return or_(
-        and_(change_id >= _inline(previous.next_id), change_id < _inline(current.next_id)),
-        *(change_id == _inline(running_id) for running_id in previous.running_ids),
+        and_(change_id >= _inline_id(previous.next_id), change_id < _inline_id(current.next_id)),
+        *(change_id == _inline_id(running_id) for running_id in previous.running_ids),
     )
 
 
-def _inline(transaction_id: int) -> ColumnElement[int]:
+def _inline_id(transaction_id: int) -> ColumnElement[int]:
     """With a parameter, a prepared plan cannot see that few rows match, and scans the table."""
     return literal(transaction_id, BigInteger, literal_execute=True)

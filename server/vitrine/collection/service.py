@@ -15,7 +15,7 @@ from vitrine.collection.releases import choose_game_ids
 from vitrine.collection.schemas import CopyCreateRequest, CopyDraft, CopyFields, CopyUpdateRequest
 from vitrine.core.bulk_insert import build_bulk_insert
 from vitrine.core.errors import ConflictError, InvalidInputError
-from vitrine.core.sql import match_any
+from vitrine.core.sql import acquire_advisory_lock, match_any
 from vitrine.media.service import require_owned_media
 from vitrine.models.accounts import User
 from vitrine.models.collection import Copy
@@ -69,7 +69,7 @@ async def add_copies(
 
 async def _lock_collection(session: AsyncSession, owner_id: UUID) -> None:
     """Serialize the adds of one owner, so that each sees the ids and the count of the others."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"copies:{owner_id}"))))
+    await acquire_advisory_lock(session, f"copies:{owner_id}")
 
 
 async def count_copies(session: AsyncSession, owner_id: UUID) -> int:

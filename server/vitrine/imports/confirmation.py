@@ -12,7 +12,7 @@ from vitrine.catalog.private_games import NewGame, create_private_games
 from vitrine.collection.schemas import CopyDraft
 from vitrine.collection.service import add_copies, delete_copies
 from vitrine.core.errors import ConflictError, InvalidInputError
-from vitrine.core.sql import match_any
+from vitrine.core.sql import acquire_advisory_lock, match_any
 from vitrine.imports.batches import split_batches
 from vitrine.imports.previews import require_preview
 from vitrine.imports.queries import build_response
@@ -31,7 +31,7 @@ async def confirm_import(session: AsyncSession, preview: CollectionImport, now: 
     require_preview(preview)
     owner_id = preview.owner_id
     # Two previews of one file, confirmed at once, would each find none of its games owned.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"imports:{owner_id}"))))
+    await acquire_advisory_lock(session, f"imports:{owner_id}")
     plan = await build_response(session, preview)
     if plan.needs_exchange_rate:
         detail = f"the file is in {plan.currency}; set options.exchangeRate before confirming"

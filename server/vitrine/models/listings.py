@@ -10,6 +10,11 @@ from sqlalchemy.orm import Mapped, mapped_column
 from vitrine.models.base import Base, UuidPrimaryKey
 from vitrine.models.collection import ItemDescription
 
+# In cents of EUR.
+MIN_PRICE = 100
+MAX_PRICE = 1_000_000
+MAX_SHIPPING_COST = 10_000
+
 # A literal, because a prepared statement with a bound status cannot use the partial indexes.
 LISTING_IS_ACTIVE = text("listings.status = 'active'")
 

@@ -49,7 +49,7 @@ UNFINISHED_TRANSFER_STATUSES = (
 
 
 class Payment(Base):
-    """One attempt to pay for an order. It is stored before the gateway hears of it."""
+    """One attempt to pay for an order. It is stored before the gateway is called."""
 
     __tablename__ = "payments"
     __table_args__ = (

@@ -115,7 +115,7 @@ async def _list_reservations(
 async def _release_expired_reservation(
     session: AsyncSession, listing: Listing, now: datetime
 ) -> None:
-    """Spare the next buyer the wait for the scheduled job."""
+    """Apply an expired deadline now, so that checkout does not depend on the scheduled job."""
     order_id = await session.scalar(
         select(Order.id).where(
             Order.listing_id == listing.id,

@@ -4,6 +4,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from vitrine.models.listings import MAX_PRICE, MAX_SHIPPING_COST, MIN_PRICE
 from vitrine.orders.terms import MarketplaceTermsResponse, ProceedsResponse, compute_proceeds
 from vitrine.web.dependencies import Context
 
@@ -21,8 +22,8 @@ async def get_marketplace_terms(context: Context) -> MarketplaceTermsResponse:
 
 @router.get("/proceeds")
 async def get_seller_proceeds(
-    price: Annotated[int, Query(ge=100, le=1_000_000)],
-    shipping_cost: Annotated[int, Query(alias="shippingCost", ge=0, le=10_000)],
+    price: Annotated[int, Query(ge=MIN_PRICE, le=MAX_PRICE)],
+    shipping_cost: Annotated[int, Query(alias="shippingCost", ge=0, le=MAX_SHIPPING_COST)],
     context: Context,
 ) -> ProceedsResponse:
     return compute_proceeds(context.settings, price + shipping_cost)

@@ -2,9 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, select
 
-from vitrine.models.accounts import UserBlock
+from vitrine.accounts.blocks import has_blocked
 from vitrine.models.listings import LISTING_IS_ACTIVE, Listing
 from vitrine.models.progress import SetMember
 from vitrine.progress.ownership import IS_SLOT_VARIANT, Variant, build_has_rows
@@ -12,18 +12,12 @@ from vitrine.progress.ownership import IS_SLOT_VARIANT, Variant, build_has_rows
 
 def build_is_offered_to(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """Return the condition that a `Listing` is a playable copy that this user can buy."""
-    user_blocks_seller = exists().where(
-        UserBlock.blocker_id == user_id, UserBlock.blocked_id == Listing.seller_id
-    )
-    seller_blocks_user = exists().where(
-        UserBlock.blocker_id == Listing.seller_id, UserBlock.blocked_id == user_id
-    )
     return and_(
         LISTING_IS_ACTIVE,
         Listing.has_media,
         Listing.seller_id != user_id,
-        ~user_blocks_seller.correlate_except(UserBlock),
-        ~seller_blocks_user.correlate_except(UserBlock),
+        ~has_blocked(user_id, Listing.seller_id),
+        ~has_blocked(Listing.seller_id, user_id),
     )
 
 

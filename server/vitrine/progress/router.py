@@ -6,6 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from vitrine.accounts.dependencies import CurrentUser
+from vitrine.catalog.search import MAX_QUERY_LENGTH
 from vitrine.catalog.service import get_visible_game
 from vitrine.core.schemas import CursorPage, ItemList
 from vitrine.models.catalog import Region
@@ -24,8 +25,6 @@ from vitrine.progress.schemas import (
     XpEntryResponse,
 )
 from vitrine.web.dependencies import Now, Paging, Session
-
-MAX_SEARCH_LENGTH = 200
 
 router = APIRouter(tags=["progress"])
 
@@ -60,7 +59,7 @@ async def search_sets(
     user: CurrentUser,
     session: Session,
     status: SetStatus = SetStatus.IN_PROGRESS,
-    q: Annotated[str, Query(max_length=MAX_SEARCH_LENGTH)] = "",
+    q: Annotated[str, Query(max_length=MAX_QUERY_LENGTH)] = "",
     kind: SetKind | None = None,
     region: Region | None = None,
 ) -> CursorPage[SetCardResponse]:

@@ -22,6 +22,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.text import build_title_key
+from vitrine.core.sql import acquire_advisory_lock
 from vitrine.models.catalog import Console, ConsoleKind, Game, GameStatus
 from vitrine.models.progress import GameSet, SetKind, SetMember, SetProgress
 from vitrine.progress.ledger import SET_AWAITS_XP
@@ -42,7 +43,7 @@ _IS_IN_SERIES = and_(
 
 async def rebuild_sets(session: AsyncSession, now: datetime) -> None:
     """Make the sets match the catalog, and recount the users of those that changed."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("rebuild_sets"))))
+    await acquire_advisory_lock(session, "rebuild_sets")
     set_ids = await _store_sets(session)
     # The statistics of the previous catalog can be orders of magnitude too low.
     await session.execute(text("ANALYZE consoles, game_sets, set_members"))

@@ -6,10 +6,11 @@ from pathlib import Path
 from secrets import token_hex
 from tempfile import TemporaryDirectory
 
-from sqlalchemy import Row, delete, func, select, update
+from sqlalchemy import Row, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.core.database import SessionFactory
+from vitrine.core.sql import acquire_advisory_lock
 from vitrine.gateways.storage import StorageGateway
 from vitrine.models.scans import IndexVersion, ReferenceImage
 from vitrine.scans.recognition.features import deserialize_reference
@@ -43,7 +44,7 @@ async def update_index(
     The index is retrained when `rebuild` is set or when it has outgrown its size class.
     """
     async with sessions.begin() as session:
-        await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("update_index"))))
+        await acquire_advisory_lock(session, "update_index")
         current = await get_current_version(session)
         all_ids = select(ReferenceImage.id).order_by(ReferenceImage.id)
         added_ids = (await session.scalars(all_ids.where(~ReferenceImage.is_indexed))).all()
@@ -77,7 +78,9 @@ async def _train_index(
     step = max(1, len(reference_ids) // TRAINING_REFERENCE_COUNT)
     rows = await _read_features(session, reference_ids[::step])
     return await asyncio.to_thread(
-        lambda: FeatureIndex.train([deserialize_reference(row.features) for row in rows], cell_bits)
+        lambda: FeatureIndex.train_cells(
+            [deserialize_reference(row.features) for row in rows], cell_bits
+        )
     )
 
 
@@ -120,13 +123,13 @@ def _download_index(storage: StorageGateway, key: str) -> FeatureIndex:
     with TemporaryDirectory() as directory:
         path = Path(directory, "index")
         storage.download_file(key, path)
-        return FeatureIndex.read(path)
+        return FeatureIndex.read_file(path)
 
 
 def _upload_index(storage: StorageGateway, index: FeatureIndex) -> str:
     key = f"recognition/{token_hex(16)}.faiss"
     with TemporaryDirectory() as directory:
         path = Path(directory, "index")
-        index.write(path)
+        index.write_file(path)
         storage.upload_file(key, path)
     return key

@@ -56,4 +56,4 @@ class IndexCache:
                 for old_path in self._directory.glob("*.faiss"):
                     old_path.unlink()
                 partial_path.replace(path)
-            return FeatureIndex.map(path)
+            return FeatureIndex.map_file(path)

@@ -22,6 +22,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vitrine.core.sql import acquire_advisory_lock
 from vitrine.models.catalog import Game
 from vitrine.models.change_tracking import CURRENT_TRANSACTION_ID
 from vitrine.models.orders import Order
@@ -34,7 +35,7 @@ SAMPLE_COUNTS = [ESTIMATES[f"{condition}_sample_count"] for condition in Conditi
 
 async def lock_estimates(session: AsyncSession) -> None:
     """Let one transaction at a time write prices: two bulk writes would deadlock."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("price_estimates"))))
+    await acquire_advisory_lock(session, "price_estimates")
 
 
 def build_estimate_upsert(

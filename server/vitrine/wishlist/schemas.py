@@ -6,12 +6,9 @@ from pydantic import Field
 
 from vitrine.catalog.schemas import GameResponse
 from vitrine.core.schemas import ApiModel
+from vitrine.models.listings import MAX_PRICE, MIN_PRICE
 from vitrine.models.valuation import Condition
 from vitrine.progress.schemas import OfferSummary
-
-# The range of listing prices, in cents.
-MIN_PRICE = 100
-MAX_PRICE = 1_000_000
 
 
 class WishCriteria(ApiModel):

@@ -124,7 +124,7 @@ async def delete_unedited_wishes(
 
 
 async def notify_wishlist_matches(session: AsyncSession, listing: Listing, now: datetime) -> None:
-    """Call after a listing is published or edited. A user hears of each copy once."""
+    """Call after a listing is published or edited. A user is notified once per copy."""
     await session.flush()
     result = await session.scalars(
         update(WishlistItem)

@@ -68,14 +68,14 @@ class RowReader:
         game_id = self._get_cell(ImportField.GAME_ID)
         entry.exported_game_id = UUID(game_id) if _UUID.fullmatch(game_id) else None
         entry.is_unofficial = is_unofficial(self._get_cell(ImportField.MEDIUM))
-        entry.quantity = self._parse(ImportField.QUANTITY, _parse_quantity) or 1
+        entry.quantity = self._parse_cell(ImportField.QUANTITY, _parse_quantity) or 1
         entry.region = self._read_region(console_region)
         entry.is_region_doubtful = self._is_gameye and entry.region == Region.NTSC
         entry.contents = self._read_contents()
         entry.wear_grade = self._read_wear()
         entry.edition = self._read_edition()
         entry.purchase_price = self._read_amount(ImportField.PURCHASE_PRICE)
-        entry.purchase_date = self._parse(
+        entry.purchase_date = self._parse_cell(
             ImportField.PURCHASE_DATE, lambda cell: parse_date(cell, self._conventions.date_order)
         )
         entry.own_estimate = self._read_amount(ImportField.OWN_ESTIMATE)
@@ -96,7 +96,9 @@ class RowReader:
         cell = self._get_cell(field)
         return "" if not cell or vocabulary.is_unknown(cell) else cell
 
-    def _parse(self, field: ImportField, parse: Callable[[str], ValueT | None]) -> ValueT | None:
+    def _parse_cell(
+        self, field: ImportField, parse: Callable[[str], ValueT | None]
+    ) -> ValueT | None:
         cell = self._get_value(field)
         value = parse(cell) if cell else None
         if cell and value is None:
@@ -152,7 +154,7 @@ class RowReader:
     def _read_region(self, console_region: Region | None) -> Region | None:
         if vocabulary.is_region_free(self._get_cell(ImportField.REGION)):
             return None
-        region = self._parse(ImportField.REGION, vocabulary.parse_region) or console_region
+        region = self._parse_cell(ImportField.REGION, vocabulary.parse_region) or console_region
         # PriceCharting prefixes the console's name for every region but its own.
         if region is None and self._conventions.file_format == FileFormat.PRICECHARTING:
             return Region.NTSC
@@ -179,7 +181,7 @@ class RowReader:
             return conditions.SEALED
         if self._is_checked(ImportField.IS_COMPLETE):
             return conditions.COMPLETE
-        if contents := self._parse(ImportField.CONDITION, conditions.parse_contents):
+        if contents := self._parse_cell(ImportField.CONDITION, conditions.parse_contents):
             return contents
         if any(map(self._get_cell, _PART_FIELDS)):
             return None
@@ -195,7 +197,7 @@ class RowReader:
             return False if is_blank_missing else None
         flag = vocabulary.parse_flag(cell)
         # A part that has a wear grade is present.
-        wear_grade = self._parse(field, conditions.parse_wear) if flag is None else None
+        wear_grade = self._parse_cell(field, conditions.parse_wear) if flag is None else None
         return True if wear_grade else flag
 
     def _read_wear(self) -> WearGrade | None:
@@ -221,7 +223,7 @@ class RowReader:
                 return None
             return amounts.parse_amount(cell, conventions.decimal_separator, is_in_cents=has_cents)
 
-        amount = self._parse(field, parse_in_file_currency)
+        amount = self._parse_cell(field, parse_in_file_currency)
         # PriceCharting writes 0 for an amount that it does not know.
         return (
             None if amount == 0 and conventions.file_format == FileFormat.PRICECHARTING else amount

@@ -57,7 +57,7 @@ class FeatureIndex:
         cells.max_codes = _MAX_COMPARED_CODE_COUNT
 
     @classmethod
-    def train(cls, samples: Sequence[Reference], cell_bits: int) -> Self:
+    def train_cells(cls, samples: Sequence[Reference], cell_bits: int) -> Self:
         """Return an empty index whose quantizers are fitted to `samples`."""
         reduction = faiss.PCAMatrix(DESCRIPTOR_LENGTH, _REDUCED_LENGTH)
         # Gives every sub-quantizer an equal share of the variance.
@@ -73,16 +73,16 @@ class FeatureIndex:
         return cls(faiss_index)
 
     @classmethod
-    def read(cls, path: Path) -> Self:
+    def read_file(cls, path: Path) -> Self:
         """Load the index into memory, to add to it."""
         return cls(faiss.read_index(str(path)))
 
     @classmethod
-    def map(cls, path: Path) -> Self:
+    def map_file(cls, path: Path) -> Self:
         """Open the index read-only. Processes that map the same file share its memory."""
         return cls(faiss.read_index(str(path), faiss.IO_FLAG_MMAP | faiss.IO_FLAG_READ_ONLY))
 
-    def write(self, path: Path) -> None:
+    def write_file(self, path: Path) -> None:
         faiss.write_index(self.faiss_index, str(path))
 
     def add_reference(self, reference_id: int, reference: Reference) -> None:
