@@ -140,6 +140,10 @@ export const market: Translation<typeof french> = {
       title: "This game is not in the catalog yet",
       message: "You can sell it once a moderator has approved it.",
     },
+    listing_hidden: {
+      title: "This copy cannot be listed again",
+      message: "Its last listing was reported or hidden. You can sell it if a moderator clears it.",
+    },
   },
   ownListings: {
     title: "My listings",
@@ -208,6 +212,7 @@ export const market: Translation<typeof french> = {
     payout_setup_pending: "Your bank account is being verified.",
     email_not_verified: "Confirm your e-mail address to continue.",
     game_not_approved: "A moderator must approve this game before it can be sold.",
+    listing_hidden: "A moderator must clear this copy before it can be listed again.",
     thread_not_found: "This conversation no longer exists.",
     user_blocked: "You can no longer contact this member or buy from them.",
   },

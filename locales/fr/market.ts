@@ -137,6 +137,11 @@ export const market = {
       title: "Ce jeu n’est pas encore au catalogue",
       message: "Vous pourrez le vendre une fois sa fiche validée par la modération.",
     },
+    listing_hidden: {
+      title: "Cet exemplaire ne peut pas être remis en vente",
+      message:
+        "Sa dernière annonce a été signalée ou masquée. Vous pourrez le vendre si la modération la rétablit.",
+    },
   },
   ownListings: {
     title: "Mes annonces",
@@ -205,6 +210,7 @@ export const market = {
     payout_setup_pending: "Votre compte bancaire est en cours de validation.",
     email_not_verified: "Confirmez votre adresse e-mail pour continuer.",
     game_not_approved: "Ce jeu doit être validé par la modération avant sa mise en vente.",
+    listing_hidden: "La modération doit rétablir cet exemplaire avant sa remise en vente.",
     thread_not_found: "Cette conversation n’existe plus.",
     user_blocked: "Vous ne pouvez plus échanger avec ce membre.",
   },

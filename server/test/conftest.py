@@ -11,7 +11,9 @@ from sqlalchemy import NullPool, create_engine, text
 from dev.databases import create_temporary_database
 from dev.settings import DevSettings
 from dev.stand_ins.mail import MailInbox
-from test.builders.accounts import create_user
+from test.builders.accounts import create_moderator, create_user
+from test.builders.listings import create_listing
+from test.builders.trades import Marketplace
 from test.fakes.clock import FakeClock
 from test.fakes.payment import create_fake_payment_gateway
 from vitrine.accounts.access_tokens import issue_access_token
@@ -149,6 +151,42 @@ async def user(session):
 async def client(sign_in, user):
     """A client signed in as `user`."""
     return await sign_in(user)
+
+
+@pytest.fixture
+async def moderator(session):
+    return await create_moderator(session)
+
+
+@pytest.fixture
+async def moderator_client(sign_in, moderator):
+    return await sign_in(moderator)
+
+
+@pytest.fixture
+async def seller(session):
+    return await create_user(session, display_name="Léa")
+
+
+@pytest.fixture
+async def seller_client(sign_in, seller):
+    return await sign_in(seller)
+
+
+@pytest.fixture
+async def listing(session, seller):
+    return await create_listing(session, seller)
+
+
+@pytest.fixture
+def marketplace(context, session, sign_in, anonymous_client):
+    return Marketplace(context, session, sign_in, anonymous_client)
+
+
+@pytest.fixture
+async def trade(marketplace):
+    """A new buyer and a new listing, before checkout."""
+    return await marketplace.create_trade()
 
 
 @pytest.fixture(scope="session")

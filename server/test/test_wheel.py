@@ -5,6 +5,7 @@ import sys
 from pathlib import Path
 from zipfile import ZipFile
 
+import httpx2
 import pytest
 
 from dev.processes import build_environment, create_process_settings, is_url_ready, run_api
@@ -46,3 +47,12 @@ def test_wheel_finds_its_migrations(environment):
 def test_wheel_serves_pages_from_its_templates(environment):
     with run_api(environment) as (base_url, _):
         assert is_url_ready(f"{base_url}/open/order/00000000-0000-0000-0000-000000000000")
+
+
+def test_wheel_has_no_route_of_a_stand_in(environment):
+    paths = ["/dev/identity/authorize", "/dev/mail", "/dev/payments/pay_1"]
+
+    with run_api(environment) as (base_url, _):
+        codes = {httpx2.get(base_url + path).json()["code"] for path in paths}
+
+    assert codes == {"not_found"}

@@ -79,7 +79,7 @@ def create_provider_router() -> APIRouter:
     ) -> RedirectResponse:
         code = token_urlsafe()
         claims = {"sub": email, "email": email, "email_verified": email_verified, "name": name}
-        grants[code] = (request, claims)
+        grants[code] = (request, claims | {"auth_time": int(time.time())})
         parameters = {"code": code, "state": request.state}
         return RedirectResponse(add_params_to_uri(request.redirect_uri, parameters), 303)
 

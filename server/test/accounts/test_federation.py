@@ -36,7 +36,7 @@ def identity_gateway(settings, provider_settings):
 
 
 @pytest.fixture
-def authorize(anonymous_client, provider):
+def request_grant(anonymous_client, provider):
     """Do what the app does: run the code flow with PKCE, and return the grant."""
 
     async def get_grant(claims=None, **command):
@@ -73,51 +73,59 @@ async def get_grant_profile(client, grant):
     return (await get_profile(client, (await post_grant(client, grant)).json())).json()
 
 
-async def test_first_sign_in_creates_a_verified_account(anonymous_client, authorize):
-    profile = await get_grant_profile(anonymous_client, await authorize())
+async def test_first_sign_in_creates_a_verified_account(anonymous_client, request_grant):
+    profile = await get_grant_profile(anonymous_client, await request_grant())
 
     assert (profile["email"], profile["displayName"]) == ("noa@example.com", "Noa")
     assert (profile["emailVerified"], profile["hasPassword"]) == (True, False)
 
 
-async def test_identity_keeps_its_account_when_its_address_changes(anonymous_client, authorize):
-    first = await get_grant_profile(anonymous_client, await authorize())
+async def test_identity_keeps_its_account_when_its_address_changes(anonymous_client, request_grant):
+    first = await get_grant_profile(anonymous_client, await request_grant())
 
-    second = await get_grant_profile(anonymous_client, await authorize({"email": "n@example.com"}))
+    second = await get_grant_profile(
+        anonymous_client, await request_grant({"email": "n@example.com"})
+    )
 
     assert second["id"] == first["id"]
 
 
-async def test_verified_addresses_link_to_the_existing_account(anonymous_client, authorize, user):
-    profile = await get_grant_profile(anonymous_client, await authorize({"email": user.email}))
+async def test_verified_addresses_link_to_the_existing_account(
+    anonymous_client, request_grant, user
+):
+    profile = await get_grant_profile(anonymous_client, await request_grant({"email": user.email}))
 
     assert profile["id"] == str(user.id)
 
 
 async def test_address_that_the_provider_did_not_verify_never_links(
-    anonymous_client, authorize, user
+    anonymous_client, request_grant, user
 ):
-    grant = await authorize({"email": user.email, "email_verified": "false"})
+    grant = await request_grant({"email": user.email, "email_verified": "false"})
 
     assert (await post_grant(anonymous_client, grant)).json()["code"] == "identity_link_refused"
 
 
-async def test_account_with_an_unverified_address_never_links(anonymous_client, authorize, session):
+async def test_account_with_an_unverified_address_never_links(
+    anonymous_client, request_grant, session
+):
     await create_password_user(session, email="noa@example.com", email_verified_at=None)
 
-    response = await post_grant(anonymous_client, await authorize())
+    response = await post_grant(anonymous_client, await request_grant())
 
     assert response.json()["code"] == "identity_link_refused"
 
 
-async def test_unverified_address_creates_an_unverified_account(anonymous_client, authorize):
-    profile = await get_grant_profile(anonymous_client, await authorize({"email_verified": False}))
+async def test_unverified_address_creates_an_unverified_account(anonymous_client, request_grant):
+    profile = await get_grant_profile(
+        anonymous_client, await request_grant({"email_verified": False})
+    )
 
     assert profile["emailVerified"] is False
 
 
-async def test_identity_without_an_address_is_refused(anonymous_client, authorize):
-    response = await post_grant(anonymous_client, await authorize({"email": None}))
+async def test_identity_without_an_address_is_refused(anonymous_client, request_grant):
+    response = await post_grant(anonymous_client, await request_grant({"email": None}))
 
     assert response.json()["code"] == "identity_email_missing"
 
@@ -133,53 +141,65 @@ async def test_identity_without_an_address_is_refused(anonymous_client, authoriz
     ],
     ids=["issuer", "audience", "audience with azp", "expiry", "nonce"],
 )
-async def test_id_token_with_a_wrong_claim_is_refused(anonymous_client, authorize, claims):
-    response = await post_grant(anonymous_client, await authorize(claims))
+async def test_id_token_with_a_wrong_claim_is_refused(anonymous_client, request_grant, claims):
+    response = await post_grant(anonymous_client, await request_grant(claims))
 
     assert response.json()["code"] == "federated_sign_in_refused"
 
 
-async def test_id_token_with_a_wrong_signature_is_refused(anonymous_client, authorize):
-    response = await post_grant(anonymous_client, await authorize(corruptSignature=True))
+async def test_id_token_with_a_wrong_signature_is_refused(anonymous_client, request_grant):
+    response = await post_grant(anonymous_client, await request_grant(corruptSignature=True))
 
     assert response.json()["code"] == "federated_sign_in_refused"
 
 
-async def test_code_needs_its_verifier(anonymous_client, authorize):
-    grant = await authorize() | {"codeVerifier": token_urlsafe(48)}
+async def test_code_needs_its_verifier(anonymous_client, request_grant):
+    grant = await request_grant() | {"codeVerifier": token_urlsafe(48)}
 
     assert (await post_grant(anonymous_client, grant)).status_code == 403
 
 
-async def test_code_works_once(anonymous_client, authorize):
-    grant = await authorize()
+async def test_code_works_once(anonymous_client, request_grant):
+    grant = await request_grant()
     await post_grant(anonymous_client, grant)
 
     assert (await post_grant(anonymous_client, grant)).status_code == 403
 
 
-async def test_sign_in_survives_a_key_rotation(anonymous_client, authorize, provider):
-    await post_grant(anonymous_client, await authorize())
+async def test_sign_in_survives_a_key_rotation(anonymous_client, request_grant, provider):
+    await post_grant(anonymous_client, await request_grant())
     first_key = provider.send_command()
 
-    response = await post_grant(anonymous_client, await authorize(addKey=True))
+    response = await post_grant(anonymous_client, await request_grant(addKey=True))
 
     assert provider.send_command() != first_key
     assert response.status_code == 200
 
 
-async def test_linked_identity_reauthenticates(anonymous_client, authorize, client, user):
-    await post_grant(anonymous_client, await authorize({"email": user.email}))
+async def test_linked_identity_reauthenticates(anonymous_client, request_grant, client, user):
+    await post_grant(anonymous_client, await request_grant({"email": user.email}))
+    grant = await request_grant({"auth_time": int(time.time())})
 
-    response = await client.post("/auth/federated/reauthenticate", json=await authorize())
+    response = await client.post("/auth/federated/reauthenticate", json=grant)
 
     assert response.status_code == 204
 
 
-async def test_another_identity_does_not_reauthenticate(anonymous_client, authorize, client):
-    await post_grant(anonymous_client, await authorize())
+@pytest.mark.parametrize("claims", [{}, {"auth_time": 1_700_000_000}], ids=["missing", "old"])
+async def test_reauthentication_needs_a_recent_auth_time(
+    anonymous_client, request_grant, client, user, claims
+):
+    await post_grant(anonymous_client, await request_grant({"email": user.email}))
 
-    response = await client.post("/auth/federated/reauthenticate", json=await authorize())
+    response = await client.post("/auth/federated/reauthenticate", json=await request_grant(claims))
+
+    assert response.json()["code"] == "federated_sign_in_refused"
+
+
+async def test_another_identity_does_not_reauthenticate(anonymous_client, request_grant, client):
+    await post_grant(anonymous_client, await request_grant())
+
+    response = await client.post("/auth/federated/reauthenticate", json=await request_grant())
 
     assert response.json()["code"] == "identity_mismatch"
 

@@ -10,10 +10,11 @@ from test.builders import save_row
 from test.builders.accounts import PASSWORD, create_password_user, create_user
 from test.builders.catalog import create_game, create_private_game
 from test.builders.collection import build_copy_body
+from test.builders.imports import create_preview, import_file
 from test.builders.listings import create_listing
 from test.builders.media import upload_photo
 from test.builders.orders import ADDRESS, IBAN, create_payout_account
-from test.builders.trades import SHIPMENT, Marketplace
+from test.builders.trades import SHIPMENT
 from test.fakes.clock import START_TIME
 from test.moderation.requests import list_items, post_report
 from vitrine.media.jobs import purge_deleted_media
@@ -27,16 +28,6 @@ MARKER = "Zephyrine"
 @pytest.fixture
 async def user(session):
     return await create_password_user(session, display_name=MARKER, email="zephyrine@example.com")
-
-
-@pytest.fixture
-def marketplace(context, session, sign_in, anonymous_client):
-    return Marketplace(context, session, sign_in, anonymous_client)
-
-
-@pytest.fixture
-async def moderator_client(marketplace):
-    return await marketplace.sign_in_moderator()
 
 
 async def post_json(client, path, **body):
@@ -101,7 +92,14 @@ async def account_history(session, sign_in, user, client, anonymous_client, mode
 
 
 @pytest.fixture
-def full_account(collection, purchase, sale, account_history):
+async def imports(client):
+    content = f"Titre;Console;Note\n{MARKER} 2;SNES;{MARKER}\n"
+    await import_file(client, content)
+    await create_preview(client, content)
+
+
+@pytest.fixture
+def full_account(collection, imports, purchase, sale, account_history):
     pass
 
 
@@ -199,6 +197,7 @@ async def test_export_covers_every_domain(client):
 
     sections = ["copies", "listings", "messages", "reports", "userBlocks", "wishlistItems"]
     sections += ["xpEntries", "notifications", "mediaFiles", "games", "moderationDecisions"]
+    sections += ["collectionImports", "importRows"]
     assert [section for section in sections if not export[section]] == []
     assert (len(export["marketplace"]["orders"]), export["marketplace"]["iban"]) == (2, IBAN)
 

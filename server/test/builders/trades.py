@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from test.builders.accounts import create_moderator, create_user
+from test.builders.accounts import create_user
 from test.builders.listings import create_listing
 from test.builders.orders import ADDRESS, create_payout_account
 from vitrine.models.collection import Copy
@@ -34,9 +34,6 @@ class Marketplace:
             seller_client = await self.sign_in(seller)
         buyer = buyer or await create_user(self.session, display_name="Malik")
         return Trade(self, listing, buyer, await self.sign_in(buyer), seller_client)
-
-    async def sign_in_moderator(self):
-        return await self.sign_in(await create_moderator(self.session))
 
     async def deliver_webhook(self, webhook):
         return await self.anonymous_client.post(

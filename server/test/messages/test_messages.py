@@ -6,27 +6,14 @@ from sqlalchemy import select
 
 from test.builders.accounts import create_user
 from test.builders.catalog import create_game
-from test.builders.listings import create_block, create_listing
+from test.builders.listings import create_block
 from test.builders.orders import create_order
 from test.fakes.clock import START_TIME
 from vitrine.messages.jobs import remind_unread_messages
 from vitrine.models.accounts import Role
+from vitrine.models.catalog import Game
 from vitrine.models.notifications import QueuedMail
-
-
-@pytest.fixture
-async def seller(session):
-    return await create_user(session, display_name="Léa")
-
-
-@pytest.fixture
-async def seller_client(sign_in, seller):
-    return await sign_in(seller)
-
-
-@pytest.fixture
-async def listing(session, seller):
-    return await create_listing(session, seller)
+from vitrine.models.orders import OrderStatus
 
 
 @pytest.fixture
@@ -139,6 +126,29 @@ async def test_block_stops_messages_in_both_directions(
 
     for sender_client in (client, seller_client):
         assert (await send_message(sender_client, thread_id)).json()["code"] == "user_blocked"
+
+
+@pytest.mark.parametrize(
+    ("order_status", "expected_can_send"),
+    [
+        (OrderStatus.PENDING_PAYMENT, False),
+        (OrderStatus.PAID, True),
+        (OrderStatus.SHIPPED, True),
+        (OrderStatus.DISPUTED, True),
+        (OrderStatus.COMPLETED, False),
+    ],
+)
+async def test_block_spares_the_thread_of_an_order_in_progress(
+    client, session, seller, user, listing, thread_id, order_status, expected_can_send
+):
+    game = await session.get(Game, listing.game_id)
+    await create_order(session, user, seller, game, listing_id=listing.id, status=order_status)
+    await create_block(session, seller, user)
+
+    thread = (await client.get(f"/threads/{thread_id}")).json()
+    response = await send_message(client, thread_id)
+
+    assert thread["canSend"] == response.is_success == expected_can_send
 
 
 async def test_suspended_user_cannot_send(client, session, user, thread_id):

@@ -1,33 +1,7 @@
 import pytest
 
-from test.builders.accounts import create_moderator, create_user
-from test.builders.listings import create_listing
+from test.builders.accounts import create_user
 from test.moderation.requests import post_report
-
-
-@pytest.fixture
-async def moderator(session):
-    return await create_moderator(session)
-
-
-@pytest.fixture
-async def moderator_client(sign_in, moderator):
-    return await sign_in(moderator)
-
-
-@pytest.fixture
-async def seller(session):
-    return await create_user(session, display_name="Léa")
-
-
-@pytest.fixture
-async def seller_client(sign_in, seller):
-    return await sign_in(seller)
-
-
-@pytest.fixture
-async def listing(session, seller):
-    return await create_listing(session, seller)
 
 
 @pytest.fixture

@@ -1,6 +1,5 @@
 import pytest
 
-from test.builders.trades import Marketplace
 from test.moderation.requests import (
     EXPLANATION,
     decide_first_case,
@@ -11,22 +10,12 @@ from test.moderation.requests import (
 
 
 @pytest.fixture
-def marketplace(context, session, sign_in, anonymous_client):
-    return Marketplace(context, session, sign_in, anonymous_client)
-
-
-@pytest.fixture
-async def trade(marketplace):
-    return await marketplace.create_trade()
-
-
-@pytest.fixture
 def suspend_seller(client, moderator_client, trade):
-    async def suspend():
+    async def report_and_suspend():
         await post_report(client, trade.listing, category="scam")
         (await decide_first_case(moderator_client, "suspend_user")).raise_for_status()
 
-    return suspend
+    return report_and_suspend
 
 
 @pytest.fixture

@@ -104,3 +104,15 @@ async def test_mail_to_an_unknown_recipient_is_dropped(user, session, context, i
         await send_queued_mail(context)
 
     assert await session.scalar(select(func.count()).select_from(QueuedMail)) == 0
+
+
+async def test_mail_that_cannot_be_built_does_not_block_the_queue(
+    user, session, context, inbox, notify_user, clock
+):
+    await notify_user(await create_user(session, email="=?utf-8?q?=0a?=@example.com"))
+    clock.advance_time(seconds=1)
+    await notify_user(user)
+
+    await send_queued_mail(context)
+
+    assert [message["To"] for message in inbox.messages] == [user.email]

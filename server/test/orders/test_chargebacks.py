@@ -99,3 +99,12 @@ async def test_an_order_that_was_paid_out_cannot_also_be_refunded(
     response = await trade.request_ruling(moderator_client, "refunded")
 
     assert response.json()["code"] == "outcome_not_allowed"
+
+
+async def test_a_refund_after_completion_takes_back_the_sales_xp(trade, moderator_client):
+    await trade.reach_completed()
+    await trade.set_chargeback(ChargebackStatus.LOST)
+
+    (await trade.request_ruling(moderator_client, "refunded")).raise_for_status()
+
+    assert (await trade.seller_client.get("/me")).json()["xp"] == 0

@@ -1,6 +1,8 @@
 from sqlalchemy import select
 
+from test.builders.listings import create_listing
 from test.builders.media import upload_photo
+from test.builders.progress import create_series, own_games
 from vitrine.models.accounts import Role
 from vitrine.models.moderation import Decision
 
@@ -65,6 +67,21 @@ async def test_a_game_that_did_not_come_back_leaves_the_collection(trade, modera
     await trade.request_ruling(moderator_client, "refunded", isGameReturned=False)
 
     assert not await trade.is_copy_with_seller()
+
+
+async def test_a_game_that_did_not_come_back_leaves_the_sellers_sets(
+    marketplace, session, seller, seller_client, moderator_client
+):
+    sold_game, kept_game, _ = await create_series(session)
+    trade = await marketplace.create_trade(await create_listing(session, seller, sold_game))
+    trade.seller_client = seller_client
+    await own_games(session, seller, [kept_game])
+    await trade.reach_disputed()
+
+    await trade.request_ruling(moderator_client, "refunded", isGameReturned=False)
+
+    [game_set] = (await seller_client.get("/sets")).json()["items"]
+    assert game_set["ownedCount"] == 1
 
 
 async def test_a_refund_ruling_must_say_whether_the_game_came_back(trade, moderator_client):

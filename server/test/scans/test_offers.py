@@ -2,6 +2,7 @@ import pytest
 
 from dev.demo.scans import paint_game_cover, photograph_cover
 from test.builders.accounts import create_user
+from test.builders.collection import create_copy
 from test.builders.scans import post_photo, scan_game
 from vitrine.core.errors import NotFoundError
 from vitrine.core.pagination import PageRequest
@@ -75,3 +76,15 @@ async def test_undecided_photo_outlives_the_retention_period(client, context, cl
     await purge_deleted_media(context)
 
     assert (await client.get(offer.photo_url)).status_code == 200
+
+
+async def test_scan_photo_that_a_copy_uses_outlives_the_retention_period(
+    client, context, clock, session, user, game, scan
+):
+    await create_copy(session, user, game, photo_urls=[scan["imageUrl"]])
+    clock.now += PHOTO_RETENTION * 2
+
+    await expire_scan_photos(context)
+    await purge_deleted_media(context)
+
+    assert (await client.get(scan["imageUrl"])).status_code == 200

@@ -44,4 +44,8 @@ async def reauthenticate_with_provider(
     identity = await federation.verify_grant(context.gateways.identity, body)
     if await federation.find_identity_user(session, identity) is not user:
         raise ForbiddenError("identity_mismatch", "the identity is not linked to this account")
+    if not identity.has_fresh_credentials:
+        raise ForbiddenError(
+            "federated_sign_in_refused", "auth_time is missing or old; authorize with max_age=0"
+        )
     await logins.record_reauthentication(session, login_id, now)

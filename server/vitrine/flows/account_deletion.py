@@ -16,6 +16,7 @@ from vitrine.models.accounts import User
 from vitrine.models.catalog import Game, GameStatus
 from vitrine.models.collection import Copy
 from vitrine.models.orders import Order
+from vitrine.moderation.reports import delete_listing_reports
 from vitrine.orders.account_closure import anonymize_user_orders, list_unfinished_order_ids
 
 
@@ -43,8 +44,9 @@ async def delete_account(session: AsyncSession, user_id: UUID, now: datetime) ->
         raise ConflictError("unfinished_orders", f"{len(order_ids)} orders are unfinished")
 
     await erase_explanations(session, user_id)
+    await delete_listing_reports(session, user_id, now)
     await anonymize_user_orders(session, user_id)
-    await mark_owner_media_deleted(session, user_id, now, kept_urls=[])
+    await mark_owner_media_deleted(session, user_id, now)
     await end_user_logins(session, user_id)
     await session.execute(delete(Copy).where(Copy.owner_id == user_id))
     await session.execute(

@@ -3,13 +3,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.accounts.service import get_user
 from vitrine.core.errors import ConflictError, NotFoundError
 from vitrine.core.settings import ServerSettings
 from vitrine.flows.suspension import suspend_user
+from vitrine.listings.hiding import IS_HIDDEN_BY_MODERATOR
 from vitrine.listings.lifecycle import hide_listing, lock_listing, unhide_listing
 from vitrine.models.listings import Listing
 from vitrine.models.moderation import Decision, DecisionAction, Report, ReportStatus
@@ -85,12 +86,8 @@ async def _end_automatic_hiding(
     """Show the listing again, unless it was a moderator who hid it."""
     if dismissal.listing_id is None:
         return
-    was_hidden_by_moderator = exists().where(
-        Decision.listing_id == dismissal.listing_id,
-        Decision.action == DecisionAction.HIDE_LISTING,
-        Decision.reversed_at.is_(None),
-    )
-    if await session.scalar(select(was_hidden_by_moderator)):
+    statement = select(Listing.id).where(Listing.id == dismissal.listing_id, IS_HIDDEN_BY_MODERATOR)
+    if await session.scalar(statement):
         return
     listing = await lock_listing(session, dismissal.listing_id)
     if await unhide_listing(session, listing, dismissal.created_at):

@@ -17,6 +17,8 @@ logger = structlog.get_logger()
 
 REQUEST_TIMEOUT_SECONDS = 5
 CLOCK_SKEW_SECONDS = 60
+# Between `auth_time` and `iat`. It allows for a consent page and the code exchange.
+MAX_FRESH_CREDENTIALS_SECONDS = 300
 
 
 @dataclass(frozen=True)
@@ -26,6 +28,8 @@ class VerifiedIdentity:
     email: str | None
     is_email_verified: bool
     given_name: str | None
+    # Whether the user gave credentials for this token, rather than reusing a provider session.
+    has_fresh_credentials: bool
 
 
 class IdentityProvider:
@@ -80,6 +84,7 @@ class IdentityProvider:
             raise UnavailableError(
                 "identity_provider_unavailable", f"provider {self.settings.id} is unavailable"
             ) from error
+        credentials_age_seconds = claims["iat"] - (claims.get("auth_time") or 0)
         return VerifiedIdentity(
             issuer=self.settings.issuer,
             subject=claims["sub"],
@@ -87,6 +92,7 @@ class IdentityProvider:
             # Some providers send this claim as a string.
             is_email_verified=claims.get("email_verified") in (True, "true"),
             given_name=claims.get("given_name") or claims.get("name"),
+            has_fresh_credentials=credentials_age_seconds <= MAX_FRESH_CREDENTIALS_SECONDS,
         )
 
     def _log_failure(self, error: Exception) -> None:

@@ -13,13 +13,9 @@ from vitrine.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
 from vitrine.core.schemas import ApiModel, CursorPage
 from vitrine.models.catalog import Region
 from vitrine.models.collection import WearGrade
-from vitrine.models.listings import ListingStatus
+from vitrine.models.listings import MAX_PRICE, MAX_SHIPPING_COST, MIN_PRICE, ListingStatus
 from vitrine.models.valuation import Condition
 from vitrine.wishlist.schemas import GameHints
-
-MIN_PRICE = 100
-MAX_PRICE = 1_000_000
-MAX_SHIPPING_COST = 10_000
 
 Price = Annotated[int, Field(ge=MIN_PRICE, le=MAX_PRICE)]
 PriceBound = Annotated[int, Field(ge=0, le=MAX_PRICE)]
@@ -150,6 +146,7 @@ class PublishBlocker(StrEnum):
     PAYOUT_SETUP_PENDING = "payout_setup_pending"
     EMAIL_NOT_VERIFIED = "email_not_verified"
     GAME_NOT_APPROVED = "game_not_approved"
+    LISTING_HIDDEN = "listing_hidden"
 
 
 class ListingDraftResponse(ListedItem):

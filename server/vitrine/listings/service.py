@@ -3,16 +3,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.service import get_games
 from vitrine.collection.service import lock_copy, set_copy_listed
 from vitrine.core.errors import ConflictError, ForbiddenError, NotFoundError
 from vitrine.listings import lifecycle
+from vitrine.listings.hiding import IS_HIDDEN_BY_MODERATOR, IS_HIDDEN_BY_REPORTS
 from vitrine.listings.schemas import (
-    MAX_PRICE,
-    MIN_PRICE,
     CreateListingRequest,
     ListedItem,
     ListingDraftResponse,
@@ -23,7 +22,7 @@ from vitrine.media.service import require_owned_media
 from vitrine.models.accounts import User
 from vitrine.models.catalog import Game, GameStatus
 from vitrine.models.collection import Copy
-from vitrine.models.listings import Listing, ListingStatus
+from vitrine.models.listings import MAX_PRICE, MIN_PRICE, Listing, ListingStatus
 from vitrine.models.orders import PayoutAccount, PayoutStatus
 from vitrine.models.valuation import PriceEstimate
 from vitrine.valuation.copy_value import COPY_VALUE
@@ -51,7 +50,7 @@ async def get_draft(
         game=game,
         suggested_price=None if value is None else min(max(value, MIN_PRICE), MAX_PRICE),
         shipping_cost=await _get_last_shipping_cost(session, seller.id),
-        blockers=await _list_blockers(session, seller, game.status, is_marketplace_open),
+        blockers=await _list_blockers(session, seller, copy, is_marketplace_open),
         listing_id=await _find_live_listing_id(session, copy.id),
     )
 
@@ -72,7 +71,7 @@ async def _find_live_listing_id(session: AsyncSession, copy_id: UUID) -> UUID | 
 
 
 async def _list_blockers(
-    session: AsyncSession, seller: User, game_status: GameStatus, is_marketplace_open: bool
+    session: AsyncSession, seller: User, copy: Copy, is_marketplace_open: bool
 ) -> list[PublishBlocker]:
     if not is_marketplace_open:
         return [PublishBlocker.MARKETPLACE_CLOSED]
@@ -80,11 +79,16 @@ async def _list_blockers(
         return [PublishBlocker.ACCOUNT_SUSPENDED]
     account = await session.get(PayoutAccount, seller.id)
     payout_status = account.status if account else PayoutStatus.NONE
+    game = await session.get_one(Game, copy.game_id)
+    has_hidden_listing = exists().where(
+        Listing.copy_id == copy.id, IS_HIDDEN_BY_MODERATOR | IS_HIDDEN_BY_REPORTS
+    )
     applies_by_blocker = {
         PublishBlocker.PAYOUT_SETUP_REQUIRED: payout_status == PayoutStatus.NONE,
         PublishBlocker.PAYOUT_SETUP_PENDING: payout_status == PayoutStatus.PENDING,
         PublishBlocker.EMAIL_NOT_VERIFIED: seller.email_verified_at is None,
-        PublishBlocker.GAME_NOT_APPROVED: game_status != GameStatus.APPROVED,
+        PublishBlocker.GAME_NOT_APPROVED: game.status != GameStatus.APPROVED,
+        PublishBlocker.LISTING_HIDDEN: await session.scalar(select(has_hidden_listing)),
     }
     return [blocker for blocker, applies in applies_by_blocker.items() if applies]
 
@@ -101,7 +105,7 @@ async def publish_listing(
     await session.refresh(seller, with_for_update={"read": True})
     copy = await lock_copy(session, seller.id, request.copy_id)
     game = await session.get_one(Game, copy.game_id)
-    if blockers := await _list_blockers(session, seller, game.status, is_marketplace_open):
+    if blockers := await _list_blockers(session, seller, copy, is_marketplace_open):
         raise ForbiddenError(blockers[0].value, f"publishing is blocked by: {', '.join(blockers)}")
     if await _find_live_listing_id(session, copy.id):
         raise ConflictError("copy_already_listed", f"copy {copy.id} has a listing")

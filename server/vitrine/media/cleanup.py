@@ -30,12 +30,8 @@ async def mark_unreferenced_media_deleted(
     )
 
 
-async def mark_owner_media_deleted(
-    session: AsyncSession, owner_id: UUID, now: datetime, *, kept_urls: list[str]
-) -> None:
-    """Schedule the removal of every image that `owner_id` uploaded, except `kept_urls`."""
+async def mark_owner_media_deleted(session: AsyncSession, owner_id: UUID, now: datetime) -> None:
+    """Schedule the removal of every image that `owner_id` uploaded."""
     await session.execute(
-        update(MediaFile)
-        .where(MediaFile.owner_id == owner_id, MediaFile.url.not_in(kept_urls))
-        .values(deleted_at=now)
+        update(MediaFile).where(MediaFile.owner_id == owner_id).values(deleted_at=now)
     )

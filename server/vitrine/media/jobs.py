@@ -3,12 +3,16 @@
 import asyncio
 from datetime import timedelta
 
+import structlog
 from sqlalchemy import delete, select
 
 from vitrine.context import ScheduledJob, ServerContext
+from vitrine.core.errors import UnavailableError
 from vitrine.media.cleanup import mark_unreferenced_media_deleted
 from vitrine.media.service import erase_image
 from vitrine.models.media import MediaFile
+
+logger = structlog.get_logger()
 
 # An upload waits unreferenced while its form is open or its copy is in a phone's offline queue.
 UNREFERENCED_RETENTION = timedelta(days=90)
@@ -26,10 +30,16 @@ async def purge_deleted_media(context: ServerContext) -> None:
     async with context.sessions() as session:
         statement = select(MediaFile.url).where(MediaFile.deleted_at.is_not(None))
         urls = (await session.scalars(statement.limit(PURGE_BATCH_SIZE))).all()
+    erased_urls = []
     for url in urls:
-        await asyncio.to_thread(erase_image, context.gateways.storage, url)
+        try:
+            await asyncio.to_thread(erase_image, context.gateways.storage, url)
+            erased_urls.append(url)
+        except (OSError, UnavailableError) as error:
+            # The row stays for the next run, and must not hold back the others.
+            logger.warning("media_not_erased", error_type=type(error).__name__)
     async with context.sessions.begin() as session:
-        await session.execute(delete(MediaFile).where(MediaFile.url.in_(urls)))
+        await session.execute(delete(MediaFile).where(MediaFile.url.in_(erased_urls)))
 
 
 JOBS = [

@@ -11,7 +11,7 @@ from secrets import token_hex
 from uuid import UUID
 
 from PIL import Image
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.core.errors import InvalidInputError
@@ -72,7 +72,3 @@ async def require_owned_media(session: AsyncSession, owner_id: UUID, urls: Colle
     )
     if set(urls) - set(owned_urls):
         raise InvalidInputError("unknown_photo", "a photo URL was not uploaded by this user")
-
-
-async def mark_media_deleted(session: AsyncSession, urls: Collection[str], now: datetime) -> None:
-    await session.execute(update(MediaFile).where(MediaFile.url.in_(urls)).values(deleted_at=now))

@@ -65,7 +65,7 @@ class ThreadResponse(ApiModel):
     unread_count: int
     # Whether the caller blocks the peer.
     is_blocked: bool
-    # False while either party blocks the other.
+    # False while either party blocks the other, unless the listing's order is in progress.
     can_send: bool
 
 

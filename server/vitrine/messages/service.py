@@ -7,12 +7,11 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vitrine.accounts.blocks import has_block_between
 from vitrine.core.errors import ConflictError, ForbiddenError, NotFoundError
 from vitrine.core.pagination import PageRequest, fetch_page
 from vitrine.core.schemas import CursorPage
 from vitrine.messages.schemas import MessageResponse, SendMessageRequest
-from vitrine.messages.threads import build_thread_not_found_error
+from vitrine.messages.threads import MEMBER_CAN_SEND, build_thread_not_found_error
 from vitrine.models.messages import Message, Thread, ThreadMember
 from vitrine.notifications.live_events import publish_live_event
 from vitrine.notifications.schemas import LiveEventType
@@ -25,7 +24,12 @@ async def send_message(
     session: AsyncSession, sender_id: UUID, request: SendMessageRequest, now: datetime
 ) -> MessageResponse:
     thread, sender = await _lock_thread(session, sender_id, request.thread_id)
-    if await session.scalar(select(has_block_between(sender_id, sender.peer_id))):
+    can_send = await session.scalar(
+        select(MEMBER_CAN_SEND)
+        .join_from(ThreadMember, Thread)
+        .where(ThreadMember.thread_id == thread.id, ThreadMember.user_id == sender_id)
+    )
+    if not can_send:
         raise ForbiddenError("user_blocked", "one party of the thread blocks the other")
     message = await session.scalar(
         insert(Message)

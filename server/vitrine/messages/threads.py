@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, exists, func, select
+from sqlalchemy import ColumnElement, Row, Select, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,7 +18,21 @@ from vitrine.messages.schemas import ThreadResponse
 from vitrine.models.accounts import User
 from vitrine.models.listings import Listing
 from vitrine.models.messages import Message, Thread, ThreadMember
-from vitrine.models.orders import Order
+from vitrine.models.orders import Order, OrderStatus
+
+ORDER_STATUSES_IN_PROGRESS = (OrderStatus.PAID, OrderStatus.SHIPPED, OrderStatus.DISPUTED)
+
+# For a statement that joins a `ThreadMember` to its `Thread`.
+MEMBER_CAN_SEND: ColumnElement[bool] = or_(
+    ~has_block_between(ThreadMember.user_id, ThreadMember.peer_id),
+    exists()
+    .where(
+        Order.listing_id == Thread.listing_id,
+        Order.buyer_id == Thread.buyer_id,
+        Order.status.in_(ORDER_STATUSES_IN_PROGRESS),
+    )
+    .correlate(Thread),
+)
 
 
 async def find_thread_id(session: AsyncSession, listing_id: UUID, buyer_id: UUID) -> UUID | None:
@@ -106,7 +120,7 @@ async def count_unread_messages(session: AsyncSession, user_id: UUID) -> int:
 def _select_threads(user_id: UUID) -> Select[*tuple[Any, ...]]:
     is_last_message = (Message.thread_id == Thread.id) & (Message.sequence == Thread.last_sequence)
     is_blocked = has_blocked(user_id, ThreadMember.peer_id).label("is_blocked")
-    can_send = (~has_block_between(user_id, ThreadMember.peer_id)).label("can_send")
+    can_send = MEMBER_CAN_SEND.label("can_send")
     return (
         select(ThreadMember, Listing, User, Message, is_blocked, can_send)
         .select_from(ThreadMember)

@@ -13,7 +13,6 @@ from vitrine.core.schemas import CursorPage
 from vitrine.core.settings import ServerSettings
 from vitrine.models.accounts import User
 from vitrine.models.catalog import Game
-from vitrine.models.listings import Listing, ListingStatus
 from vitrine.models.moderation import Decision, DecisionAction, Report
 from vitrine.models.orders import Order
 from vitrine.moderation.notices import notify_subject
@@ -26,14 +25,11 @@ REVERSAL_ACTIONS: dict[DecisionAction, ReversalAction] = {
     DecisionAction.EXCLUDE_SALE: DecisionAction.INCLUDE_SALE,
 }
 
-_LISTING_IS_HIDDEN = exists().where(
-    Listing.id == Decision.listing_id, Listing.status == ListingStatus.HIDDEN
-)
 # A decision can be reversed while its effect lasts.
 IS_REVERSIBLE: ColumnElement[bool] = and_(
     Decision.reversed_at.is_(None),
     or_(
-        (Decision.action == DecisionAction.HIDE_LISTING) & _LISTING_IS_HIDDEN,
+        (Decision.action == DecisionAction.HIDE_LISTING) & Decision.listing_id.is_not(None),
         (Decision.action == DecisionAction.SUSPEND_USER) & Decision.subject_id.is_not(None),
         (Decision.action == DecisionAction.DISMISS_REPORTS)
         & exists().where(Report.decision_id == Decision.id),

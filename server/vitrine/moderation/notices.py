@@ -49,8 +49,8 @@ DECISION_TEXTS = {
         is_contestable=True,
     ),
     DecisionAction.UNHIDE_LISTING: _define_text(
-        fr=("Annonce rétablie", "Votre annonce « {game} » est de nouveau visible."),
-        en=("Listing restored", "Your listing “{game}” is visible again."),
+        fr=("Annonce rétablie", "La modération ne masque plus votre annonce « {game} »."),
+        en=("Listing restored", "Your listing “{game}” is no longer hidden."),
     ),
     DecisionAction.SUSPEND_USER: _define_text(
         fr=(

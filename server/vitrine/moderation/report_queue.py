@@ -11,9 +11,8 @@ from sqlalchemy.orm import aliased
 from vitrine.catalog.service import get_games
 from vitrine.core.pagination import PageRequest, fetch_page
 from vitrine.core.schemas import CursorPage
-from vitrine.listings.lifecycle import OPEN_STATUSES
 from vitrine.models.accounts import User
-from vitrine.models.listings import Listing
+from vitrine.models.listings import Listing, ListingStatus
 from vitrine.models.moderation import Decision, DecisionAction, Report, ReportStatus
 from vitrine.moderation.schemas import (
     CaseReport,
@@ -45,7 +44,8 @@ def get_allowed_actions(
     user: User | ReportedUser, listing: Listing | ReportedListing | None
 ) -> list[ReportAction]:
     actions: list[ReportAction] = []
-    if listing is not None and listing.status in OPEN_STATUSES:
+    # Hiding a withdrawn listing keeps its copy from being listed again.
+    if listing is not None and listing.status != ListingStatus.SOLD:
         actions.append(DecisionAction.HIDE_LISTING)
     actions.append(DecisionAction.DISMISS_REPORTS)
     if user.suspended_at is None:

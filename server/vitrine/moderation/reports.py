@@ -3,14 +3,16 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.accounts.service import get_user
 from vitrine.core.errors import ConflictError, InvalidInputError, NotFoundError
 from vitrine.core.settings import ServerSettings
-from vitrine.listings.lifecycle import hide_listing, lock_listing
+from vitrine.core.sql import acquire_advisory_lock
+from vitrine.listings.hiding import IS_HIDDEN_BY_MODERATOR, IS_HIDDEN_BY_REPORTS, OPEN_REPORT_COUNT
+from vitrine.listings.lifecycle import hide_listing, lock_listing, unhide_listing
 from vitrine.models.listings import Listing
 from vitrine.models.messages import ThreadMember
 from vitrine.models.moderation import (
@@ -20,16 +22,13 @@ from vitrine.models.moderation import (
     ReportStatus,
     ReportTargetType,
 )
-from vitrine.moderation.decision_log import announce_decision
+from vitrine.moderation.decision_log import announce_decision, record_decision
 from vitrine.moderation.schemas import ReportRequest
-
-AUTO_HIDE_REPORT_COUNT = 3
 
 
 async def lock_subject(session: AsyncSession, subject_id: UUID | None) -> None:
     """Serialize the reports and decisions about one user and their listings. Take it first."""
-    lock_key = func.hashtext(f"moderation:{subject_id}")
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_advisory_lock(session, f"moderation:{subject_id}")
 
 
 async def file_report(
@@ -77,18 +76,41 @@ async def _get_subject_id(session: AsyncSession, request: ReportRequest) -> UUID
 async def hide_if_often_reported(
     session: AsyncSession, settings: ServerSettings, listing_id: UUID, now: datetime
 ) -> None:
-    open_count = await session.execute(
-        select(func.count(Report.id)).filter_by(target_id=listing_id, status=ReportStatus.OPEN)
-    )
-    if open_count.scalar_one() < AUTO_HIDE_REPORT_COUNT:
+    if not await session.scalar(
+        select(Listing.id).where(Listing.id == listing_id, IS_HIDDEN_BY_REPORTS)
+    ):
         return
     listing = await lock_listing(session, listing_id)
     if await hide_listing(session, listing, now):
-        decision = Decision(
-            action=DecisionAction.AUTO_HIDE_LISTING,
-            subject_id=listing.seller_id,
-            listing_id=listing.id,
-            game_id=listing.game_id,
-            created_at=now,
-        )
+        decision = _build_automatic_decision(DecisionAction.AUTO_HIDE_LISTING, listing, now)
         await announce_decision(session, settings, decision)
+
+
+async def delete_listing_reports(session: AsyncSession, reporter_id: UUID, now: datetime) -> None:
+    """Restore a listing that loses its last open report, since no case is left to unhide it."""
+    listing_ids = await session.scalars(
+        delete(Report)
+        .filter_by(
+            reporter_id=reporter_id, target_type=ReportTargetType.LISTING, status=ReportStatus.OPEN
+        )
+        .returning(Report.target_id)
+    )
+    has_no_case = (OPEN_REPORT_COUNT == 0) & ~IS_HIDDEN_BY_MODERATOR
+    for listing_id in sorted(listing_ids):
+        listing = await lock_listing(session, listing_id)
+        can_restore = await session.scalar(
+            select(Listing.id).where(Listing.id == listing_id, has_no_case)
+        )
+        if can_restore and await unhide_listing(session, listing, now):
+            decision = _build_automatic_decision(DecisionAction.UNHIDE_LISTING, listing, now)
+            await record_decision(session, decision)
+
+
+def _build_automatic_decision(action: DecisionAction, listing: Listing, now: datetime) -> Decision:
+    return Decision(
+        action=action,
+        subject_id=listing.seller_id,
+        listing_id=listing.id,
+        game_id=listing.game_id,
+        created_at=now,
+    )

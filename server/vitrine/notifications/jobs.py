@@ -44,6 +44,10 @@ async def _send_next_mail(context: ServerContext) -> bool:
                 delay = min(RETRY_DELAY_STEP * mail.attempt_count**2, MAX_RETRY_DELAY)
                 mail.next_attempt_at = now + delay
                 return False
+        except Exception:
+            # The `email` package rejects some valid addresses. A retry would fail the same way,
+            # and this mail, being the oldest, would hold back every other.
+            logger.exception("mail_dropped", mail_id=str(mail.id))
         await session.delete(mail)
         return True
 

@@ -19,7 +19,7 @@ from vitrine.orders.locks import get_order_listing
 from vitrine.orders.notices import send_order_notice
 from vitrine.orders.terms import CONFIRMATION_PERIOD, REMINDER_LEAD_TIME, SHIPPING_PERIOD
 from vitrine.orders.transfers import queue_transfer, replace_payout_with_refund
-from vitrine.progress.service import record_sale
+from vitrine.progress.service import record_changed_copies, record_refunded_sale, record_sale
 
 STATUS_PERIODS = {OrderStatus.PAID: SHIPPING_PERIOD, OrderStatus.SHIPPED: CONFIRMATION_PERIOD}
 
@@ -107,6 +107,7 @@ async def refund_disputed_order(
         await withdraw_listing(session, listing, now)
     elif listing:
         await archive_copy(session, listing.copy_id, now)
+        await record_changed_copies(session, listing.seller_id, [order.game_id], now)
 
 
 async def refund_completed_order(session: AsyncSession, order: Order, now: datetime) -> None:
@@ -114,3 +115,5 @@ async def refund_completed_order(session: AsyncSession, order: Order, now: datet
     await replace_payout_with_refund(session, order, now)
     order.closed_at = now
     await set_order_status(session, order, OrderStatus.REFUNDED, now)
+    if order.seller_id:
+        await record_refunded_sale(session, order.seller_id, order.id, now)

@@ -73,6 +73,15 @@ async def record_sale(
     await _recount_games(session, progress, [game_id], now)
 
 
+async def record_refunded_sale(
+    session: AsyncSession, seller_id: UUID, order_id: UUID, now: datetime
+) -> None:
+    """Take back the XP of an order that was completed, then refunded."""
+    progress = await ledger.lock_progress(session, seller_id)
+    await ledger.revoke_xp(session, progress, XpCause.SALE, select(literal(str(order_id))))
+    await _award_achievements(session, progress, [Metric.SALES], now)
+
+
 async def get_progress(session: AsyncSession, user_id: UUID) -> UserProgress:
     progress = await session.get(UserProgress, user_id)
     return progress or UserProgress(user_id=user_id, xp=0, metrics={})

@@ -11,7 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vitrine.catalog.barcodes import find_games_by_barcode
 from vitrine.context import ServerContext
 from vitrine.core.errors import UnavailableError
-from vitrine.media.service import mark_media_deleted, store_upload
+from vitrine.media.cleanup import mark_unreferenced_media_deleted
+from vitrine.media.service import store_upload
+from vitrine.models.media import MediaFile
 from vitrine.models.scans import BoxPhotoOffer, ScanJob, ScanKind, ScanStatus
 from vitrine.progress.service import record_scan
 from vitrine.scans.candidates import add_related_releases, build_candidates
@@ -70,7 +72,7 @@ async def scan_photo(
 
 
 async def expire_scan_photos(session: AsyncSession, now: datetime) -> None:
-    """Delete the photos past PHOTO_RETENTION, except those that wait for a moderator."""
+    """Delete the photos past PHOTO_RETENTION, except those that an offer or a copy uses."""
     expired_jobs = await session.execute(
         select(ScanJob.id, ScanJob.image_url)
         .where(ScanJob.image_url.is_not(None), ScanJob.created_at <= now - PHOTO_RETENTION)
@@ -79,7 +81,8 @@ async def expire_scan_photos(session: AsyncSession, now: datetime) -> None:
     )
     urls = {job_id: str(url) for job_id, url in expired_jobs}
     await session.execute(update(ScanJob).where(ScanJob.id.in_(urls)).values(image_url=None))
-    await mark_media_deleted(session, list(urls.values()), now)
+    if urls:
+        await mark_unreferenced_media_deleted(session, MediaFile.url.in_(urls.values()), now)
 
 
 async def _finish_scan(

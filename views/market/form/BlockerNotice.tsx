@@ -13,6 +13,7 @@ const ICONS: Record<Schemas["PublishBlocker"], IconName> = {
   payout_setup_pending: "time-outline",
   email_not_verified: "mail-outline",
   game_not_approved: "time-outline",
+  listing_hidden: "eye-off-outline",
 };
 
 export function BlockerNotice({ blocker }: { blocker: Schemas["PublishBlocker"] }) {
