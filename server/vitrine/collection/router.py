@@ -44,7 +44,7 @@ async def list_copy_changes(
     return await changes.list_changes(session, user.id, cursor)
 
 
-@router.post("/copies", status_code=201)
+@router.post("/copies", status_code=201, responses={200: {"model": CopyResponse}})
 async def create_copy(
     body: CopyCreateRequest, user: CurrentUser, session: Session, now: Now, response: Response
 ) -> CopyResponse:
