@@ -18,7 +18,7 @@ export const scans = {
     scannedPhoto: "Votre photo",
     offlinePhoto:
       "La reconnaissance des boîtes demande une connexion. Le code-barres fonctionne hors ligne.",
-    offlineBarcode: "Hors ligne : recherche parmi les jeux enregistrés sur ce téléphone",
+    offlineBarcode: "Hors ligne : recherche parmi les jeux enregistrés sur ce téléphone",
     captureFailed: "La photo n’a pas pu être prise. Réessayez.",
   },
   permission: {
@@ -42,15 +42,15 @@ export const scans = {
     confidence: "Sûr à {{percent}}",
     xp: "+{{xp}} XP",
     otherCandidates: "Autres possibilités",
-    chooseRelease: "Quelle version ?",
-    unsureTitle: "Pas sûr : choisissez ou cherchez",
+    chooseRelease: "Quelle version ?",
+    unsureTitle: "Pas sûr : choisissez ou cherchez",
     unsureMessage: "Ces jeux ressemblent le plus à votre photo.",
-    sharedTitle: "Lequel avez-vous en main ?",
+    sharedTitle: "Lequel avez-vous en main ?",
     sharedMessage: "Plusieurs jeux portent ce code-barres.",
-    cachedNotice: "Hors ligne : dernière cote enregistrée.",
+    cachedNotice: "Hors ligne : dernière cote enregistrée.",
     unrecognizedTitle: "Boîte non reconnue",
     unrecognizedMessage:
-      "Reprenez-la de face et sans reflet, ou cherchez le jeu par son titre : sa jaquette nous manque peut-être.",
+      "Reprenez-la de face et sans reflet, ou cherchez le jeu par son titre : sa jaquette nous manque peut-être.",
     uncachedTitle: "Introuvable hors ligne",
     uncachedMessage:
       "Le code {{barcode}} n’est pas enregistré sur ce téléphone. Notez-le pour l’identifier au retour du réseau.",
@@ -82,15 +82,15 @@ export const scans = {
     added_one: "{{count}} jeu ajouté à votre collection",
     added_other: "{{count}} jeux ajoutés à votre collection",
     clear: "Vider le lot",
-    clearTitle: "Vider le lot ?",
+    clearTitle: "Vider le lot ?",
     clearMessage: "Les jeux scannés ne seront pas ajoutés à votre collection.",
     emptyTitle: "Votre lot est vide",
-    emptyMessage: "Activez « En lot » dans le scanner pour passer toute une étagère d’un coup.",
+    emptyMessage: "Activez « En lot » dans le scanner pour passer toute une étagère d’un coup.",
   },
   picker: {
-    title: "Quel est ce jeu ?",
+    title: "Quel est ce jeu ?",
     placeholder: "Titre du jeu",
-    prompt: "Tapez le titre, et la console si besoin : « zelda n64 ».",
+    prompt: "Tapez le titre, et la console si besoin : « zelda n64 ».",
   },
   offer: {
     open: "Proposer cette photo",
@@ -100,7 +100,7 @@ export const scans = {
       "Une fois validée par un modérateur, votre photo sert, sans votre nom, à reconnaître ce jeu, et devient sa jaquette s’il n’en a pas. Vérifiez qu’on n’y voit que la boîte.",
     chooseGame: "Choisir le jeu",
     submit: "Envoyer la photo",
-    sent: "Merci ! Un modérateur va vérifier votre photo.",
+    sent: "Merci ! Un modérateur va vérifier votre photo.",
   },
   errors: {
     recognition_busy: "Beaucoup de scans sont en cours. Réessayez dans quelques secondes.",

@@ -5,10 +5,13 @@ import { useTranslation } from "react-i18next";
 import { GameRow } from "@/components/GameRow";
 import { OwnedTag } from "@/components/OwnedTag";
 import { GameHintTag } from "@/components/progress/GameHintTag";
-import { Icon, RowGroup, Tag, YStack } from "@/components/ui";
+import { Icon, RowGroup, Tag, Text, YStack } from "@/components/ui";
 import { ROW_PADDING } from "@/components/ui/Row";
+import { CONDITIONS } from "@/constants/conditions";
 import { useOwnership } from "@/hooks/collection/useOwnedCopies";
 import type { ScannedRelease } from "@/hooks/scans/useScan";
+import { useFormat } from "@/locales/useFormat";
+import { joinDetails } from "@/utils/text";
 
 /** A game, with the server's owned count and hints when a scan returned it. */
 type Release = Pick<ScannedRelease, "game"> & Partial<ScannedRelease>;
@@ -23,12 +26,30 @@ export function OwnershipTags({ release }: { release: Release }) {
     <>
       {otherRegions.length > 0 && (
         <Tag
-          tone="orange"
+          tone="blue"
           label={t("catalog.game.ownedElsewhere", { regions: otherRegions.join(", ") })}
         />
       )}
       <GameHintTag hints={release.hints} />
     </>
+  );
+}
+
+/** The known prices on one line, or nothing when the game has none. */
+function PriceLine({ prices }: { prices: Release["game"]["prices"] }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  const labels = CONDITIONS.flatMap((condition) => {
+    const price = prices[condition];
+    return price === null
+      ? []
+      : `${t(`common.conditions.${condition}`)}\u00a0${formatPrice(price)}`;
+  });
+  if (labels.length === 0) return null;
+  return (
+    <Text variant="caption" width="100%">
+      {joinDetails(...labels)}
+    </Text>
   );
 }
 
@@ -47,6 +68,7 @@ export function ReleaseRow({ release, tag, isSelected, onPress }: ReleaseRowProp
         <>
           {tag}
           <OwnershipTags release={release} />
+          <PriceLine prices={release.game.prices} />
         </>
       }
       trailing={isSelected ? <Icon name="checkmark-circle" size={24} color="gain" /> : undefined}

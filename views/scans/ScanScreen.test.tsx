@@ -180,6 +180,14 @@ describe("box mode", () => {
     expect(screen.queryByText("Ajouter à ma collection")).not.toBeOnTheScreen();
   });
 
+  test("each unsure candidate shows its three prices", async () => {
+    await renderScanner(buildScan([buildCandidate({ confidence: 0.3 })], false));
+
+    await photographBox();
+
+    expect(await screen.findByText("Loose 20 € · Complet 45 € · Neuf 90 €")).toBeOnTheScreen();
+  });
+
   test("a timeout falls back to manual search", async () => {
     const { navigations } = await renderScanner(replyWithError(503, "scan_timeout"));
     await photographBox();
