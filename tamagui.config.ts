@@ -61,6 +61,7 @@ export const fontFamilies = { medium: "InterMedium", bold: "InterBold" };
 export const PAGE_MARGIN = 16;
 export const CARD_GAP = 12;
 export const MIN_TOUCH_SIZE = 44;
+export const NARROW_WINDOW_WIDTH = 360;
 export const TRANSITION_DURATION_MS = 160;
 
 const fontSizes = { true: 15 };

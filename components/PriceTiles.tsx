@@ -6,6 +6,7 @@ import { Text, Touchable, XStack, YStack } from "./ui";
 
 import { CONDITIONS, type Condition } from "@/constants/conditions";
 import { useFormat } from "@/locales/useFormat";
+import { NARROW_WINDOW_WIDTH } from "@/tamagui.config";
 
 const TILE_LAYOUT = {
   flexGrow: 1,
@@ -15,7 +16,6 @@ const TILE_LAYOUT = {
   paddingVertical: 8,
   borderRadius: "$control",
 } as const;
-const NARROW_WINDOW_WIDTH = 360;
 
 /** One size for the three prices, at which the longest fits its tile. */
 function chooseFontSize(longestLength: number, windowWidth: number): number {

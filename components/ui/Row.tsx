@@ -43,7 +43,7 @@ export function Row(props: RowProps) {
       {icon && <Icon name={icon} color={color} />}
       {leading}
       <YStack flex={1}>
-        <Text bold={leading !== undefined} color={`$${color}`} numberOfLines={2}>
+        <Text bold={leading !== undefined} color={`$${color}`} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (

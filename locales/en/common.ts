@@ -76,7 +76,7 @@ export const common: Translation<typeof french> = {
     lowest: "Low {{value}}",
     highest: "High {{value}}",
     summary: "From {{startValue}} on {{startDate}} to {{endValue}} on {{endDate}}",
-    empty: "The chart will take shape as the days go by.",
+    empty: "The chart will fill in day by day.",
   },
   stars: {
     rating: "{{rating}} out of 5",

@@ -1,4 +1,5 @@
 // An add that the server refused: why, and the choice to edit, retry or discard it.
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCopyActions } from "./useCopyActions";
@@ -6,6 +7,7 @@ import { useCopyActions } from "./useCopyActions";
 import { Button, Card, Icon, Text, XStack, YStack } from "@/components/ui";
 import { useRetryAdd } from "@/hooks/collection/useCopyMutations";
 import { getErrorCodeMessage } from "@/locales/errorMessages";
+import { hideToast } from "@/stores/toast";
 import type { OwnedCopy } from "@/sync/types";
 
 const BUTTON_STYLE = { size: "small", flexGrow: 1, backgroundColor: "$surface" } as const;
@@ -16,6 +18,11 @@ export function FailedAddCard({ copy, onDiscard }: { copy: OwnedCopy; onDiscard?
   const { editCopy, deleteCopy } = useCopyActions();
   const retryAdd = useRetryAdd();
   const failure = copy.queuedAdd?.failure;
+  const hasFailed = Boolean(failure);
+  // The form's toast confirms an add as soon as it is queued, and would contradict this card.
+  useEffect(() => {
+    if (hasFailed) hideToast();
+  }, [hasFailed]);
   if (!failure) return null;
 
   async function discardAdd() {

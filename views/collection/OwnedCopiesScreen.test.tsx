@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { OwnedCopiesScreen } from "./OwnedCopiesScreen";
 
+import { showToast, useToastStore } from "@/stores/toast";
 import { getOfflineData } from "@/sync/runtime";
 import { storeCollection } from "@/test/builders/collection";
 import { buildCopy } from "@/test/builders/copy";
@@ -108,6 +109,16 @@ test("a refused add says why, and a retry sends it again", async () => {
 
   await waitFor(() => expect(fakeApi.getRequests("POST /copies")).toHaveLength(2));
   await waitFor(() => expect(screen.queryByText("Non ajouté")).toBeNull());
+});
+
+test("a refused add hides the toast that confirmed it", async () => {
+  const api = { ...buildSyncReplies([]), "POST /copies": replyWithError(422, "collection_full") };
+  showToast("Ajouté à votre collection");
+
+  await renderWithQueuedAdd({ api });
+  await screen.findByText("Non ajouté");
+
+  expect(useToastStore.getState().toast).toBeNull();
 });
 
 test("a barcode saved offline opens the form of the game that it matches", async () => {

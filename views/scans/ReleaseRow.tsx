@@ -71,7 +71,7 @@ export function ReleaseRow({ release, tag, isSelected, onPress }: ReleaseRowProp
           <PriceLine prices={release.game.prices} />
         </>
       }
-      trailing={isSelected ? <Icon name="checkmark-circle" size={24} color="gain" /> : undefined}
+      trailing={isSelected ? <Icon name="checkmark-circle" size={24} color="gain" /> : null}
       onPress={onPress}
     />
   );
