@@ -3,6 +3,7 @@
 import os
 from pathlib import Path
 
+import faiss
 import httpx2
 import hypothesis
 import pytest
@@ -28,6 +29,8 @@ from vitrine.models.base import Base
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
+# The test workers already use every core.
+faiss.omp_set_num_threads(1)
 
 
 @pytest.fixture(scope="session")
