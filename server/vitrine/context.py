@@ -1,8 +1,9 @@
 """What routers, flows and jobs need to reach the database and the gateways."""
 
+import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import timedelta
 
 from vitrine.core.database import SessionFactory, open_database
@@ -15,6 +16,8 @@ class ServerContext:
     settings: ServerSettings
     gateways: Gateways
     sessions: SessionFactory
+    # Held by the request that is next to take a database connection.
+    connection_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
 
 
 @dataclass(frozen=True)
