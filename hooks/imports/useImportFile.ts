@@ -35,11 +35,11 @@ export function usePickImportFile() {
   const { files } = useDevice();
   return useMutation({
     async mutationFn(): Promise<LocalFile | null> {
-      const document = await files.pickDocument(MIME_TYPES);
-      if (document?.size && document.size > MAX_FILE_BYTES) {
-        throw new ApiError("import_too_large", null, `The file has ${document.size} bytes`);
+      const pickedFile = await files.pickDocument(MIME_TYPES);
+      if (pickedFile?.size && pickedFile.size > MAX_FILE_BYTES) {
+        throw new ApiError("import_too_large", null, `The file has ${pickedFile.size} bytes`);
       }
-      return document && { uri: document.uri, name: document.name };
+      return pickedFile && { uri: pickedFile.uri, name: pickedFile.name };
     },
   });
 }

@@ -9,7 +9,7 @@ from sqlalchemy import Connection, NullPool, create_engine, make_url, text
 from vitrine.core.database import get_engine_url, migrate_database
 
 
-def _connect(server_url: str) -> Connection:
+def _open_connection(server_url: str) -> Connection:
     return create_engine(
         get_engine_url(server_url), isolation_level="AUTOCOMMIT", poolclass=NullPool
     ).connect()
@@ -21,21 +21,21 @@ def _build_database_url(server_url: str, name: str) -> str:
 
 def find_database(server_url: str, name: str) -> str | None:
     """Return the URL of the database `name`, or None when it does not exist."""
-    with _connect(server_url) as connection:
+    with _open_connection(server_url) as connection:
         names = connection.scalars(text("SELECT datname FROM pg_database")).all()
     return _build_database_url(server_url, name) if name in names else None
 
 
 def create_database(server_url: str, name: str) -> str:
     """Return the URL of a new, empty database."""
-    with _connect(server_url) as connection:
+    with _open_connection(server_url) as connection:
         connection.execute(text(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'"))
         connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
     return _build_database_url(server_url, name)
 
 
 def drop_database(server_url: str, name: str) -> None:
-    with _connect(server_url) as connection:
+    with _open_connection(server_url) as connection:
         connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
 
 
