@@ -18,7 +18,7 @@
       h1, p { margin: 0; }
       h1 { font-size: 24px; line-height: 1.25; }
       img { max-width: 100%; max-height: 320px; margin: 0 auto; border-radius: 4px; }
-      input { height: 48px; padding: 0 14px; border: 0; border-radius: 12px; background: var(--field); color: inherit; font: inherit; font-size: 16px; }
+      input { width: 100%; height: 48px; padding: 0 14px; border: 0; border-radius: 12px; background: var(--field); color: inherit; font: inherit; font-size: 16px; }
       .secondary { color: var(--secondary); }
       .error { color: var(--loss); }
       .button { display: grid; place-items: center; min-height: 48px; border: 0; border-radius: 14px; background: var(--primary); color: var(--text); font: inherit; font-weight: 700; text-decoration: none; cursor: pointer; }
