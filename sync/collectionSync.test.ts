@@ -132,6 +132,16 @@ describe("the queue", () => {
     await sync.synchronize();
     expect([...persistedUris]).toEqual([]);
   });
+
+  test("leaves no photo on the device once it is discarded", async () => {
+    const { persistedUris, startApp } = createSyncFixture();
+    const sync = startApp();
+    await sync.addCopies([{ game, photos: [PHOTO] }]);
+
+    sync.discardQueue();
+
+    expect([...persistedUris]).toEqual([]);
+  });
 });
 
 describe("after a lost response", () => {

@@ -125,5 +125,19 @@ export function createCollectionSync(dependencies: SyncDependencies) {
     queue.updateAdd(id, { failure: undefined });
   }
 
-  return { store, cacheStore: cache.store, synchronize, addCopies, editCopy, deleteCopy, retryAdd };
+  /** Also deletes the photo files of the queued adds. */
+  function discardQueue(): void {
+    for (const add of queue.store.getState().adds) queue.removeAdd(add.id);
+  }
+
+  return {
+    store,
+    cacheStore: cache.store,
+    synchronize,
+    addCopies,
+    editCopy,
+    deleteCopy,
+    retryAdd,
+    discardQueue,
+  };
 }

@@ -9,6 +9,7 @@ import { invalidateRoutes, queryClient } from "@/stores/queryClient";
 import { runWithReauthentication } from "@/stores/reauthentication";
 import { endSession, updateSessionProfile, useSessionStore } from "@/stores/session";
 import { getAccountStorage } from "@/stores/storage";
+import { getOfflineData } from "@/sync/runtime";
 import { formatIsoDate } from "@/utils/dates";
 
 export function useUpdateProfile() {
@@ -61,12 +62,15 @@ export function useDeletionBlockers() {
 }
 
 export function useDeleteAccount() {
+  const { files } = useDevice();
   return useMutation({
     async mutationFn() {
       const userId = useSessionStore.getState().profile?.id;
       await runWithReauthentication(() => transferClient.DELETE("/me"));
       await endSession();
-      if (userId) getAccountStorage(userId).clearAll();
+      if (!userId) return;
+      getOfflineData(userId, files).collection.discardQueue();
+      getAccountStorage(userId).clearAll();
     },
     onError: () => void invalidateRoutes("/me/deletion-blockers"),
   });
