@@ -1,5 +1,6 @@
 """Builds the FastAPI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -89,4 +90,7 @@ def create_app(settings: ServerSettings, gateways: Gateways) -> FastAPI:
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = ServerSettings()
-    return create_app(settings, create_gateways(settings))
+    app = create_app(settings, create_gateways(settings))
+    # Modules and routes are never freed; a large request would otherwise rescan them many times.
+    gc.freeze()
+    return app
