@@ -79,6 +79,8 @@ test("swiping a copy left offers to sell it", async ({ app, page }) => {
   await addCopy(user);
   await app.signIn(user);
   await app.open("collection");
+  // The gesture targets coordinates, and the row moves down when the summary arrives.
+  await expect(page.getByText("sur 30 jours")).toBeVisible();
 
   await app.swipeLeft(getCopyRows(page));
   await page.getByRole("button", { name: "Vendre", exact: true }).click();
