@@ -1,3 +1,6 @@
 // Limits that several areas share.
 export const MAX_PHOTO_SIDE = 1600;
 export const MAX_SEARCH_LENGTH = 200;
+
+/** The largest factor by which the phone's text size setting scales text. */
+export const MAX_FONT_SCALE = 1.6;

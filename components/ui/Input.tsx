@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { useColors } from "./useColors";
 
+import { MAX_FONT_SCALE } from "@/constants/limits";
 import { fontFamilies } from "@/tamagui.config";
 
 export const FIELD_LAYOUT = {
@@ -47,7 +48,7 @@ export function Input({
       <TextInput
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
         onFocus={(event) => {

@@ -1,6 +1,8 @@
 // All text of the app: `variant` sets the size, `bold` the weight, `numeric` aligns digits.
 import { Text as BaseText, type TextProps as BaseTextProps } from "@tamagui/core";
 
+import { MAX_FONT_SCALE } from "@/constants/limits";
+
 const VARIANTS = {
   total: { fontFamily: "$bold", fontSize: 36, lineHeight: 44, letterSpacing: -1 },
   title: { fontFamily: "$bold", fontSize: 28, lineHeight: 36, letterSpacing: -0.7 },
@@ -27,7 +29,7 @@ export function Text({ variant = "body", bold, numeric, ...textProps }: TextProp
       fontFamily="$body"
       textAlign="left"
       aria-level={textProps.role === "heading" ? 2 : undefined}
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...VARIANTS[variant]}
       {...(bold && BOLD_STYLE)}
       {...(numeric && NUMERIC_STYLE)}

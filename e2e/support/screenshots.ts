@@ -1,9 +1,11 @@
-// Turns a list of screens into screenshots of each state, language, theme and phone size.
+// Turns a list of screens into screenshots of each state, language, theme and size,
+// and checks each state against the WCAG rules.
 import type { Page } from "@playwright/test";
 
 import type { AppDriver } from "./AppDriver";
 import { API_URL } from "./environment";
 import { test } from "./index";
+import { enlargeText } from "./largeText";
 import { getDemoUser, type DemoUserName, type TestUser } from "./users";
 
 import { en } from "@/locales/en";
@@ -31,17 +33,20 @@ export interface ScreenshotSpec extends Scene {
 }
 
 const TRANSLATIONS = { fr, en: en as typeof fr };
-const PHONES = {
-  390: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
-  320: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
-};
+const STANDARD_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
+const PHONES = { "390": STANDARD_PHONE, "320": SMALL_PHONE, large: STANDARD_PHONE };
+// "large" is last and has one theme, because `enlargeText` is not undone.
+const SIZES = ["390", "320", "large"] as const;
+const THEMES = ["light", "dark"] as const;
+const THEMES_BY_SIZE = { "390": THEMES, "320": THEMES, large: ["light"] } as const;
 const SETTLE_TIME_MS = 400;
 const HIDE_FAST_REFRESH_BADGE = ".__expo_fast_refresh { display: none !important }";
 
 /** Keeps the values that the comma-separated environment variable lists, or all when it is unset. */
-function filterByEnvironment<Value extends string | number>(variable: string, values: Value[]) {
+function filterByEnvironment<Value extends string>(variable: string, values: readonly Value[]) {
   const selection = process.env[variable]?.split(",");
-  return values.filter((value) => selection?.includes(String(value)) ?? true);
+  return values.filter((value) => selection?.includes(value) ?? true);
 }
 
 function isDataRequest(url: URL) {
@@ -101,27 +106,27 @@ async function captureScene(
       .first()
       .waitFor({ state: "hidden" });
 
-  for (const size of filterByEnvironment("SCREENSHOT_SIZES", [
-    390, 320,
-  ] as const satisfies number[])) {
+  for (const size of filterByEnvironment("SCREENSHOT_SIZES", SIZES)) {
     const { width, height, insets } = PHONES[size];
     await page.setViewportSize({ width, height });
     await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
-    for (const colorScheme of filterByEnvironment("SCREENSHOT_THEMES", [
-      "light",
-      "dark",
-    ] as const satisfies string[])) {
+    for (const colorScheme of filterByEnvironment("SCREENSHOT_THEMES", THEMES_BY_SIZE[size])) {
       await page.emulateMedia({ colorScheme });
       await waitUntilSettled();
+      if (size === "large") {
+        await enlargeText(page);
+        await waitUntilSettled();
+      }
       await page.screenshot({
         path: `${filePrefix}-${state}-${language}-${colorScheme}-${size}.png`,
         style: HIDE_FAST_REFRESH_BADGE,
       });
+      if (size === "390" && language === "fr") await app.expectAccessible();
     }
   }
 }
 
-/** Writes screenshots/<area>/<name>-<state>-<language>-<theme>-<width>.png. */
+/** Writes screenshots/<area>/<name>-<state>-<language>-<theme>-<size>.png. */
 export function defineScreenshots(area: string, specs: ScreenshotSpec[]) {
   for (const language of filterByEnvironment<"fr" | "en">("SCREENSHOT_LANGUAGES", ["fr", "en"])) {
     test.describe(`${area} ${language}`, () => {

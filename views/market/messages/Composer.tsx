@@ -6,6 +6,7 @@ import { StyleSheet, TextInput } from "react-native";
 import { MAX_MESSAGE_LENGTH } from "../limits";
 
 import { IconButton, useColors, XStack } from "@/components/ui";
+import { MAX_FONT_SCALE } from "@/constants/limits";
 import { useProfile } from "@/stores/profile";
 import { getAccountStorage } from "@/stores/storage";
 import { fontFamilies, MIN_TOUCH_SIZE } from "@/tamagui.config";
@@ -48,7 +49,7 @@ export function Composer({
         multiline
         numberOfLines={text === "" ? 1 : undefined}
         maxLength={MAX_MESSAGE_LENGTH}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, { color: colors.text, backgroundColor: colors.field }]}
       />
       <IconButton
