@@ -1,6 +1,9 @@
 """Demo data: invented prices, people and sales on well-known games."""
 
+from dataclasses import replace
+
 from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from dev.demo.accounts import load_demo_accounts
 from dev.demo.catalog import load_demo_catalog
@@ -26,9 +29,17 @@ LOADERS = [
 
 
 async def load_demo_data_once(context: ServerContext) -> None:
-    """Load nothing into a database that already has an account."""
-    async with context.sessions() as session:
+    """Load nothing into a database that already has an account.
+
+    The loaders share one transaction, so that an interrupted load starts again from nothing.
+    """
+    async with context.sessions.begin() as session:
         if await session.scalar(select(exists().select_from(User))):
             return
-    for load in LOADERS:
-        await load(context)
+        nested_sessions = async_sessionmaker(
+            await session.connection(),
+            expire_on_commit=False,
+            join_transaction_mode="create_savepoint",
+        )
+        for load in LOADERS:
+            await load(replace(context, sessions=nested_sessions))

@@ -1,7 +1,10 @@
+import pytest
 from sqlalchemy import func, select
 
 from dev.demo import load_demo_data_once
+from dev.demo.accounts import load_demo_accounts
 from dev.demo.catalog import ACCEPTANCE_BARCODE, read_demo_games
+from vitrine.models.accounts import User
 from vitrine.models.collection import Copy
 
 
@@ -22,3 +25,15 @@ async def test_demo_data_is_not_loaded_beside_an_existing_account(context, sessi
     await load_demo_data_once(context)
 
     assert await session.scalar(select(func.count()).select_from(Copy)) == 0
+
+
+async def test_an_interrupted_load_leaves_no_account(context, session, monkeypatch):
+    async def fail_loading(_context):
+        raise ConnectionError
+
+    monkeypatch.setattr("dev.demo.LOADERS", [load_demo_accounts, fail_loading])
+
+    with pytest.raises(ConnectionError):
+        await load_demo_data_once(context)
+
+    assert await session.scalar(select(func.count()).select_from(User)) == 0
