@@ -40,12 +40,12 @@ def drop_database(server_url: str, name: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(server_url: str) -> Iterator[str]:
-    """Yield the URL of a new, migrated database, and drop it afterwards."""
+def create_temporary_database(server_url: str, revision: str = "head") -> Iterator[str]:
+    """Yield the URL of a new database migrated to `revision`, and drop it afterwards."""
     name = f"vitrine_temporary_{token_hex(6)}"
     database_url = create_database(server_url, name)
     try:
-        migrate_database(database_url)
+        migrate_database(database_url, revision)
         yield database_url
     finally:
         drop_database(server_url, name)

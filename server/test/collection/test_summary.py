@@ -59,6 +59,22 @@ async def test_the_summary_follows_a_deletion(client, session, user, game):
     assert (await get_summary(client))["totalValue"] == 0
 
 
+@pytest.mark.parametrize("seed", range(3))
+async def test_the_total_follows_any_sequence_of_edits(client, session, user, game, seed):
+    random = Random(seed)
+    copy_ids = [(await create_copy(session, user, game)).id for _ in range(40)]
+    random.shuffle(copy_ids)
+    for _ in range(6):
+        await get_summary(client)
+        await client.delete(f"/copies/{copy_ids.pop()}")
+        await client.patch(f"/copies/{random.choice(copy_ids)}", json={"hasManual": False})
+        await create_copy(session, user, game)
+
+    copies = (await client.get("/copies?limit=100")).json()["items"]
+
+    assert (await get_summary(client))["totalValue"] == sum(copy["value"] for copy in copies)
+
+
 async def test_the_summary_follows_a_price_change(client, session, user, game):
     await create_copy(session, user, game)
     await get_summary(client)

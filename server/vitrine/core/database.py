@@ -51,5 +51,5 @@ def get_alembic_config(database_url: str) -> Config:
     return config
 
 
-def migrate_database(database_url: str) -> None:
-    command.upgrade(get_alembic_config(database_url), "head")
+def migrate_database(database_url: str, revision: str = "head") -> None:
+    command.upgrade(get_alembic_config(database_url), revision)

@@ -26,7 +26,7 @@ OWNER_COLUMN_NAMES = {
 }
 OTHER_OWNER_COLUMNS = {"listings.seller_id", "moderation_decisions.subject_id"}
 # Credentials and caches; and payout accounts, which the orders domain decrypts and exports.
-WITHHELD_TABLES = {"cached_summaries", "mail_tokens", "payout_accounts", "queued_mails"}
+WITHHELD_TABLES = {"cached_totals", "mail_tokens", "payout_accounts", "queued_mails"}
 # Who moderated and who was reported is other people's data; the rest is bookkeeping.
 WITHHELD_COLUMN_NAMES = {
     "change_id",

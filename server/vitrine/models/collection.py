@@ -6,6 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vitrine.models.base import Base, MediaUrls, UuidPrimaryKey
@@ -71,13 +72,14 @@ class CollectionSnapshot(Base):
     total_value: Mapped[int] = mapped_column(BigInteger)
 
 
-class CachedSummary(Base):
-    """The last computed summary of a collection, valid until a copy, a price or the day changes."""
+class CachedTotals(Base):
+    """The sums of a collection on `date`, as of `checkpoint`. See `collection/totals.py`."""
 
-    __tablename__ = "cached_summaries"
+    __tablename__ = "cached_totals"
 
     owner_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
+    date: Mapped[datetime.date]
     checkpoint: Mapped[dict[str, Any]]
-    summary: Mapped[dict[str, Any]]
+    buckets: Mapped[list[dict[str, int]]] = mapped_column(JSONB)
