@@ -97,3 +97,32 @@ async def test_listed_duplicate_is_the_spare(session, client, user):
     [spare] = (await get_portfolio(client))["spares"]["items"]
 
     assert spare["copyId"] == str(listed_copy.id)
+
+
+async def test_duplicate_in_another_condition_can_be_the_mover(session, client, user):
+    game = await create_priced_game(session, loose_market_change=500)
+    await create_copy(session, user, game)
+    loose_copy = await create_copy(session, user, game, condition=Condition.LOOSE)
+
+    [gainer] = (await get_portfolio(client))["topGainers"]
+
+    assert gainer["copyId"] == str(loose_copy.id)
+
+
+async def test_identical_duplicates_are_one_mover(session, client, user):
+    game = await create_priced_game(session, cib_market_change=500)
+    await create_copy(session, user, game)
+    await create_copy(session, user, game)
+
+    assert len((await get_portfolio(client))["topGainers"]) == 1
+
+
+async def test_spares_that_are_not_listed_yet_come_first(session, client, user):
+    game = await create_priced_game(session)
+    await create_copy(session, user, game)
+    await create_copy(session, user, game, listed=True)
+    await create_copy(session, user, game, condition=Condition.LOOSE)
+
+    spares = (await get_portfolio(client))["spares"]["items"]
+
+    assert [spare["listed"] for spare in spares] == [False, True]

@@ -65,7 +65,7 @@ class SpareCopies(ApiModel):
 
     copy_count: int
     value: int | None
-    items: list[PortfolioCopy] = Field(description="The most valuable ones")
+    items: list[PortfolioCopy] = Field(description="The most valuable ones, unlisted first")
 
 
 class PortfolioResponse(ApiModel):
