@@ -19,7 +19,7 @@ from vitrine.moderation.decision_log import announce_decision, build_order_decis
 from vitrine.moderation.schemas import CountedSale
 from vitrine.orders.sales import set_sale_excluded
 from vitrine.valuation.copy_value import build_catalog_value
-from vitrine.valuation.estimates import recompute_estimates
+from vitrine.valuation.exclusion import recompute_without_sale
 from vitrine.valuation.sales import SALES_WINDOW
 
 OUTLIER_PRICE_FACTOR = 2
@@ -81,7 +81,7 @@ async def exclude_sale(
     now: datetime,
 ) -> None:
     order = await set_sale_excluded(session, moderator_id, order_id, is_excluded=True)
-    await recompute_estimates(session, now, order.game_id)
+    await recompute_without_sale(session, order, now)
     action = DecisionAction.EXCLUDE_SALE
     decision = build_order_decision(moderator_id, action, order, explanation, now)
     await announce_decision(session, settings, decision)

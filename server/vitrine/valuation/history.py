@@ -65,7 +65,10 @@ async def get_price_history(
 
 
 async def record_price_points(session: AsyncSession, now: datetime) -> None:
-    """Store today's point for each estimate updated at `now` that differs from its last point."""
+    """Store today's point for each estimate updated at `now` that differs from its last point.
+
+    A history starts with the first price, and records the loss of one.
+    """
     prices = [ESTIMATES[name] for name in POINT_COLUMN_NAMES]
     last_point = (
         select(*(POINTS[name] for name in POINT_COLUMN_NAMES))
@@ -74,11 +77,12 @@ async def record_price_points(session: AsyncSession, now: datetime) -> None:
         .limit(1)
         .lateral()
     )
+    has_price = func.coalesce(PriceEstimate.loose, PriceEstimate.cib, PriceEstimate.new) > 0
     changed_prices = (
         select(PriceEstimate.game_id, literal(get_business_date(now)), *prices)
         .outerjoin(last_point, true())
         .where(PriceEstimate.updated_at == now)
-        .where(func.coalesce(PriceEstimate.loose, PriceEstimate.cib, PriceEstimate.new) > 0)
+        .where(or_(has_price, last_point.c.loose_source.is_not(None)))
         .where(tuple_(*prices).is_distinct_from(tuple_(*last_point.c)))
     )
     statement = insert(PricePoint).from_select(

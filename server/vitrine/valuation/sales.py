@@ -19,10 +19,14 @@ SALES_WINDOW = timedelta(days=90)
 
 def build_is_sample(now: datetime) -> ColumnElement[bool]:
     """Return the condition that an `Order`, joined to its `Game`, is a sample of the median."""
+    return and_(build_is_comparable(now), ~Order.excluded_from_valuation)
+
+
+def build_is_comparable(now: datetime) -> ColumnElement[bool]:
+    """Like `build_is_sample`, whether or not a moderator excluded the sale."""
     return and_(
         Order.status == OrderStatus.COMPLETED,
         Order.completed_at > now - SALES_WINDOW,
-        ~Order.excluded_from_valuation,
         Order.edition.is_(None),
         or_(Game.region.is_(None), Game.region == Order.region),
         Order.has_media,
