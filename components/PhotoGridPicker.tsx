@@ -4,7 +4,17 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { ActionMenu, Icon, IconButton, Spinner, Text, Touchable, XStack, YStack } from "./ui";
+import {
+  ActionMenu,
+  Icon,
+  IconButton,
+  Spinner,
+  Text,
+  Touchable,
+  useAnnouncement,
+  XStack,
+  YStack,
+} from "./ui";
 
 import { resolveApiUrl } from "@/api/address";
 import { useDevice } from "@/device/context";
@@ -45,6 +55,8 @@ export function PhotoGridPicker({
   onRetry,
 }: PhotoGridPickerProps) {
   const { t } = useTranslation();
+  const hasFailure = photos.some((photo) => photo.status === "failed");
+  useAnnouncement(hasFailure && t("common.photos.uploadFailed"));
   return (
     <YStack gap={10}>
       <XStack flexWrap="wrap" margin={-4}>
@@ -61,7 +73,7 @@ export function PhotoGridPicker({
           <AddPhotoTile photoCount={photos.length} maxCount={maxCount} onAdd={onAdd} />
         )}
       </XStack>
-      {photos.some((photo) => photo.status === "failed") && (
+      {hasFailure && (
         <Text variant="secondary" role="alert" color="$loss">
           {t("common.photos.uploadFailed")}
         </Text>

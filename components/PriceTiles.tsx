@@ -2,25 +2,36 @@
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
-import { Text, Touchable, XStack, YStack } from "./ui";
+import { Text, Touchable, useIsTextLarge, YStack } from "./ui";
 
 import { CONDITIONS, type Condition } from "@/constants/conditions";
 import { useFormat } from "@/locales/useFormat";
 import { NARROW_WINDOW_WIDTH } from "@/tamagui.config";
 
+const PRICE_FONT_SIZE = 19;
+
 const TILE_LAYOUT = {
+  flexDirection: "column",
   flexGrow: 1,
   flexBasis: 0,
   minHeight: 60,
   paddingHorizontal: 9,
-  paddingVertical: 8,
-  borderRadius: "$control",
+} as const;
+
+// Large text does not fit three to a line, so each tile becomes a row.
+const STACKED_TILE_LAYOUT = {
+  flexDirection: "row",
+  alignItems: "center",
+  justifyContent: "space-between",
+  gap: 8,
+  minHeight: "$touch",
+  paddingHorizontal: 12,
 } as const;
 
 /** One size for the three prices, at which the longest fits its tile. */
 function chooseFontSize(longestLength: number, windowWidth: number): number {
   const fullSizeLength = windowWidth < NARROW_WINDOW_WIDTH ? 5.5 : 7;
-  return Math.min(19, Math.floor((19 * fullSizeLength) / longestLength));
+  return Math.min(PRICE_FONT_SIZE, Math.floor((PRICE_FONT_SIZE * fullSizeLength) / longestLength));
 }
 
 interface PriceTilesProps {
@@ -44,7 +55,9 @@ function TileContent({ condition, price, fontSize }: TileContentProps) {
         {t(`common.conditions.${condition}`)}
       </Text>
       {price === null ? (
-        <Text variant="caption">{t("common.noPrice")}</Text>
+        <Text variant="caption" flexShrink={1}>
+          {t("common.noPrice")}
+        </Text>
       ) : (
         <Text variant="heading" fontSize={fontSize} numberOfLines={1} adjustsFontSizeToFit>
           {price}
@@ -59,13 +72,17 @@ export function PriceTiles({ prices, selected, onSelect }: PriceTilesProps) {
   const longestLength = Math.max(
     ...CONDITIONS.map((condition) => formatPrice(prices[condition] ?? 0).length),
   );
-  const fontSize = chooseFontSize(longestLength, useWindowDimensions().width);
+  const windowWidth = useWindowDimensions().width;
+  const isStacked = useIsTextLarge();
+  const fontSize = isStacked ? PRICE_FONT_SIZE : chooseFontSize(longestLength, windowWidth);
   return (
-    <XStack gap={7} role={onSelect && "radiogroup"}>
+    <YStack flexDirection={isStacked ? "column" : "row"} gap={7} role={onSelect && "radiogroup"}>
       {CONDITIONS.map((condition) => {
         const isSelected = condition === selected;
         const style = {
-          ...TILE_LAYOUT,
+          ...(isStacked ? STACKED_TILE_LAYOUT : TILE_LAYOUT),
+          paddingVertical: 8,
+          borderRadius: "$control",
           backgroundColor: isSelected ? "$orangeTint" : "$tile",
         } as const;
         const cents = prices[condition] ?? null;
@@ -92,6 +109,6 @@ export function PriceTiles({ prices, selected, onSelect }: PriceTilesProps) {
           </YStack>
         );
       })}
-    </XStack>
+    </YStack>
   );
 }

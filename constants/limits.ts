@@ -4,3 +4,5 @@ export const MAX_SEARCH_LENGTH = 200;
 
 /** The largest factor by which the phone's text size setting scales text. */
 export const MAX_FONT_SCALE = 1.6;
+/** The same limit for titles and totals, which are large already. */
+export const MAX_TITLE_FONT_SCALE = 1.3;

@@ -3,6 +3,8 @@ export interface DevOverrides {
   apiUrl?: string;
   /** Hides the controls that exist only in development, for screenshots. */
   hidesDevControls?: boolean;
+  /** Stands for the phone's text size setting. It is read again at each `resize` event. */
+  fontScale?: number;
 }
 
 declare global {

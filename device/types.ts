@@ -108,6 +108,15 @@ export type DatePicker =
   | { kind: "dialog"; open(props: Omit<CalendarProps, "locale">): void }
   | { kind: "inline"; Calendar: ComponentType<CalendarProps> };
 
+export interface Accessibility {
+  /** The factor by which the phone's text size setting scales text. */
+  getFontScale(): number;
+  /** Calls `listener` when the font scale may have changed. Returns the unsubscribe function. */
+  watchFontScale(listener: () => void): () => void;
+  /** Has the screen reader speak `message`, after what it is already saying. */
+  announceMessage(message: string): void;
+}
+
 export interface Device {
   tokenStorage: TokenStorage;
   camera: Camera;
@@ -116,6 +125,7 @@ export interface Device {
   sharing: Sharing;
   browser: Browser;
   datePicker: DatePicker;
+  accessibility: Accessibility;
   playHaptic(kind: "light" | "success" | "error"): void;
   openSettings(): Promise<void>;
   /** Reports the connection state now and at each change. Returns the unsubscribe function. */

@@ -48,6 +48,11 @@ export function createFakeDevice() {
       authorize: jest.fn().mockResolvedValue(null),
     },
     datePicker: { kind: "dialog", open: jest.fn() },
+    accessibility: {
+      getFontScale: jest.fn(() => 1),
+      watchFontScale: () => () => {},
+      announceMessage: jest.fn(),
+    },
     playHaptic: jest.fn(),
     openSettings: jest.fn().mockResolvedValue(undefined),
     watchConnection: jest.fn(() => () => {}),

@@ -18,6 +18,13 @@ test("screen readers get a summary of the last month", async () => {
   expect(screen.getByRole("img")).toHaveAccessibleName(/20,00\s€ le 20 décembre 2026 à 30,00\s€/);
 });
 
+test("the summary gives the extremes, which the first and last values can hide", async () => {
+  const peak = { date: "2027-01-02", value: 9000 };
+  await renderComponent(<ValueChart points={[POINTS[1]!, peak, POINTS[2]!]} />);
+
+  expect(screen.getByRole("img")).toHaveAccessibleName(/Plus bas 20,00\s€, plus haut 90,00\s€/);
+});
+
 test("choosing a longer range starts the chart earlier", async () => {
   await renderComponent(<ValueChart points={POINTS} />);
 

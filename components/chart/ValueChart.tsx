@@ -48,6 +48,7 @@ export function ValueChart({
         options={CHART_RANGES.map((value) => ({
           value,
           label: t(`common.chart.ranges.${value}`),
+          hint: t(`common.chart.rangeNames.${value}`),
         }))}
         value={range}
         onChange={setRange}
@@ -92,11 +93,14 @@ function DraggablePlot({ points, height }: { points: ChartPoint[]; height: numbe
   const marker = plotPoints.at(touchedIndex ?? -1);
   if (!firstPoint || !lastPoint || !marker) return null;
   const touchedPoint = touchedIndex === null ? undefined : points[touchedIndex];
+  const values = points.map((point) => point.value);
   const summary = t("common.chart.summary", {
     startDate: formatDate(firstPoint.date),
     startValue: formatMoney(firstPoint.value),
     endDate: formatDate(lastPoint.date),
     endValue: formatMoney(lastPoint.value),
+    lowest: formatMoney(Math.min(...values)),
+    highest: formatMoney(Math.max(...values)),
   });
 
   return (

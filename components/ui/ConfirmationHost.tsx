@@ -2,6 +2,7 @@
 import { YStack } from "@tamagui/stacks";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { Button } from "./Button";
 import { Card } from "./Card";
@@ -33,19 +34,22 @@ export function ConfirmationHost() {
       <Card
         width="100%"
         maxWidth={360}
+        maxHeight="90%"
         gap={8}
         padding={20}
         paddingBottom={12}
         borderRadius="$sheet"
       >
-        <Text variant="heading" role="heading" textAlign="center">
-          {confirmation.title}
-        </Text>
-        {confirmation.message ? (
-          <Text color="$textSecondary" textAlign="center">
-            {confirmation.message}
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.question}>
+          <Text variant="heading" role="heading" textAlign="center">
+            {confirmation.title}
           </Text>
-        ) : null}
+          {confirmation.message ? (
+            <Text color="$textSecondary" textAlign="center">
+              {confirmation.message}
+            </Text>
+          ) : null}
+        </ScrollView>
         <YStack gap={4} marginTop={12}>
           <Button
             label={confirmation.confirmLabel}
@@ -62,3 +66,5 @@ export function ConfirmationHost() {
     </Overlay>
   );
 }
+
+const styles = StyleSheet.create({ question: { gap: 8 } });

@@ -2,6 +2,7 @@
 import { XStack } from "@tamagui/stacks";
 
 import { Text } from "./Text";
+import { useIsTextLarge } from "./useIsTextLarge";
 
 import type { ColorName } from "@/tamagui.config";
 
@@ -13,12 +14,24 @@ interface DetailLineProps {
 }
 
 export function DetailLine({ label, value, valueColor = "text", isTotal }: DetailLineProps) {
+  const isTextLarge = useIsTextLarge();
   return (
-    <XStack justifyContent="space-between" gap={12} paddingVertical={3}>
+    <XStack
+      accessible
+      flexWrap={isTextLarge ? "wrap" : "nowrap"}
+      columnGap={12}
+      paddingVertical={3}
+    >
       <Text bold={isTotal} color={isTotal ? "$text" : "$textSecondary"} flexShrink={1}>
         {label}
       </Text>
-      <Text bold={isTotal} color={`$${valueColor}`} textAlign="right" maxWidth="60%">
+      <Text
+        bold={isTotal}
+        color={`$${valueColor}`}
+        textAlign="right"
+        marginLeft="auto"
+        maxWidth={isTextLarge ? "100%" : "60%"}
+      >
         {value}
       </Text>
     </XStack>

@@ -2,6 +2,7 @@
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "./EmptyState";
+import { useAnnouncement } from "./useAnnouncement";
 
 import { ApiError, isNetworkError } from "@/api/errors";
 import { getErrorMessage } from "@/locales/errorMessages";
@@ -21,6 +22,8 @@ export function OfflineState({ onRetry }: { onRetry?: () => void }) {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
+  const message = getErrorMessage(error);
+  useAnnouncement(message);
   if (isNetworkError(error)) return <OfflineState onRetry={onRetry} />;
   const isNotFound = error instanceof ApiError && error.status === 404;
   return (
@@ -28,7 +31,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       tone="plain"
       icon={isNotFound ? "help-outline" : "warning-outline"}
       title={t(isNotFound ? "common.states.notFoundTitle" : "common.states.errorTitle")}
-      message={getErrorMessage(error)}
+      message={message}
       action={
         isNotFound ? undefined : { label: t("common.retry"), icon: "refresh", onPress: onRetry }
       }

@@ -29,6 +29,7 @@ export function FilterPill<Value>({ label, options, value, onChange }: FilterPil
         label={selectedOption?.label ?? label}
         isActive={selectedOption !== undefined}
         hasChevron
+        hint={selectedOption && label}
         onPress={openSheet}
       />
       <OptionSheet

@@ -5,6 +5,7 @@ import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { TextLink } from "./TextLink";
 import { TONE_COLORS, type Tone } from "./tones";
+import { useAnnouncement } from "./useAnnouncement";
 
 import { getErrorMessage } from "@/locales/errorMessages";
 
@@ -30,12 +31,14 @@ export function Notice({
   action,
   secondaryAction,
 }: NoticeProps) {
+  const isError = tone === "red";
+  useAnnouncement(isError && message);
   return (
     <XStack gap={10} padding={12} borderRadius="$control" backgroundColor={TONE_COLORS[tone]}>
       <Icon name={icon} />
       <YStack flex={1} gap={4} alignItems="flex-start">
         {title ? <Text bold>{title}</Text> : null}
-        <Text fontSize={14} lineHeight={20} role={tone === "red" ? "alert" : undefined}>
+        <Text fontSize={14} lineHeight={20} role={isError ? "alert" : undefined}>
           {message}
         </Text>
         {action && (

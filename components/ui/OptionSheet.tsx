@@ -1,5 +1,5 @@
 // A sheet in which the user picks one option. A long list gets a search field.
-import { YStack } from "@tamagui/stacks";
+import { XStack, YStack } from "@tamagui/stacks";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -102,10 +102,22 @@ function OptionRow({ option, isSelected, onPress }: OptionRowProps) {
       borderRadius="$control"
       backgroundColor={isSelected ? "$greenTint" : "transparent"}
     >
-      <Text bold={isSelected} flex={1}>
-        {option.label}
-      </Text>
-      {option.detail ? <Text variant="secondary">{option.detail}</Text> : null}
+      <XStack
+        flex={1}
+        flexWrap="wrap"
+        alignItems="center"
+        justifyContent="space-between"
+        columnGap={10}
+      >
+        <Text bold={isSelected} flexShrink={1}>
+          {option.label}
+        </Text>
+        {option.detail ? (
+          <Text variant="secondary" flexShrink={1}>
+            {option.detail}
+          </Text>
+        ) : null}
+      </XStack>
       {isSelected && <Icon name="checkmark-circle" color="gain" />}
     </Touchable>
   );

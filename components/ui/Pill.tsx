@@ -16,15 +16,25 @@ interface PillProps {
   icon?: IconName;
   /** Marks a pill that opens a sheet. Without it, the pill is a toggle. */
   hasChevron?: boolean;
+  /** Read by screen readers after the label. */
+  hint?: string;
   onPress: () => void;
 }
 
-export function Pill({ label, isActive = false, icon, hasChevron = false, onPress }: PillProps) {
+export function Pill({
+  label,
+  isActive = false,
+  icon,
+  hasChevron = false,
+  hint,
+  onPress,
+}: PillProps) {
   return (
     <Touchable
       role={hasChevron ? "button" : "checkbox"}
       aria-checked={hasChevron ? undefined : isActive}
       aria-label={label}
+      accessibilityHint={hint}
       onPress={onPress}
       hitSlop={TOUCH_PADDING}
       flexDirection="row"
@@ -32,6 +42,7 @@ export function Pill({ label, isActive = false, icon, hasChevron = false, onPres
       gap={5}
       minHeight={34}
       paddingHorizontal={12}
+      paddingVertical={4}
       borderRadius="$control"
       backgroundColor={isActive ? "$primary" : "$surface"}
     >

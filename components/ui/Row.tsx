@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useIsTextLarge } from "./useIsTextLarge";
 
 export const ROW_PADDING = 14;
 
@@ -15,6 +16,10 @@ export const ROW_LAYOUT = {
   paddingHorizontal: ROW_PADDING,
   paddingVertical: 10,
 } as const;
+
+// A value or a control that leaves the text less than this width moves under it.
+const MIN_TEXT_WIDTH = 96;
+const MIN_LARGE_TEXT_WIDTH = "72%";
 
 export interface RowProps {
   title: string;
@@ -33,32 +38,47 @@ export interface RowProps {
   onLongPress?: () => void;
 }
 
-export function Row(props: RowProps) {
-  const { title, subtitle, icon, leading, value, trailing, isDestructive, onPress, onLongPress } =
-    props;
-  const color = isDestructive ? "loss" : "text";
-  const hasChevron = onPress !== undefined && trailing === undefined && !isDestructive;
-  const content = (
-    <>
-      {icon && <Icon name={icon} color={color} />}
-      {leading}
-      <YStack flex={1}>
-        <Text bold={leading !== undefined} color={`$${color}`} numberOfLines={3}>
+function RowBody({ title, subtitle, leading, value, trailing, isDestructive, children }: RowProps) {
+  const isTextLarge = useIsTextLarge();
+  return (
+    <XStack flex={1} flexWrap="wrap" alignItems="center" columnGap={ROW_LAYOUT.gap} rowGap={6}>
+      <YStack
+        flexGrow={1}
+        flexShrink={1}
+        flexBasis={isTextLarge ? MIN_LARGE_TEXT_WIDTH : MIN_TEXT_WIDTH}
+      >
+        <Text
+          bold={leading !== undefined}
+          color={isDestructive ? "$loss" : "$text"}
+          numberOfLines={isTextLarge ? 5 : 3}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={isTextLarge ? 5 : 3}>
             {subtitle}
           </Text>
         ) : null}
-        {props.children}
+        {children}
       </YStack>
       {value ? (
-        <Text color="$textSecondary" numberOfLines={1} maxWidth="50%">
+        <Text color="$textSecondary" numberOfLines={2} maxWidth="100%">
           {value}
         </Text>
       ) : null}
       {trailing}
+    </XStack>
+  );
+}
+
+export function Row(props: RowProps) {
+  const { icon, leading, trailing, isDestructive, onPress, onLongPress } = props;
+  const hasChevron = onPress !== undefined && trailing === undefined && !isDestructive;
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={isDestructive ? "loss" : "text"} />}
+      {leading}
+      <RowBody {...props} />
       {hasChevron && <Icon name="chevron-forward" size={16} color="textSecondary" />}
     </>
   );

@@ -7,6 +7,8 @@ import { useTranslation } from "react-i18next";
 import { ICON_BUTTON_SIZE, IconButton } from "./IconButton";
 import { Text } from "./Text";
 
+import { MAX_TITLE_FONT_SCALE } from "@/constants/limits";
+
 export interface ScreenHeaderProps {
   title?: string;
   hasLargeTitle?: boolean;
@@ -21,7 +23,7 @@ export function ScreenHeader({ title, hasLargeTitle, actions, headerContent }: S
   const navigation = useNavigation();
   const titleStyle = hasLargeTitle
     ? ({ variant: "title" } as const)
-    : ({ variant: "heading", fontSize: 17, textAlign: "center" } as const);
+    : ({ variant: "heading", fontSize: 17, lineHeight: 21, textAlign: "center" } as const);
   return (
     <XStack
       alignItems="center"
@@ -37,7 +39,13 @@ export function ScreenHeader({ title, hasLargeTitle, actions, headerContent }: S
       <YStack flex={1}>
         {headerContent}
         {title && !headerContent ? (
-          <Text role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} {...titleStyle}>
+          <Text
+            role="heading"
+            aria-level={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            {...titleStyle}
+          >
             {title}
           </Text>
         ) : null}

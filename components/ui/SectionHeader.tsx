@@ -3,6 +3,7 @@ import { XStack } from "@tamagui/stacks";
 
 import { Text } from "./Text";
 import { TextLink } from "./TextLink";
+import { useIsTextLarge } from "./useIsTextLarge";
 
 interface SectionHeaderProps {
   title: string;
@@ -10,11 +11,13 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, action }: SectionHeaderProps) {
+  const isTextLarge = useIsTextLarge();
   return (
     <XStack
       alignItems="center"
       justifyContent="space-between"
-      gap={12}
+      flexWrap={isTextLarge ? "wrap" : "nowrap"}
+      columnGap={12}
       marginTop={2}
       marginBottom={-4}
     >

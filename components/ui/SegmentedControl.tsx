@@ -4,11 +4,13 @@ import { XStack } from "@tamagui/stacks";
 import type { Option } from "./OptionSheet";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useIsTextLarge } from "./useIsTextLarge";
 
 interface SegmentedControlProps<Value> {
   /** Read by screen readers. */
   label: string;
-  options: Option<Value>[];
+  /** Screen readers read `hint` after an abbreviated label. */
+  options: (Option<Value> & { hint?: string })[];
   value: Value | null;
   onChange: (value: Value) => void;
   size?: "regular" | "large";
@@ -22,10 +24,13 @@ export function SegmentedControl<Value>({
   size = "regular",
 }: SegmentedControlProps<Value>) {
   const isLarge = size === "large";
+  // Equal widths would break large words, so each segment takes the width of its label.
+  const isTextLarge = useIsTextLarge();
   return (
     <XStack
       role="radiogroup"
       aria-label={label}
+      flexWrap={isTextLarge ? "wrap" : "nowrap"}
       padding={2}
       borderRadius={isLarge ? "$control" : 10}
       backgroundColor="$field"
@@ -37,13 +42,17 @@ export function SegmentedControl<Value>({
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
+            accessibilityHint={option.hint}
             onPress={() => onChange(option.value)}
             hitSlop={{ top: 7, bottom: 7 }}
-            flex={1}
+            flexGrow={1}
+            flexShrink={1}
+            flexBasis={isTextLarge ? "auto" : 0}
             minHeight={isLarge ? 40 : 30}
             alignItems="center"
             justifyContent="center"
-            paddingHorizontal={4}
+            paddingHorizontal={isTextLarge ? 10 : 4}
+            paddingVertical={3}
             borderRadius={isLarge ? 10 : 8}
             backgroundColor={isSelected ? "$surface" : "transparent"}
           >

@@ -69,7 +69,7 @@ export function Sheet({
             <View {...panHandlers}>
               <SheetHandle />
               <XStack alignItems="center" gap={12} paddingHorizontal="$gutter">
-                <Text variant="heading" role="heading" flex={1} numberOfLines={2}>
+                <Text variant="heading" role="heading" flex={1} numberOfLines={3}>
                   {title}
                 </Text>
                 <IconButton

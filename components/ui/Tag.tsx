@@ -24,7 +24,7 @@ export function Tag({ label, tone = "neutral", icon }: TagProps) {
       backgroundColor={TONE_COLORS[tone]}
     >
       {icon && <Icon name={icon} size={12} />}
-      <Text variant="caption" numberOfLines={1} flexShrink={1}>
+      <Text variant="caption" numberOfLines={2} flexShrink={1}>
         {label}
       </Text>
     </XStack>

@@ -1,12 +1,14 @@
 // All text of the app: `variant` sets the size, `bold` the weight, `numeric` aligns digits.
 import { Text as BaseText, type TextProps as BaseTextProps } from "@tamagui/core";
 
-import { MAX_FONT_SCALE } from "@/constants/limits";
+import { MAX_FONT_SCALE, MAX_TITLE_FONT_SCALE } from "@/constants/limits";
+
+const TITLE_STYLE = { fontFamily: "$bold", maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE } as const;
 
 const VARIANTS = {
-  total: { fontFamily: "$bold", fontSize: 36, lineHeight: 44, letterSpacing: -1 },
-  title: { fontFamily: "$bold", fontSize: 28, lineHeight: 36, letterSpacing: -0.7 },
-  subtitle: { fontFamily: "$bold", fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },
+  total: { ...TITLE_STYLE, fontSize: 36, lineHeight: 44, letterSpacing: -1 },
+  title: { ...TITLE_STYLE, fontSize: 28, lineHeight: 36, letterSpacing: -0.7 },
+  subtitle: { ...TITLE_STYLE, fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },
   heading: { fontFamily: "$bold", fontSize: 19, lineHeight: 26, letterSpacing: -0.3 },
   body: { fontSize: 15, lineHeight: 21, letterSpacing: -0.1 },
   secondary: { fontSize: 13, lineHeight: 18, color: "$textSecondary" },

@@ -1,13 +1,14 @@
 // The message behind `showToast`. It is mounted once, at the root.
 import { XStack } from "@tamagui/stacks";
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useAnnouncement } from "./useAnnouncement";
 
 import { hideToast, useToastStore } from "@/stores/toast";
 import { PAGE_MARGIN, TRANSITION_DURATION_MS } from "@/tamagui.config";
@@ -23,10 +24,10 @@ const ICONS = {
 export function ToastHost() {
   const { toast } = useToastStore();
   const insets = useSafeAreaInsets();
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const needsAttention = toast.action !== undefined || toast.tone === "error";
     const timer = setTimeout(hideToast, needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS);
     return () => clearTimeout(timer);

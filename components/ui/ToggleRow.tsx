@@ -5,10 +5,13 @@ import { Icon } from "./Icon";
 import { ROW_LAYOUT } from "./Row";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useAnnouncement } from "./useAnnouncement";
 
 export interface ToggleRowProps {
   label: string;
   hint?: string;
+  /** Replaces the hint, in the error colour. */
+  error?: string;
   kind?: "switch" | "checkbox";
   disabled?: boolean;
   value: boolean;
@@ -48,16 +51,20 @@ function CheckMark({ isOn }: { isOn: boolean }) {
 export function ToggleRow({
   label,
   hint,
+  error,
   kind = "switch",
   disabled,
   value,
   onChange,
 }: ToggleRowProps) {
+  const note = error ?? hint;
+  useAnnouncement(error);
   return (
     <Touchable
       role={kind}
       aria-checked={value}
       aria-label={label}
+      accessibilityHint={note}
       disabled={disabled}
       onPress={() => onChange(!value)}
       flexDirection="row"
@@ -66,7 +73,11 @@ export function ToggleRow({
     >
       <YStack flex={1}>
         <Text>{label}</Text>
-        {hint ? <Text variant="secondary">{hint}</Text> : null}
+        {note ? (
+          <Text variant="secondary" color={error ? "$loss" : "$textSecondary"}>
+            {note}
+          </Text>
+        ) : null}
       </YStack>
       {kind === "switch" ? <SwitchMark isOn={value} /> : <CheckMark isOn={value} />}
     </Touchable>

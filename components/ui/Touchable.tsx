@@ -5,7 +5,14 @@ import { Pressable, type PressableProps, type ViewStyle } from "react-native";
 
 type ControlProps = Pick<
   PressableProps,
-  "role" | "aria-label" | "aria-checked" | "aria-selected" | "aria-busy" | "hitSlop" | "testID"
+  | "role"
+  | "aria-label"
+  | "aria-checked"
+  | "aria-selected"
+  | "aria-busy"
+  | "accessibilityHint"
+  | "hitSlop"
+  | "testID"
 >;
 
 export interface TouchableProps extends ControlProps, StackStyle {
@@ -23,6 +30,7 @@ export function Touchable({
   "aria-checked": isChecked,
   "aria-selected": isSelected,
   "aria-busy": isBusy,
+  accessibilityHint,
   hitSlop,
   testID,
   onPress,
@@ -39,6 +47,7 @@ export function Touchable({
       aria-checked={isChecked}
       aria-selected={isSelected}
       aria-busy={isBusy}
+      accessibilityHint={accessibilityHint}
       hitSlop={hitSlop}
       testID={testID}
       onPress={onPress && (() => onPress())}

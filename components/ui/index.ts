@@ -47,5 +47,7 @@ export { ToastHost } from "./ToastHost";
 export { ToggleRow } from "./ToggleRow";
 export { type Tone } from "./tones";
 export { Touchable } from "./Touchable";
+export { useAnnouncement } from "./useAnnouncement";
 export { useColors } from "./useColors";
 export { useDragToDismiss } from "./useDragToDismiss";
+export { useIsTextLarge } from "./useIsTextLarge";

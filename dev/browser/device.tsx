@@ -1,4 +1,5 @@
 // The browser stand-ins, as one device. The photo picker of Expo works there as it is.
+import { devOverrides } from "../overrides";
 import { camera, promptForPermission } from "./camera";
 import { files, sharing } from "./files";
 import { browser } from "./sessions";
@@ -34,6 +35,14 @@ export const browserDevice: Device = {
   sharing,
   browser,
   datePicker: { kind: "inline", Calendar: DateInput },
+  accessibility: {
+    getFontScale: () => devOverrides.fontScale ?? 1,
+    watchFontScale(listener) {
+      addEventListener("resize", listener);
+      return () => removeEventListener("resize", listener);
+    },
+    announceMessage: () => {},
+  },
   playHaptic: () => {},
   async openSettings() {
     await promptForPermission();

@@ -3,6 +3,7 @@ import * as Haptics from "expo-haptics";
 import { Linking } from "react-native";
 
 import type { Device } from "../types";
+import { accessibility } from "./accessibility";
 import { browser } from "./browser";
 import { camera } from "./camera";
 import { watchConnection } from "./connection";
@@ -26,6 +27,7 @@ export const nativeDevice: Device = {
   sharing,
   browser,
   datePicker,
+  accessibility,
   // A phone without a vibration motor rejects, and the feedback is optional.
   playHaptic: (kind) => void HAPTICS[kind]().catch(() => {}),
   openSettings: () => Linking.openSettings(),

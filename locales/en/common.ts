@@ -72,10 +72,17 @@ export const common: Translation<typeof french> = {
   },
   chart: {
     ranges: { month: "1M", halfYear: "6M", year: "1Y", all: "All" },
+    rangeNames: {
+      month: "One month",
+      halfYear: "Six months",
+      year: "One year",
+      all: "The whole history",
+    },
     period: "Period",
     lowest: "Low {{value}}",
     highest: "High {{value}}",
-    summary: "From {{startValue}} on {{startDate}} to {{endValue}} on {{endDate}}",
+    summary:
+      "From {{startValue}} on {{startDate}} to {{endValue}} on {{endDate}}. Low {{lowest}}, high {{highest}}.",
     empty: "The chart will fill in day by day.",
   },
   stars: {

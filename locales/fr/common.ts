@@ -69,10 +69,12 @@ export const common = {
   },
   chart: {
     ranges: { month: "1 M", halfYear: "6 M", year: "1 A", all: "Tout" },
+    rangeNames: { month: "Un mois", halfYear: "Six mois", year: "Un an", all: "Tout l’historique" },
     period: "Période",
     lowest: "Plus bas {{value}}",
     highest: "Plus haut {{value}}",
-    summary: "Évolution de {{startValue}} le {{startDate}} à {{endValue}} le {{endDate}}",
+    summary:
+      "Évolution de {{startValue}} le {{startDate}} à {{endValue}} le {{endDate}}. Plus bas {{lowest}}, plus haut {{highest}}.",
     empty: "La courbe se dessinera au fil des jours.",
   },
   stars: {

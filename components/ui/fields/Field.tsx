@@ -5,6 +5,9 @@ import type { Control, FieldPath, FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Text } from "../Text";
+import { useAnnouncement } from "../useAnnouncement";
+
+import { joinDetails } from "@/utils/text";
 
 interface LabelProps {
   label: string;
@@ -28,6 +31,7 @@ interface FieldProps extends LabelProps {
 export function Field({ label, hint, isOptional, error, children }: FieldProps) {
   const { t } = useTranslation();
   const note = error ?? hint;
+  useAnnouncement(error && joinDetails(label, error));
   return (
     <YStack gap={6}>
       <Text variant="secondary" color="$text">

@@ -38,6 +38,7 @@ export function MoneyField<Values extends FieldValues>({
       <Input
         ref={ref}
         aria-label={label}
+        accessibilityHint={fieldState.error?.message ?? hint}
         inputMode="decimal"
         maxLength={14}
         value={isTypedTextCurrent ? typedText : formattedText}

@@ -6,6 +6,7 @@ import { Icon, type IconName } from "../Icon";
 import { FIELD_LAYOUT } from "../Input";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
+
 import { joinDetails } from "@/utils/text";
 
 interface PickerButtonProps {
@@ -30,9 +31,10 @@ export function PickerButton({ label, valueText, icon, isInvalid, onPress }: Pic
       onPress={openPicker}
       flexDirection="row"
       borderColor={isInvalid ? "$loss" : "transparent"}
+      paddingVertical={6}
       {...FIELD_LAYOUT}
     >
-      <Text flex={1} fontSize={16} numberOfLines={1} color={valueText ? "$text" : "$textSecondary"}>
+      <Text flex={1} fontSize={16} numberOfLines={2} color={valueText ? "$text" : "$textSecondary"}>
         {valueText ?? t("common.form.choose")}
       </Text>
       <Icon name={icon} size={18} color="textSecondary" />

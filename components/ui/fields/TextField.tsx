@@ -37,6 +37,7 @@ export function TextField<Values extends FieldValues>({
       <Input
         ref={ref}
         aria-label={label}
+        accessibilityHint={fieldState.error?.message ?? hint}
         value={value ?? ""}
         onChangeText={onChange}
         onBlur={onBlur}

@@ -7,14 +7,13 @@ import type { FieldBinding } from "./Field";
 export function ToggleField<Values extends FieldValues>({
   control,
   name,
-  hint,
   ...rowProps
-}: FieldBinding<Values> & Omit<ToggleRowProps, "value" | "onChange">) {
+}: FieldBinding<Values> & Omit<ToggleRowProps, "value" | "onChange" | "error">) {
   const { field, fieldState } = useController({ control, name });
   return (
     <ToggleRow
       {...rowProps}
-      hint={fieldState.error?.message ?? hint}
+      error={fieldState.error?.message}
       value={field.value}
       onChange={field.onChange}
     />

@@ -78,6 +78,19 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test("a field's error is announced with the field's label", async () => {
+  const { device } = await renderForm();
+  fireEvent.changeText(screen.getByLabelText("Prix"), "");
+
+  fireEvent.press(screen.getByRole("button", { name: "Submit" }));
+
+  await waitFor(() =>
+    expect(device.accessibility.announceMessage).toHaveBeenCalledWith(
+      "Prix · Ce champ est requis.",
+    ),
+  );
+});
+
 test("a date picked just after midnight keeps its local day", async () => {
   const { device, submitForm } = await renderForm();
   fireEvent.press(screen.getByRole("button", { name: "Date" }));
