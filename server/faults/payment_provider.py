@@ -56,6 +56,12 @@ async def create_customer(body: dict):
     return await create_object("customers", body["customer_id"], body)
 
 
+@app.post("/customers/{customer_id}")
+async def update_customer(customer_id: str, body: dict):
+    ledger["customers"][customer_id] |= body
+    return ledger["customers"][customer_id]
+
+
 @app.post("/payments/{payment_id}/cancel")
 async def cancel_payment(payment_id: str):
     payment = ledger["payments"][payment_id]
@@ -84,7 +90,8 @@ async def get_ledger():
 
 @app.get("/{kind}/{object_id}")
 async def get_object(kind: str, object_id: str):
-    return ledger[kind].get(object_id) or JSONResponse({"code": "HE_02"}, 404)
+    error = {"code": "HE_02", "message": f"{kind[:-1].title()} does not exist in our records"}
+    return ledger[kind].get(object_id) or JSONResponse(error, 404)
 
 
 if __name__ == "__main__":

@@ -16,6 +16,7 @@ from vitrine.core.logs import configure_logging
 from vitrine.core.settings import DatabaseSettings, ServerSettings
 from vitrine.gateways import create_gateways
 from vitrine.moderation import cli as moderation
+from vitrine.orders import cli as orders
 from vitrine.scans import cli as scans
 from vitrine.scheduler import run_scheduler
 from vitrine.valuation import cli as valuation
@@ -28,6 +29,7 @@ app.add_typer(catalog.app, name="catalog")
 app.add_typer(scans.app, name="covers")
 app.add_typer(valuation.app, name="prices")
 app.add_typer(moderation.app, name="moderators")
+app.add_typer(orders.app, name="transfers")
 
 
 @app.command("serve")

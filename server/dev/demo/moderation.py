@@ -118,7 +118,7 @@ async def _suspend_seller(session: AsyncSession, settings: ServerSettings, now: 
     session.add(account)
     order = await add_demo_order(session, settings, INFLATED_SALE, now - INFLATED_SALE.age)
     order.amount *= 3
-    await advance_demo_order(session, order, INFLATED_SALE.status)
+    await advance_demo_order(session, settings, order, INFLATED_SALE.status)
     request = _build_request(seller_id, ReportCategory.REPRODUCTION, "La carte est une copie.")
     report = await file_report(session, settings, get_demo_user_id("hugo"), request, now)
     explanation = "Vous avez vendu des reproductions comme des originaux."

@@ -87,7 +87,7 @@ async def load_demo_orders(context: ServerContext) -> None:
             order = await add_demo_order(
                 session, context.settings, demo_order, now - demo_order.age
             )
-            await advance_demo_order(session, order, demo_order.status)
+            await advance_demo_order(session, context.settings, order, demo_order.status)
         await _settle_history(session, now)
 
 
@@ -145,7 +145,9 @@ async def _add_listing(session: AsyncSession, demo_order: DemoOrder, now: dateti
     return listing
 
 
-async def advance_demo_order(session: AsyncSession, order: Order, status: OrderStatus) -> None:
+async def advance_demo_order(
+    session: AsyncSession, settings: ServerSettings, order: Order, status: OrderStatus
+) -> None:
     """Replay the order's history through the real status changes, up to `status`."""
     if status == OrderStatus.PENDING_PAYMENT or order.buyer_id is None:
         return
@@ -175,7 +177,9 @@ async def advance_demo_order(session: AsyncSession, order: Order, status: OrderS
     if status == OrderStatus.REFUNDED:
         ruled_at = received_at + timedelta(days=4)
         moderator_id = get_demo_user_id(MODERATOR_NAME)
-        await disputes.resolve_dispute(session, moderator_id, order.id, REFUND_RULING, ruled_at)
+        await disputes.resolve_dispute(
+            session, settings, moderator_id, order.id, REFUND_RULING, ruled_at
+        )
 
 
 async def _settle_history(session: AsyncSession, now: datetime) -> None:

@@ -52,6 +52,10 @@ class Marketplace:
         statement = select(Notification.title_en).where(Notification.user_id == user_id)
         return list(await self.session.scalars(statement))
 
+    async def list_notification_bodies(self, user_id):
+        statement = select(Notification.body_en).where(Notification.user_id == user_id)
+        return list(await self.session.scalars(statement))
+
 
 class Trade:
     """A `request_*` method sends one request; a `reach_*` method goes there from the start."""

@@ -108,3 +108,21 @@ async def test_a_refund_after_completion_takes_back_the_sales_xp(trade, moderato
     (await trade.request_ruling(moderator_client, "refunded")).raise_for_status()
 
     assert (await trade.seller_client.get("/me")).json()["xp"] == 0
+
+
+async def test_a_chargeback_tells_the_seller_to_keep_an_unshipped_game(trade, marketplace):
+    await trade.reach_paid()
+
+    await trade.set_chargeback(ChargebackStatus.OPEN)
+
+    titles = await marketplace.list_notification_titles(trade.listing.seller_id)
+    assert "Do not ship this parcel" in titles
+
+
+async def test_a_chargeback_after_shipping_gives_no_shipping_instruction(trade, marketplace):
+    await trade.reach_shipped()
+
+    await trade.set_chargeback(ChargebackStatus.OPEN)
+
+    titles = await marketplace.list_notification_titles(trade.listing.seller_id)
+    assert sorted(titles) == ["Payment disputed", "Sold!"]

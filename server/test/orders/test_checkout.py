@@ -6,7 +6,10 @@ from test.builders import save_row
 from test.builders.orders import ADDRESS
 from test.fakes.clock import START_TIME
 from test.fakes.payment import build_failing_hook
+from vitrine.core.language import Language
+from vitrine.gateways.payment.interface import PaymentState
 from vitrine.models.accounts import User, UserBlock
+from vitrine.models.payments import PaymentStatus
 
 
 async def test_checkout_reserves_the_listing_and_returns_a_payment_page(trade):
@@ -199,3 +202,35 @@ class TestWithoutGateway:
         body = {"listingId": str(user.id), "address": ADDRESS, "expectedTotal": 3500}
 
         assert (await client.post("/orders", json=body)).json()["code"] == "marketplace_closed"
+
+
+async def test_the_payment_page_is_in_the_buyers_language(trade, session, provider):
+    trade.buyer.language = Language.EN
+    await session.commit()
+
+    await trade.request_checkout()
+
+    assert provider.requests[trade.payment_ref].language == "en"
+
+
+class TestAfterAbandonedAuthentication:
+    @pytest.fixture
+    async def abandoned_ref(self, trade, provider):
+        await trade.request_checkout()
+        state = PaymentState(PaymentStatus.PENDING, awaits_authentication=True)
+        provider.set_payment_state(trade.payment_ref, state)
+        return trade.payment_ref
+
+    async def test_paying_again_opens_a_new_page(self, trade, abandoned_ref):
+        order = (await trade.request_checkout()).json()
+
+        assert order["paymentUrl"] not in (None, f"/dev/payments/{abandoned_ref}")
+
+    async def test_the_replaced_payment_is_cancelled(
+        self, trade, marketplace, provider, abandoned_ref
+    ):
+        await trade.request_checkout()
+
+        await marketplace.run_jobs(minutes=1)
+
+        assert provider.payments[abandoned_ref].status == "cancelled"

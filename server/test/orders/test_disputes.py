@@ -1,3 +1,4 @@
+import pytest
 from sqlalchemy import select
 
 from test.builders.listings import create_listing
@@ -133,3 +134,17 @@ async def test_a_dispute_is_resolved_once(trade, moderator_client):
     response = await trade.request_ruling(moderator_client, "refunded", isGameReturned=True)
 
     assert response.json()["code"] == "dispute_not_open"
+
+
+@pytest.mark.parametrize("outcome", ["completed", "refunded"])
+async def test_a_ruling_tells_both_parties_how_to_contest_it(
+    trade, marketplace, moderator_client, settings, outcome
+):
+    settings.contact_email = "aide@example.com"
+    await trade.reach_disputed()
+
+    await trade.request_ruling(moderator_client, outcome, isGameReturned=True)
+
+    for user_id in (trade.buyer.id, trade.listing.seller_id):
+        bodies = await marketplace.list_notification_bodies(user_id)
+        assert "To contest this decision, write to aide@example.com." in "".join(bodies)

@@ -9,9 +9,11 @@ from uuid import uuid4
 import httpx2
 import pytest
 from jsonschema import Draft202012Validator
+from structlog.testing import capture_logs
 
 from dev.settings import DevSettings
 from test.builders.orders import IBAN
+from vitrine.core.language import Language
 from vitrine.gateways.payment import create_payment_gateway, hyperswitch_bodies
 from vitrine.gateways.payment.hyperswitch import SIGNATURE_HEADER, HyperswitchGateway
 from vitrine.gateways.payment.interface import (
@@ -35,13 +37,13 @@ SETTINGS = DevSettings(
 )
 REF = derive_gateway_key("pay", uuid4(), 1)
 KEY = derive_gateway_key("payout", uuid4(), REF, 0)
-REQUEST = PaymentRequest(REF, 3500, "Ico", "/payments/return", timedelta(minutes=15))
+REQUEST = PaymentRequest(REF, 3500, "Ico", Language.FR, "/payments/return", timedelta(minutes=15))
 ACCOUNT = BankAccount(uuid4(), "Léa Martin", IBAN)
 ANY_OBJECT = {
     "status": "succeeded",
     "amount": 3500,
     "currency": "EUR",
-    "customer_id": "cus_1",
+    "name": "Léa Martin",
     "payment_link": {"link": "https://hyperswitch.test/link"},
 }
 CALLS = {
@@ -72,8 +74,12 @@ def build_success(**fields):
     return httpx2.Response(200, json=ANY_OBJECT | fields)
 
 
-def build_error(status_code, code):
-    return httpx2.Response(status_code, json={"error": {"code": code}})
+def build_error(status_code, code, message=""):
+    return httpx2.Response(status_code, json={"error": {"code": code, "message": message}})
+
+
+def build_not_found(object_name):
+    return build_error(404, "HE_02", f"{object_name} does not exist in our records")
 
 
 def sign_webhook(subject):
@@ -135,6 +141,8 @@ async def test_a_transfer_query_follows_the_contract(contract, kind):
     ("statuses", "schema_names"),
     [
         (hyperswitch_bodies.PAYMENT_STATUSES, ["IntentStatus"]),
+        (hyperswitch_bodies.MANUAL_REVIEW_STATUSES, ["IntentStatus"]),
+        ([hyperswitch_bodies.AUTHENTICATION_STATUS], ["IntentStatus"]),
         (hyperswitch_bodies.CHARGEBACK_STATUSES, ["DisputeStatus"]),
         (hyperswitch_bodies.TRANSFER_RESULTS, ["RefundStatus", "PayoutStatus"]),
     ],
@@ -153,14 +161,14 @@ async def test_a_repeated_refund_returns_the_existing_one():
 
 
 async def test_a_rejected_refund_is_not_a_definitive_failure():
-    gateway, _ = create_gateway(build_error(400, "IR_16"), build_error(404, "HE_02"))
+    gateway, _ = create_gateway(build_error(400, "IR_16"), build_not_found("Refund"))
 
     with pytest.raises(PaymentGatewayError, match="IR_16"):
         await gateway.refund_payment(KEY, REF, 3500)
 
 
 async def test_a_transfer_that_hyperswitch_never_received_is_none():
-    gateway, _ = create_gateway(build_error(404, "HE_02"))
+    gateway, _ = create_gateway(build_not_found("Payout"))
 
     assert await gateway.get_transfer(TransferKind.PAYOUT, KEY) is None
 
@@ -170,6 +178,7 @@ async def test_a_transfer_that_hyperswitch_never_received_is_none():
     [
         httpx2.ReadTimeout("timed out"),
         build_error(500, "HE_00"),
+        build_not_found("Merchant connector account"),
         httpx2.Response(404, text="<h1>Not Found</h1>"),
         httpx2.Response(200, json={}),
     ],
@@ -179,6 +188,45 @@ async def test_any_other_answer_leaves_the_outcome_unknown(response):
 
     with pytest.raises(PaymentGatewayError):
         await gateway.get_transfer(TransferKind.PAYOUT, KEY)
+
+
+async def test_an_ineligible_payout_is_not_a_definitive_failure():
+    gateway, _ = create_gateway(build_success(status="ineligible"))
+
+    assert await gateway.get_transfer(TransferKind.PAYOUT, KEY) == "pending"
+
+
+async def test_the_payment_page_is_requested_in_the_buyers_language():
+    gateway, requests = create_gateway(build_success())
+
+    await gateway.create_payment(REQUEST)
+
+    assert requests[0].headers["accept-language"] == "fr"
+
+
+async def test_a_new_account_holder_renames_the_customer():
+    gateway, requests = create_gateway(
+        build_error(400, "IR_12"), build_success(name="Léa Marchand"), build_success()
+    )
+
+    await gateway.register_payout_account(ACCOUNT)
+
+    assert json.loads(requests[2].content) == {"name": "Léa Martin"}
+
+
+async def test_a_payment_reports_that_it_awaits_authentication():
+    gateway, _ = create_gateway(build_success(status="requires_customer_action"))
+
+    assert (await gateway.get_payment(REF)).awaits_authentication
+
+
+async def test_a_conflicted_payment_is_logged_for_the_operator():
+    gateway, _ = create_gateway(build_success(status="conflicted"))
+
+    with capture_logs() as logs:
+        await gateway.get_payment(REF)
+
+    assert [log["event"] for log in logs] == ["payment_needs_review"]
 
 
 async def test_a_payment_reports_the_amount_received():

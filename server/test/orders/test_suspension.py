@@ -17,11 +17,17 @@ def suspend_seller(trade, session, clock):
 
 
 @pytest.fixture
-def rule_on_payout(trade, session, clock):
+def rule_on_payout(trade, session, settings, clock):
     async def apply_ruling(release):
         moderator = await create_moderator(session)
         await suspension.rule_on_held_payout(
-            session, moderator.id, trade.order_id, clock.get_now(), release=release, explanation="-"
+            session,
+            settings,
+            moderator.id,
+            trade.order_id,
+            clock.get_now(),
+            release=release,
+            explanation="-",
         )
         await session.commit()
 

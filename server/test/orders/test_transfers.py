@@ -2,7 +2,8 @@ import pytest
 
 from test.builders.orders import IBAN
 from test.fakes.payment import build_failing_hook
-from vitrine.gateways.payment.interface import TransferResult
+from vitrine.gateways.payment.interface import PaymentState, TransferResult
+from vitrine.models.payments import PaymentStatus
 
 
 class ProcessKilled(BaseException):
@@ -82,7 +83,7 @@ async def test_the_seller_is_told_once_that_the_bank_refuses_a_payout(trade, mar
     await marketplace.run_jobs(days=1)
 
     titles = await marketplace.list_notification_titles(trade.listing.seller_id)
-    assert titles.count("Payout refused") == 1
+    assert titles.count("Payout failed") == 1
 
 
 async def test_a_pending_refund_is_not_sent_again(trade, marketplace, provider):
@@ -115,3 +116,12 @@ async def test_a_payout_that_the_bank_sends_back_is_sent_again(trade, marketplac
     await marketplace.run_jobs(minutes=15)
 
     assert provider.list_sent_amounts("payout") == [3422]
+
+
+async def test_a_capture_that_the_provider_voided_is_not_paid_out(trade, marketplace, provider):
+    await trade.reach_completed()
+    provider.set_payment_state(trade.payment_ref, PaymentState(PaymentStatus.CANCELLED))
+
+    await marketplace.run_jobs()
+
+    assert provider.transfers == {}

@@ -18,16 +18,21 @@ def require_payment_gateway(context: ServerContext) -> PaymentGateway:
     return context.gateways.payment
 
 
-async def sync_payment(context: ServerContext, session: AsyncSession, payment_ref: str) -> None:
+async def sync_payment(
+    context: ServerContext, session: AsyncSession, payment_ref: str
+) -> PaymentState | None:
+    """Return the gateway's answer. A payment that it never received is recorded as cancelled."""
     gateway = require_payment_gateway(context)
     await session.commit()
-    state = await gateway.get_payment(payment_ref) or PaymentState(PaymentStatus.CANCELLED)
+    reported_state = await gateway.get_payment(payment_ref)
+    state = reported_state or PaymentState(PaymentStatus.CANCELLED)
 
     order, payment = await lock_payment(session, payment_ref)
     await record_payment_state(session, order, payment, state, context.gateways.clock.get_now())
     await session.commit()
     if is_payment_obsolete(order, payment):
         await gateway.cancel_payment(payment_ref)
+    return reported_state
 
 
 async def sync_due_payment(context: ServerContext, session: AsyncSession, payment_ref: str) -> None:

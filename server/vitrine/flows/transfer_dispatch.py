@@ -6,7 +6,7 @@ from vitrine.context import ServerContext
 from vitrine.flows.payment_sync import require_payment_gateway, sync_payment
 from vitrine.gateways.payment.interface import TransferResult
 from vitrine.models.orders import PayoutAccount
-from vitrine.models.payments import TransferKind, TransferStatus
+from vitrine.models.payments import PaymentStatus, TransferKind, TransferStatus
 from vitrine.orders.lifecycle import publish_order_change
 from vitrine.orders.locks import lock_payment, lock_transfer
 from vitrine.orders.payout_accounts import decrypt_bank_account
@@ -28,7 +28,10 @@ async def dispatch_transfer(
         if result is not None:
             return
     # A chargeback whose webhook is late must stop the transfer too.
-    await sync_payment(context, session, payment_ref)
+    state = await sync_payment(context, session, payment_ref)
+    if state and state.status != PaymentStatus.SUCCEEDED:
+        # The provider has voided the capture or is reviewing it, so there is no money to send.
+        return
     await _send_transfer(context, session, payment_ref)
 
 

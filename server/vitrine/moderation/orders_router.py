@@ -42,10 +42,21 @@ async def list_held_payouts(
 
 @router.post("/payouts/{order_id}/decision", status_code=204)
 async def decide_held_payout(
-    order_id: UUID, body: PayoutDecisionRequest, moderator: Moderator, session: Session, now: Now
+    order_id: UUID,
+    body: PayoutDecisionRequest,
+    moderator: Moderator,
+    context: Context,
+    session: Session,
+    now: Now,
 ) -> None:
     order = await suspension.rule_on_held_payout(
-        session, moderator.id, order_id, now, release=body.is_released, explanation=body.explanation
+        session,
+        context.settings,
+        moderator.id,
+        order_id,
+        now,
+        release=body.is_released,
+        explanation=body.explanation,
     )
     action = DecisionAction.RELEASE_PAYOUT if body.is_released else DecisionAction.REFUND_PAYOUT
     await record_order_decision(session, moderator.id, action, order, body.explanation, now)

@@ -6,9 +6,11 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vitrine.accounts.service import get_contact_email
 from vitrine.core.errors import ConflictError, InvalidInputError
 from vitrine.core.pagination import PageRequest, fetch_page
 from vitrine.core.schemas import CursorPage
+from vitrine.core.settings import ServerSettings
 from vitrine.media.service import require_owned_media
 from vitrine.models.orders import Dispute, DisputeOutcome, DisputeReason, Order, OrderStatus
 from vitrine.orders import lifecycle, notices
@@ -56,10 +58,12 @@ async def open_chargeback_dispute(session: AsyncSession, order: Order, now: date
     """Put the case before the moderators. An order that has ended keeps its status."""
     if await _find_open_dispute(session, order.id) is None:
         session.add(Dispute(order_id=order.id, reason=DisputeReason.CHARGEBACK, created_at=now))
+    is_unshipped = order.status == OrderStatus.PAID
     if order.status in (OrderStatus.PAID, OrderStatus.SHIPPED):
         await lifecycle.set_order_status(session, order, OrderStatus.DISPUTED, now)
-    party_ids = [order.buyer_id, order.seller_id]
-    await send_order_notice(session, order, party_ids, notices.CHARGEBACK_OPENED, now)
+    seller_notice = notices.SHIPPING_STOPPED if is_unshipped else notices.CHARGEBACK_OPENED
+    await send_order_notice(session, order, [order.seller_id], seller_notice, now)
+    await send_order_notice(session, order, [order.buyer_id], notices.CHARGEBACK_OPENED, now)
 
 
 async def list_open_disputes(
@@ -79,6 +83,7 @@ async def list_open_disputes(
 
 async def resolve_dispute(
     session: AsyncSession,
+    settings: ServerSettings,
     moderator_id: UUID,
     order_id: UUID,
     request: ResolveDisputeRequest,
@@ -97,10 +102,28 @@ async def resolve_dispute(
     dispute.resolved_at = now
     await _apply_ruling(session, order, dispute, request, now)
     await lifecycle.publish_order_change(session, order)
-    party_ids = [order.buyer_id, order.seller_id]
-    notice = RULING_NOTICES[request.outcome]
-    await send_order_notice(session, order, party_ids, notice, now, explanation=request.explanation)
+    await send_ruling_notice(session, settings, order, request.outcome, request.explanation, now)
     return order
+
+
+async def send_ruling_notice(
+    session: AsyncSession,
+    settings: ServerSettings,
+    order: Order,
+    outcome: DisputeOutcome,
+    explanation: str,
+    now: datetime,
+) -> None:
+    """Tell both parties what was decided, why, and how to contest it."""
+    await send_order_notice(
+        session,
+        order,
+        [order.buyer_id, order.seller_id],
+        RULING_NOTICES[outcome],
+        now,
+        explanation=explanation,
+        contact=get_contact_email(settings),
+    )
 
 
 def _require_valid_ruling(case: DisputeCaseResponse, request: ResolveDisputeRequest) -> None:

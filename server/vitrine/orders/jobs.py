@@ -17,11 +17,13 @@ from vitrine.gateways.payment.interface import PaymentGatewayError
 from vitrine.models.orders import Order, PayoutAccount, PayoutStatus
 from vitrine.models.payments import Payment, Transfer, WebhookEvent
 from vitrine.orders.deadlines import apply_deadline, send_reminder
+from vitrine.orders.transfer_recovery import list_waiting_transfers
 
 logger = structlog.get_logger()
 
 KeyT = TypeVar("KeyT")
 
+OVERDUE_TRANSFER_AGE = timedelta(days=7)
 WEBHOOK_EVENT_RETENTION = timedelta(days=30)
 
 
@@ -77,6 +79,15 @@ async def dispatch_due_transfers(context: ServerContext) -> None:
         await process_each_row(context, statement, partial(dispatch_transfer, context))
 
 
+async def log_overdue_transfers(context: ServerContext) -> None:
+    now = context.gateways.clock.get_now()
+    async with context.sessions() as session:
+        transfers = await list_waiting_transfers(session)
+    for transfer in transfers:
+        if now - transfer.created_at >= OVERDUE_TRANSFER_AGE:
+            logger.error("transfer_overdue", payment_ref=transfer.payment_ref, kind=transfer.kind)
+
+
 async def delete_old_webhook_events(context: ServerContext) -> None:
     oldest_kept_at = context.gateways.clock.get_now() - WEBHOOK_EVENT_RETENTION
     async with context.sessions.begin() as session:
@@ -91,5 +102,6 @@ JOBS = [
         "register_payout_accounts", timedelta(minutes=1), register_pending_payout_accounts
     ),
     ScheduledJob("dispatch_due_transfers", timedelta(seconds=5), dispatch_due_transfers),
+    ScheduledJob("log_overdue_transfers", timedelta(days=1), log_overdue_transfers),
     ScheduledJob("delete_old_webhook_events", timedelta(days=1), delete_old_webhook_events),
 ]

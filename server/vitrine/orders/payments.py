@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.core.language import localize_euros
@@ -20,16 +20,19 @@ from vitrine.orders.rules import can_payment_change, compute_payment_check_delay
 from vitrine.orders.transfers import expedite_transfers, queue_transfer
 
 
-async def open_payment(session: AsyncSession, order: Order, now: datetime) -> Payment:
-    """Return the attempt in progress on a locked order, or start the next one."""
-    previous = (
-        await session.get(Payment, order.payment_ref, populate_existing=True)
-        if order.payment_ref
-        else None
+async def find_pending_payment(session: AsyncSession, order: Order) -> Payment | None:
+    """Return the latest attempt of a locked order, if it is still in progress."""
+    return await session.scalar(
+        select(Payment)
+        .where(Payment.ref == order.payment_ref, Payment.status == PaymentStatus.PENDING)
+        .execution_options(populate_existing=True)
     )
-    if previous and previous.status == PaymentStatus.PENDING:
-        return previous
-    payment = build_payment(order, previous.attempt_number + 1 if previous else 1, now)
+
+
+async def open_payment(session: AsyncSession, order: Order, now: datetime) -> Payment:
+    """Start the next attempt on a locked order. The previous one is cancelled at its next check."""
+    attempt_counts = await session.execute(select(func.count()).where(Payment.order_id == order.id))
+    payment = build_payment(order, attempt_counts.scalar_one() + 1, now)
     payment.next_check_at = now + compute_payment_check_delay(payment, now)
     order.payment_ref = payment.ref
     session.add(payment)

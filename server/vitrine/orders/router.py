@@ -18,7 +18,7 @@ from vitrine.orders.schemas import (
     ResolveDisputeRequest,
     UpdateOrderRequest,
 )
-from vitrine.web.dependencies import Now, Paging, Session
+from vitrine.web.dependencies import Context, Now, Paging, Session
 
 DECISION_ACTIONS = {
     DisputeOutcome.COMPLETED: DecisionAction.COMPLETE_ORDER,
@@ -68,9 +68,14 @@ async def claim_order_copy(
 
 @router.post("/orders/{order_id}/dispute/resolution")
 async def resolve_order_dispute(
-    order_id: UUID, request: ResolveDisputeRequest, moderator: Moderator, session: Session, now: Now
+    order_id: UUID,
+    request: ResolveDisputeRequest,
+    moderator: Moderator,
+    context: Context,
+    session: Session,
+    now: Now,
 ) -> OrderResponse:
-    order = await resolve_dispute(session, moderator.id, order_id, request, now)
+    order = await resolve_dispute(session, context.settings, moderator.id, order_id, request, now)
     action = DECISION_ACTIONS[request.outcome]
     await record_order_decision(session, moderator.id, action, order, request.explanation, now)
     return await service.get_order(session, moderator, order_id, now)

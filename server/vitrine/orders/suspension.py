@@ -9,9 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vitrine.core.errors import ConflictError
 from vitrine.core.pagination import PageRequest, fetch_page
 from vitrine.core.schemas import CursorPage
-from vitrine.models.orders import CancellationReason, Order, OrderStatus
+from vitrine.core.settings import ServerSettings
+from vitrine.models.orders import CancellationReason, DisputeOutcome, Order, OrderStatus
 from vitrine.models.payments import Transfer, TransferKind, TransferStatus
 from vitrine.orders import lifecycle, notices
+from vitrine.orders.disputes import send_ruling_notice
 from vitrine.orders.locks import lock_order, lock_transfer
 from vitrine.orders.notices import send_order_notice
 from vitrine.orders.responses import build_order_responses
@@ -73,6 +75,7 @@ async def list_held_payouts(
 
 async def rule_on_held_payout(
     session: AsyncSession,
+    settings: ServerSettings,
     moderator_id: UUID,
     order_id: UUID,
     now: datetime,
@@ -89,9 +92,13 @@ async def rule_on_held_payout(
     transfer.approved_at = now
     start_attempt(transfer, now)
     if release:
-        recipient_ids, notice = [order.seller_id], notices.PAYOUT_RELEASED
+        await send_order_notice(
+            session, order, [order.seller_id], notices.PAYOUT_RELEASED, now, explanation=explanation
+        )
+        await lifecycle.publish_order_change(session, order)
     else:
         await lifecycle.refund_completed_order(session, order, now)
-        recipient_ids, notice = [order.buyer_id, order.seller_id], notices.RULED_FOR_BUYER
-    await send_order_notice(session, order, recipient_ids, notice, now, explanation=explanation)
+        await send_ruling_notice(
+            session, settings, order, DisputeOutcome.REFUNDED, explanation, now
+        )
     return order

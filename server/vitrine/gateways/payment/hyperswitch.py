@@ -7,11 +7,13 @@ from http import HTTPStatus
 from typing import Any, TypeVar
 
 import httpx2
+import structlog
 from pydantic import BaseModel, ValidationError
 
 from vitrine.core.errors import InvalidInputError
 from vitrine.core.settings import ServerSettings
 from vitrine.gateways.payment.hyperswitch_bodies import (
+    MANUAL_REVIEW_STATUSES,
     CustomerBody,
     ErrorBody,
     PaymentBody,
@@ -31,11 +33,19 @@ from vitrine.gateways.payment.interface import (
 )
 from vitrine.models.payments import TransferKind
 
+logger = structlog.get_logger()
+
 BodyT = TypeVar("BodyT", bound=BaseModel)
 
 TIMEOUT_SECONDS = 10
 SIGNATURE_HEADER = "x-webhook-signature-512"
-NOT_FOUND_CODE = "HE_02"
+# A missing connector or profile has the same status and code, and proves nothing about the object.
+NOT_FOUND_MESSAGES = {
+    "payments": "Payment does not exist",
+    "refunds": "Refund does not exist",
+    "payouts": "Payout does not exist",
+    "customers": "Customer does not exist",
+}
 TRANSFER_PATHS = {TransferKind.REFUND: "/refunds", TransferKind.PAYOUT: "/payouts"}
 
 
@@ -67,11 +77,17 @@ class HyperswitchGateway:
             "return_url": self._settings.public_url + request.return_path,
             **self._profile_fields,
         }
-        existing_path = f"/payments/{request.payment_ref}"
-        return (await self._create_once("/payments", payload, existing_path, PaymentLinkBody)).link
+        # The page is in the language of this request, not in that of the buyer's browser.
+        headers = {"accept-language": request.language.value}
+        payment = await self._create_once(
+            "/payments", payload, f"/payments/{request.payment_ref}", PaymentLinkBody, headers
+        )
+        return payment.link
 
     async def get_payment(self, payment_ref: str) -> PaymentState | None:
         payment = await self._find_object(f"/payments/{payment_ref}?force_sync=true", PaymentBody)
+        if payment and payment.status in MANUAL_REVIEW_STATUSES:
+            logger.error("payment_needs_review", payment_ref=payment_ref, status=payment.status)
         return payment.get_state() if payment else None
 
     async def cancel_payment(self, payment_ref: str) -> None:
@@ -87,10 +103,16 @@ class HyperswitchGateway:
         return refund.get_result()
 
     async def register_payout_account(self, account: BankAccount) -> bool:
-        """Create the customer that payouts need. The IBAN travels with each payout."""
+        """Create or rename the customer that payouts need. The IBAN travels with each payout."""
         customer_id = _get_customer_id(account)
         payload = {"customer_id": customer_id, "name": account.holder_name}
-        await self._create_once("/customers", payload, f"/customers/{customer_id}", CustomerBody)
+        customer_path = f"/customers/{customer_id}"
+        customer = await self._create_once("/customers", payload, customer_path, CustomerBody)
+        if customer.name != account.holder_name:
+            response = await self._send_request(
+                "POST", customer_path, {"name": account.holder_name}
+            )
+            _parse_success(response, CustomerBody)
         return True
 
     async def send_payout(self, key: str, account: BankAccount, amount: int) -> TransferResult:
@@ -136,10 +158,15 @@ class HyperswitchGateway:
             ) from error
 
     async def _create_once(
-        self, path: str, payload: dict[str, Any], existing_path: str, body_type: type[BodyT]
+        self,
+        path: str,
+        payload: dict[str, Any],
+        existing_path: str,
+        body_type: type[BodyT],
+        headers: dict[str, str] | None = None,
     ) -> BodyT:
         """Hyperswitch answers 400 to a repeated id; the object that has the id is then fetched."""
-        response = await self._send_request("POST", path, payload)
+        response = await self._send_request("POST", path, payload, headers)
         if response.status_code == HTTPStatus.BAD_REQUEST and (
             existing := await self._find_object(existing_path, body_type)
         ):
@@ -148,21 +175,23 @@ class HyperswitchGateway:
 
     async def _find_object(self, path: str, body_type: type[BodyT]) -> BodyT | None:
         response = await self._send_request("GET", path)
-        # A proxy's 404 has no code, and proves nothing about the object.
-        if (
-            response.status_code == HTTPStatus.NOT_FOUND
-            and _parse_body(response, ErrorBody).code == NOT_FOUND_CODE
-        ):
-            return None
+        if response.status_code == HTTPStatus.NOT_FOUND:
+            collection_name = path.split("/")[1]
+            if NOT_FOUND_MESSAGES[collection_name] in _parse_body(response, ErrorBody).message:
+                return None
         return _parse_success(response, body_type)
 
     async def _send_request(
-        self, method: str, path: str, payload: dict[str, Any] | None = None
+        self,
+        method: str,
+        path: str,
+        payload: dict[str, Any] | None = None,
+        headers: dict[str, str] | None = None,
     ) -> httpx2.Response:
         try:
             # The client's own timeout applies to each read, not to the whole call.
             async with asyncio.timeout(TIMEOUT_SECONDS):
-                return await self._client.request(method, path, json=payload)
+                return await self._client.request(method, path, json=payload, headers=headers)
         except (httpx2.HTTPError, TimeoutError) as error:
             raise PaymentGatewayError(f"{method} {path} raised {type(error).__name__}") from error
 

@@ -14,6 +14,9 @@ PAYMENT_STATUSES = {
     "cancelled_post_capture": PaymentStatus.CANCELLED,
     "expired": PaymentStatus.CANCELLED,
 }
+AUTHENTICATION_STATUS = "requires_customer_action"
+# Money may have been captured, and only the operator can resolve these in Hyperswitch.
+MANUAL_REVIEW_STATUSES = ("conflicted", "review", "requires_merchant_action")
 CHARGEBACK_STATUSES = {
     "dispute_won": ChargebackStatus.WON,
     "dispute_cancelled": ChargebackStatus.WON,
@@ -21,6 +24,7 @@ CHARGEBACK_STATUSES = {
     "dispute_accepted": ChargebackStatus.LOST,
     "dispute_expired": ChargebackStatus.LOST,
 }
+# `ineligible` is not final: some connectors report it for a payout whose outcome they do not know.
 TRANSFER_RESULTS = {
     "succeeded": TransferResult.SUCCEEDED,
     "success": TransferResult.SUCCEEDED,
@@ -28,7 +32,6 @@ TRANSFER_RESULTS = {
     "cancelled": TransferResult.FAILED,
     "expired": TransferResult.FAILED,
     "reversed": TransferResult.FAILED,
-    "ineligible": TransferResult.FAILED,
     "not_permitted": TransferResult.FAILED,
 }
 CHARGEBACK_PRECEDENCE = (ChargebackStatus.LOST, ChargebackStatus.OPEN, ChargebackStatus.WON)
@@ -37,10 +40,13 @@ CHARGEBACK_PRECEDENCE = (ChargebackStatus.LOST, ChargebackStatus.OPEN, Chargebac
 class ErrorBody(BaseModel):
     # The contract has `code` at the top level; the server's source nests it under `error`.
     code: str = Field(validation_alias=AliasChoices("code", AliasPath("error", "code")))
+    message: str = Field(
+        "", validation_alias=AliasChoices("message", AliasPath("error", "message"))
+    )
 
 
 class CustomerBody(BaseModel):
-    customer_id: str
+    name: str | None = None
 
 
 class PaymentLinkBody(BaseModel):
@@ -72,6 +78,7 @@ class PaymentBody(BaseModel):
             chargeback_status=min(
                 chargeback_statuses, key=CHARGEBACK_PRECEDENCE.index, default=None
             ),
+            awaits_authentication=self.status == AUTHENTICATION_STATUS,
         )
 
 

@@ -8,6 +8,7 @@ from typing import Protocol
 from uuid import UUID
 
 from vitrine.core.errors import UnauthorizedError, UnavailableError
+from vitrine.core.language import Language
 from vitrine.models.payments import ChargebackStatus, PaymentStatus, TransferKind
 
 CURRENCY = "EUR"
@@ -30,6 +31,7 @@ class PaymentRequest:
     payment_ref: str
     amount: int
     description: str
+    language: Language
     return_path: str
     expires_in: timedelta
 
@@ -40,6 +42,8 @@ class PaymentState:
     captured_amount: int = 0
     currency: str = CURRENCY
     chargeback_status: ChargebackStatus | None = None
+    # A card was submitted and awaits 3-D Secure. The page accepts no other card meanwhile.
+    awaits_authentication: bool = False
 
 
 @dataclass(frozen=True)
