@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { getChangeRatio } from "./list/copyFilters";
 
 import { ConditionTag } from "@/components/ConditionTag";
+import { DuplicateTag } from "@/components/DuplicateTag";
 import { GameRow } from "@/components/GameRow";
 import { Tag } from "@/components/ui";
 import { ValueLabel } from "@/components/ValueLabel";
@@ -24,10 +25,6 @@ export function StatusTag({ copy }: { copy: OwnedCopy }) {
   if (copy.queuedAdd?.failure) return <Tag label={t("collection.tags.failed")} tone="red" />;
   if (copy.queuedAdd) return <Tag label={t("collection.tags.pending")} icon="time-outline" />;
   return copy.listed ? <Tag label={t("collection.tags.listed")} tone="blue" /> : null;
-}
-
-export function DuplicateTag({ count = 1 }: { count?: number }) {
-  return count > 1 ? <Tag label={`×${count}`} tone="orange" /> : null;
 }
 
 export function CopyRow({ copy, duplicateCount, ...pressProps }: CopyItemProps) {

@@ -2,8 +2,9 @@
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
-import { type CopyItemProps, DuplicateTag, StatusTag } from "../CopyRow";
+import { type CopyItemProps, StatusTag } from "../CopyRow";
 
+import { DuplicateTag } from "@/components/DuplicateTag";
 import { GameCover } from "@/components/GameCover";
 import { Text, Touchable, XStack, YStack } from "@/components/ui";
 import { useFormat } from "@/locales/useFormat";

@@ -1,5 +1,6 @@
-import { type CopyFilters, createDuplicateCounter, filterCopies, NO_FILTERS } from "./copyFilters";
+import { type CopyFilters, filterCopies, NO_FILTERS } from "./copyFilters";
 
+import { createDuplicateCounter } from "@/sync/duplicates";
 import { buildCopy } from "@/test/builders/copy";
 import { buildGame } from "@/test/builders/game";
 

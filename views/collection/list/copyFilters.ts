@@ -1,4 +1,5 @@
 // The filters and totals of the collection list.
+import type { CountDuplicates } from "@/sync/duplicates";
 import { createGameMatcher } from "@/sync/gameSearch";
 import type { OwnedCopy } from "@/sync/types";
 import { foldText } from "@/utils/text";
@@ -26,16 +27,6 @@ export const NO_FILTERS: CopyFilters = {
 
 export function hasActiveFilter(filters: CopyFilters): boolean {
   return Object.values(filters).some(Boolean);
-}
-
-export type CountDuplicates = (copy: OwnedCopy) => number;
-
-/** Returns a function that gives how many of `copies` share a copy's game and region. */
-export function createDuplicateCounter(copies: OwnedCopy[]): CountDuplicates {
-  const getKey = (copy: OwnedCopy) => `${copy.gameId} ${copy.region}`;
-  const counts = new Map<string, number>();
-  for (const key of copies.map(getKey)) counts.set(key, (counts.get(key) ?? 0) + 1);
-  return (copy) => counts.get(getKey(copy)) ?? 0;
 }
 
 function hasCompletion({ hasBox, hasManual, hasMedia }: OwnedCopy, completion: Completion) {

@@ -3,10 +3,11 @@ import { useDeferredValue, useMemo, useState } from "react";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-import { createDuplicateCounter, filterCopies, NO_FILTERS } from "./copyFilters";
+import { filterCopies, NO_FILTERS } from "./copyFilters";
 import { type CopySort, createCopySorter } from "./copySorts";
 
 import { deviceStorage, toStringStorage } from "@/stores/storage";
+import { createDuplicateCounter } from "@/sync/duplicates";
 import type { OwnedCopy } from "@/sync/types";
 
 interface ListPreferences {
