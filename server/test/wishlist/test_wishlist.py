@@ -104,6 +104,17 @@ async def test_new_listing_notifies_when_it_meets_the_criteria(
     assert len(await list_notifications(client)) == expected_count
 
 
+@pytest.mark.parametrize("missing_part", ["has_box", "has_manual"])
+async def test_wish_for_a_complete_game_ignores_a_listing_with_a_missing_part(
+    session, client, user, game, missing_part
+):
+    await create_wish(session, user, game, condition=Condition.CIB)
+
+    await notify_matches(session, await create_listing(session, game=game, **{missing_part: False}))
+
+    assert await list_notifications(client) == []
+
+
 async def test_edited_listing_does_not_notify_twice(session, client, user, game):
     await create_wish(session, user, game)
     listing = await create_listing(session, game=game)

@@ -17,6 +17,7 @@ from vitrine.models.catalog import Game
 from vitrine.models.collection import Copy
 from vitrine.models.listings import Listing
 from vitrine.models.notifications import NotificationCategory, NotificationTargetType
+from vitrine.models.valuation import Condition
 from vitrine.models.wishlist import WishlistItem
 from vitrine.notifications.service import Notice, notify_users
 from vitrine.progress.offers import build_is_offered_to
@@ -26,16 +27,24 @@ from vitrine.wishlist.schemas import WishCriteria, WishlistItemResponse
 
 MAX_WISHLIST_SIZE = 500
 
-MATCH_TITLE = LocalizedText(fr="Une de vos envies est en vente", en="A game you want is for sale")
+MATCH_TITLE = LocalizedText(
+    fr="Un jeu de vos envies est en vente", en="A game on your wishlist is for sale"
+)
 MATCH_BODY = LocalizedText(
-    fr="{title} est proposé à {price}, hors livraison.",
-    en="{title} is listed at {price}, before shipping.",
+    fr="« {title} » est proposé à {price}, hors livraison.",
+    en="“{title}” is listed at {price}, before shipping.",
+)
+
+# A listing that lacks its box or its manual does not match a wish for a complete or new game.
+_HAS_WISHED_CONDITION = and_(
+    Listing.condition == WishlistItem.condition,
+    or_(Listing.condition == Condition.LOOSE, Listing.has_box & Listing.has_manual),
 )
 
 LISTING_MATCHES_WISH = and_(
     Listing.game_id == WishlistItem.game_id,
     or_(WishlistItem.max_price.is_(None), Listing.price <= WishlistItem.max_price),
-    or_(WishlistItem.condition.is_(None), Listing.condition == WishlistItem.condition),
+    or_(WishlistItem.condition.is_(None), _HAS_WISHED_CONDITION),
     build_is_offered_to(WishlistItem.user_id),
 )
 
