@@ -113,6 +113,15 @@ async def test_search_ignores_case_and_accents(session, client):
     assert [game_set["name"] for game_set in results] == ["Pokémon"]
 
 
+async def test_search_finds_a_full_set_by_its_console_alias(session, client):
+    await create_console_games(session)
+    await build_sets(session)
+
+    results = await list_sets(client, "not_started", q="SNES")
+
+    assert [game_set["name"] for game_set in results] == ["Super Nintendo"]
+
+
 async def test_rebuild_counts_copies_that_already_exist(session, client, user):
     await own_games(session, user, await create_console_games(session))
 
@@ -165,6 +174,29 @@ async def test_missing_game_shows_its_cheapest_active_listing(session, client, u
 
     assert game_set["forSaleCount"] == 1
     assert item["offer"] == {"gameId": str(games[1].id), "lowestPrice": 2500, "listingCount": 2}
+
+
+async def test_listing_of_any_language_variant_puts_its_slot_for_sale(session, client):
+    games = await create_console_games(session)
+    await create_game(session, "Jeu 0", work_id=games[0].work_id, is_sold_in_france=True)
+    await build_sets(session)
+    await create_listing(session, game=games[0])
+
+    game_set = await get_only_set(client, "not_started")
+    [item] = (await list_games(client, game_set, show="for_sale"))["items"]
+
+    assert (item["game"]["title"], item["offer"]["gameId"]) == ("Jeu 0", str(games[0].id))
+
+
+async def test_series_card_counts_only_missing_games_as_for_sale(session, client, user):
+    games = await create_series(session)
+    await own_games(session, user, games[:1])
+    await create_listing(session, game=games[0])
+    await create_listing(session, game=games[1])
+
+    [card] = await list_sets(client)
+
+    assert card["forSaleCount"] == 1
 
 
 async def test_series_card_previews_owned_games_then_missing_ones(session, client, user):

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, select
 from vitrine.accounts.blocks import has_blocked
 from vitrine.models.listings import LISTING_IS_ACTIVE, Listing
 from vitrine.models.progress import SetMember
-from vitrine.progress.ownership import IS_SLOT_VARIANT, Variant, build_has_rows
+from vitrine.progress.ownership import IS_SLOT_VARIANT, Variant
 
 
 def build_is_offered_to(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
@@ -29,7 +29,3 @@ def select_slot_listings(user_id: UUID) -> Select[UUID, int]:
         .where(IS_SLOT_VARIANT, build_is_offered_to(user_id))
         .correlate(SetMember)
     )
-
-
-def build_slot_is_for_sale(user_id: UUID) -> ColumnElement[bool]:
-    return build_has_rows(select_slot_listings(user_id))

@@ -1,7 +1,6 @@
 """What counts as owned, and the stored count of owned games per user and set."""
 
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, delete, exists, func, literal, select, tuple_
@@ -21,9 +20,9 @@ Variant = aliased(SetMember, name="variant")
 IS_SLOT_VARIANT = and_(Variant.set_id == SetMember.set_id, Variant.work_id == SetMember.work_id)
 
 
-def build_has_rows(statement: Select[*tuple[Any, ...]]) -> ColumnElement[bool]:
+def build_has_rows(statement: Select[UUID]) -> ColumnElement[bool]:
     """Like EXISTS, but always run per row: PostgreSQL may answer EXISTS by hashing every set."""
-    return statement.with_only_columns(func.count()).scalar_subquery() > 0
+    return statement.limit(1).scalar_subquery().is_not(None)
 
 
 def build_slot_is_owned(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:

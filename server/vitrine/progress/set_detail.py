@@ -14,7 +14,7 @@ from vitrine.models.catalog import Game
 from vitrine.models.listings import Listing
 from vitrine.models.progress import GameSet, SetKind, SetMember
 from vitrine.models.valuation import PriceEstimate
-from vitrine.progress.offers import build_slot_is_for_sale, select_slot_listings
+from vitrine.progress.offers import select_slot_listings
 from vitrine.progress.ownership import build_slot_is_owned
 from vitrine.progress.schemas import (
     CompletionCost,
@@ -25,6 +25,7 @@ from vitrine.progress.schemas import (
     SetResponse,
 )
 from vitrine.progress.sets import select_sets
+from vitrine.progress.slots import select_slots
 
 UNKNOWN_RELEASE_YEAR = 9999
 
@@ -37,17 +38,17 @@ SORT_YEAR = case(
 
 async def get_set_detail(session: AsyncSession, user_id: UUID, set_id: UUID) -> SetDetailResponse:
     game_set = await _get_set(session, user_id, set_id)
+    slots = select_slots(user_id, [set_id])
     result = await session.execute(
         select(
-            func.count().filter(build_slot_is_for_sale(user_id)),
+            func.count().filter(slots.c.is_for_sale),
             func.sum(PriceEstimate.loose),
             func.count().filter(PriceEstimate.loose.is_(None)),
             func.sum(PriceEstimate.cib),
             func.count().filter(PriceEstimate.cib.is_(None)),
         )
-        .select_from(SetMember)
-        .outerjoin(PriceEstimate, PriceEstimate.game_id == SetMember.game_id)
-        .where(SetMember.set_id == set_id, SetMember.is_primary, ~build_slot_is_owned(user_id))
+        .outerjoin_from(slots, PriceEstimate, PriceEstimate.game_id == slots.c.game_id)
+        .where(~slots.c.is_owned)
     )
     for_sale_count, loose_sum, loose_unpriced_count, cib_sum, cib_unpriced_count = result.one()
     return SetDetailResponse(
@@ -67,11 +68,13 @@ async def list_set_games(
 ) -> CursorPage[SetGameResponse]:
     await _get_set(session, user_id, set_id)
     is_owned = build_slot_is_owned(user_id)
+    slots = select_slots(user_id, [set_id])
+    for_sale_ids = select(slots.c.game_id).where(slots.c.is_for_sale, ~slots.c.is_owned)
     conditions = {
         SetGameFilter.ALL: true(),
         SetGameFilter.OWNED: is_owned,
         SetGameFilter.MISSING: ~is_owned,
-        SetGameFilter.FOR_SALE: ~is_owned & build_slot_is_for_sale(user_id),
+        SetGameFilter.FOR_SALE: SetMember.game_id.in_(for_sale_ids),
     }
     statement = (
         select(SetMember.game_id, is_owned.label("is_owned"))

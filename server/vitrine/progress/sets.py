@@ -7,19 +7,19 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, and_, func, or_, select
+from sqlalchemy import ColumnElement, Row, Select, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vitrine.catalog.consoles import find_console_slug
 from vitrine.catalog.service import get_games
 from vitrine.catalog.text import build_title_key
 from vitrine.core.pagination import PageRequest, fetch_page
 from vitrine.core.schemas import CursorPage
 from vitrine.models.catalog import Game, Region
 from vitrine.models.progress import GameSet, SetKind, SetMember, SetProgress
-from vitrine.progress.offers import build_slot_is_for_sale
-from vitrine.progress.ownership import build_slot_is_owned
 from vitrine.progress.rules import COMPLETE_PERCENTAGE
 from vitrine.progress.schemas import SetCardResponse, SetGameResponse, SetResponse, SetStatus
+from vitrine.progress.slots import select_slots
 
 FEATURED_SET_COUNT = 5
 # A complete set stays on the overview this long, then makes room for those in progress.
@@ -64,8 +64,7 @@ async def search_sets(
     """Started sets come nearest to completion first, the others most popular first."""
     statement = select_sets(user_id).where(STATUS_CONDITIONS[search.status])
     if search.text:
-        name_key = build_title_key(search.text)
-        statement = statement.where(GameSet.name_key.contains(name_key, autoescape=True))
+        statement = statement.where(_build_matches_text(search.text))
     if search.kind is not None:
         statement = statement.where(GameSet.kind == search.kind)
     if search.region is not None:
@@ -74,6 +73,13 @@ async def search_sets(
     sort_columns = COMPLETION_ORDER if is_started else (GameSet.popularity, GameSet.id)
     rows, next_cursor = await fetch_page(session, statement, sort_columns, page)
     return CursorPage(items=await _build_cards(session, user_id, rows), next_cursor=next_cursor)
+
+
+def _build_matches_text(text: str) -> ColumnElement[bool]:
+    """Match part of a set's name, or a console's alias such as "n64"."""
+    matches_name = GameSet.name_key.contains(build_title_key(text), autoescape=True)
+    console_id = find_console_slug(text)
+    return or_(matches_name, GameSet.console_id == console_id) if console_id else matches_name
 
 
 async def list_featured_sets(
@@ -136,21 +142,16 @@ async def _build_cards(
 async def _get_slots(
     session: AsyncSession, user_id: UUID, set_ids: list[UUID]
 ) -> dict[UUID, list[AnyRow]]:
+    slots = select_slots(user_id, set_ids)
     rows = await session.execute(
-        select(
-            SetMember.set_id,
-            SetMember.game_id,
-            build_slot_is_owned(user_id).label("is_owned"),
-            build_slot_is_for_sale(user_id).label("is_for_sale"),
-        )
-        .join(Game, Game.id == SetMember.game_id)
-        .where(SetMember.set_id.in_(set_ids), SetMember.is_primary)
+        select(slots)
+        .join(Game, Game.id == slots.c.game_id)
         .order_by(Game.release_year, Game.title, Game.id)
     )
-    slots: dict[UUID, list[AnyRow]] = defaultdict(list)
+    slots_by_set: dict[UUID, list[AnyRow]] = defaultdict(list)
     for row in rows:
-        slots[row.set_id].append(row)
-    return slots
+        slots_by_set[row.set_id].append(row)
+    return slots_by_set
 
 
 def _choose_preview(slots: list[AnyRow]) -> list[AnyRow]:
