@@ -2,7 +2,7 @@
 import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
 
-import { useOpenMail } from "./useOpenMail";
+import { useOpenMail } from "@/hooks/accounts/useOpenMail";
 
 import type { Schemas } from "@/api/types";
 import { ShelfIllustration } from "@/components/ShelfIllustration";

@@ -1,7 +1,7 @@
 // What needs the user's attention: a suspension, or an address that is not verified.
 import { useTranslation } from "react-i18next";
 
-import { useOpenMail } from "./useOpenMail";
+import { useOpenMail } from "@/hooks/accounts/useOpenMail";
 
 import { Notice } from "@/components/ui";
 import { useAbout } from "@/hooks/accounts/useAccountSettings";
