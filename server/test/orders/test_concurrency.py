@@ -2,38 +2,25 @@
 
 import asyncio
 from collections import Counter
+from functools import partial
 
 import pytest
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select
 
+from test.contention import run_behind_lock
 from vitrine.models.orders import Order
 from vitrine.models.payments import ChargebackStatus
 from vitrine.orders.jobs import apply_order_deadlines, dispatch_due_transfers
 from vitrine.orders.locks import lock_order
-
-WAITING_CONNECTION_COUNT = text(
-    "SELECT count(*) FROM pg_stat_activity "
-    "WHERE datname = current_database() AND cardinality(pg_blocking_pids(pid)) > 0"
-)
 
 
 @pytest.fixture
 def run_contending(context):
     """Queue the operations, in order, behind a lock on the order; then release them together."""
 
-    async def count_waiting_connections():
-        async with context.sessions() as session:
-            return await session.scalar(WAITING_CONNECTION_COUNT)
-
     async def run_operations(trade, *operations):
-        tasks = []
-        async with context.sessions.begin() as session, asyncio.timeout(30):
-            await lock_order(session, trade.order_id)
-            for operation in operations:
-                tasks.append(asyncio.create_task(operation))
-                while await count_waiting_connections() < len(tasks):
-                    pass
-        return await asyncio.gather(*tasks)
+        acquire_lock = partial(lock_order, order_id=trade.order_id)
+        return await run_behind_lock(context, acquire_lock, *operations)
 
     return run_operations
 

@@ -17,7 +17,11 @@ from vitrine.models.catalog import Game, GameStatus
 from vitrine.models.collection import Copy
 from vitrine.models.orders import Order
 from vitrine.moderation.reports import delete_listing_reports
-from vitrine.orders.account_closure import anonymize_user_orders, list_unfinished_order_ids
+from vitrine.orders.account_closure import (
+    anonymize_user_orders,
+    list_unfinished_order_ids,
+    lock_user_trades,
+)
 
 
 async def list_blocking_orders(session: AsyncSession, user_id: UUID) -> list[BlockingOrder]:
@@ -36,13 +40,11 @@ async def list_blocking_orders(session: AsyncSession, user_id: UUID) -> list[Blo
 
 
 async def delete_account(session: AsyncSession, user_id: UUID, now: datetime) -> None:
-    # Listings are locked before the user, as checkout does. Once both locks are held no order can
-    # be created, so the check stays true. A refusal rolls the withdrawals back.
-    await withdraw_seller_listings(session, user_id, now)
-    await session.execute(select(User.id).where(User.id == user_id).with_for_update())
+    await _lock_account(session, user_id)
     if order_ids := await list_unfinished_order_ids(session, user_id):
         raise ConflictError("unfinished_orders", f"{len(order_ids)} orders are unfinished")
 
+    await withdraw_seller_listings(session, user_id, now)
     await erase_explanations(session, user_id)
     await delete_listing_reports(session, user_id, now)
     await anonymize_user_orders(session, user_id)
@@ -57,3 +59,14 @@ async def delete_account(session: AsyncSession, user_id: UUID, now: datetime) ->
         )
     )
     await session.execute(delete(User).where(User.id == user_id))
+
+
+async def _lock_account(session: AsyncSession, user_id: UUID) -> None:
+    """Once these locks are held, no order of `user_id` can be created or changed."""
+    user_row = select(User.id).where(User.id == user_id)
+    # Checkout and suspension lock the user before a listing.
+    await session.execute(user_row.with_for_update(key_share=True))
+    await lock_user_trades(session, user_id)
+    # FOR UPDATE blocks every insert that references the user. It comes last, because a
+    # transaction that holds an order's lock inserts such rows: ratings and notifications.
+    await session.execute(user_row.with_for_update())

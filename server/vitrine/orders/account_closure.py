@@ -3,10 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select, update
+from sqlalchemy import ColumnElement, CompoundSelect, exists, or_, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.core.settings import ServerSettings
+from vitrine.models.listings import Listing
 from vitrine.models.orders import UNFINISHED_ORDER_STATUSES, Dispute, Order, PayoutAccount, Rating
 from vitrine.models.payments import UNFINISHED_TRANSFER_STATUSES, Transfer
 from vitrine.orders.iban import decrypt_iban
@@ -17,14 +18,24 @@ from vitrine.orders.schemas import OrdersExport
 EXPORT_BATCH_SIZE = 1000
 
 
+async def lock_user_trades(session: AsyncSession, user_id: UUID) -> None:
+    """Lock the listings and orders of `user_id`, in the lock order of `lock_order`.
+
+    This also blocks a late payment, which would reopen a cancelled order.
+    """
+    listing_ids: CompoundSelect[UUID | None] = union(
+        select(Listing.id).where(Listing.seller_id == user_id),
+        select(Order.listing_id).where(Order.buyer_id == user_id),
+    )
+    for statement in (
+        select(Listing.id).where(Listing.id.in_(listing_ids)).order_by(Listing.id),
+        select(Order.id).where(_is_party(user_id)).order_by(Order.id),
+    ):
+        await session.execute(statement.with_for_update(key_share=True))
+
+
 async def list_unfinished_order_ids(session: AsyncSession, user_id: UUID) -> list[UUID]:
     """Return the orders of `user_id` that are open or await a refund, payout or ruling."""
-    # Holds back a late payment, which would reopen a cancelled order after this check.
-    await session.execute(
-        select(Order.id)
-        .where(Order.buyer_id == user_id, Order.paid_at.is_(None))
-        .with_for_update(key_share=True)
-    )
     is_unfinished = or_(
         Order.status.in_(UNFINISHED_ORDER_STATUSES),
         exists().where(
