@@ -27,7 +27,7 @@ from vitrine.orders import router as orders
 from vitrine.progress import router as progress
 from vitrine.scans import router as scans
 from vitrine.valuation import router as valuation
-from vitrine.web import health
+from vitrine.web import health, icon
 from vitrine.web.body_limit import BodyLimitMiddleware
 from vitrine.web.cache_control import NoStoreMiddleware
 from vitrine.web.error_handlers import add_error_handlers
@@ -36,6 +36,7 @@ from vitrine.wishlist import router as wishlist
 
 ROUTERS: list[APIRouter] = [
     health.router,
+    icon.router,
     accounts.router,
     catalog.router,
     collection.router,

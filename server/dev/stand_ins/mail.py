@@ -21,11 +21,17 @@ class SentMail(ApiModel):
     recipient: str
     subject: str
     text: str
+    html: str
 
 
 def get_body(message: EmailMessage, subtype: str = "plain") -> str:
     part = message.get_body((subtype,))
     return str(part.get_content()) if part else ""
+
+
+def _build_frame_document(message: EmailMessage) -> str:
+    """Links open outside the frame, because the server's pages refuse to be framed."""
+    return escape(get_body(message, "html").replace("<head>", '<head><base target="_top" />'))
 
 
 def create_inbox_router(inbox: MailInbox) -> APIRouter:
@@ -35,7 +41,8 @@ def create_inbox_router(inbox: MailInbox) -> APIRouter:
     async def show_inbox() -> HTMLResponse:
         sections = [
             f"<p>{escape(message['Date'])} → {escape(message['To'])}</p>"
-            f'<div style="background: #f2f2f2; padding: 16px">{get_body(message, "html")}</div>'
+            f'<iframe loading="lazy" width="100%" height="520" '
+            f'srcdoc="{_build_frame_document(message)}"></iframe>'
             for message in reversed(inbox.messages)
         ]
         return HTMLResponse("".join(sections) or "No mail has been sent yet.")
@@ -44,7 +51,12 @@ def create_inbox_router(inbox: MailInbox) -> APIRouter:
     async def list_sent_mail(recipient: str) -> ItemList[SentMail]:
         return ItemList(
             items=[
-                SentMail(recipient=recipient, subject=message["Subject"], text=get_body(message))
+                SentMail(
+                    recipient=recipient,
+                    subject=message["Subject"],
+                    text=get_body(message),
+                    html=get_body(message, "html"),
+                )
                 for message in reversed(inbox.messages)
                 if message["To"] == recipient
             ]

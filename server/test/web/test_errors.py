@@ -6,6 +6,7 @@ from structlog.testing import capture_logs
 
 OVERSIZED_JSON = b'"' + b"a" * 1024 * 1024 + b'"'
 JSON_HEADERS = {"content-type": "application/json"}
+BROWSER_HEADERS = {"accept": "text/html,application/xhtml+xml,*/*;q=0.8"}
 
 
 async def test_unknown_route_answers_in_the_error_format(anonymous_client):
@@ -49,3 +50,16 @@ async def test_request_log_holds_the_route_and_not_the_query(client):
 
     assert logs[-1]["route"] == "/games"
     assert "private search" not in str(logs)
+
+
+async def test_browser_gets_a_page_for_a_truncated_link(anonymous_client):
+    response = await anonymous_client.get("/shared/listings/0b9f", headers=BROWSER_HEADERS)
+
+    assert "Page introuvable" in response.text
+
+
+async def test_browser_gets_a_page_during_a_database_outage(anonymous_client):
+    with patch.object(AsyncSession, "connection", side_effect=OperationalError("", {}, OSError())):
+        response = await anonymous_client.get("/reset-password", headers=BROWSER_HEADERS)
+
+    assert "Vitrine ne répond pas" in response.text

@@ -20,14 +20,16 @@ EMAIL_CHANGED_BODY = LocalizedText(
     fr="Votre compte Vitrine utilise désormais l’adresse {email}.\n\n"
     "Ce n’était pas vous ? Écrivez sans attendre à {contact}.",
     en="Your Vitrine account now uses the address {email}.\n\n"
-    "Wasn’t it you? Write to {contact} right away.",
+    "Not you? Write to {contact} right away.",
 )
 
 RESET_SUBJECT = LocalizedText(fr="Réinitialisez votre mot de passe", en="Reset your password")
 RESET_BODY = LocalizedText(
-    fr="Ce lien est valable une heure et ne sert qu’une fois.\n\n"
+    fr="Choisissez un nouveau mot de passe pour votre compte Vitrine. "
+    "Ce lien est valable une heure et ne sert qu’une fois.\n\n"
     "Vous n’avez rien demandé ? Ignorez ce message : votre mot de passe ne change pas.",
-    en="This link is valid for one hour and works once.\n\n"
+    en="Choose a new password for your Vitrine account. "
+    "This link is valid for one hour and works once.\n\n"
     "Didn’t ask for it? Ignore this message: your password stays the same.",
 )
 RESET_ACTION = LocalizedText(fr="Choisir un mot de passe", en="Choose a password")
@@ -38,6 +40,6 @@ PASSWORD_CHANGED_SUBJECT = LocalizedText(
 PASSWORD_CHANGED_BODY = LocalizedText(
     fr="Vos autres appareils ont été déconnectés.\n\nCe n’était pas vous ? Touchez "
     "« Mot de passe oublié ? » dans Vitrine pour reprendre la main sur votre compte.",
-    en="Your other devices were signed out.\n\nWasn’t it you? Tap “Forgot your password?” "
+    en="Your other devices were signed out.\n\nNot you? Tap “Forgot your password?” "
     "in Vitrine to get your account back.",
 )

@@ -1,11 +1,7 @@
-{% extends "page.html" %}
-{% block content %}
-{% if language == "fr" %}
-<h1>La suite est dans l’application</h1>
-<p class="secondary">Ouvrez ce lien sur le téléphone où Vitrine est installée.</p>
-{% else %}
-<h1>Continue in the app</h1>
-<p class="secondary">Open this link on the phone where Vitrine is installed.</p>
-{% endif %}
-<a class="button" href="{{ app_scheme }}://{{ app_path }}">{{ "Ouvrir Vitrine" if language == "fr" else "Open Vitrine" }}</a>
+{% extends "message.html" %}
+{% set icon = "phone" %}
+{% block heading %}{% if language == "fr" %}La suite est dans l’application{% else %}Continue in the app{% endif %}{% endblock %}
+{% block message %}
+{% if language == "fr" %}Ouvrez ce lien sur le téléphone où Vitrine est installée.
+{% else %}Open this link on the phone where Vitrine is installed.{% endif %}
 {% endblock %}

@@ -1,10 +1,7 @@
-{% extends "accounts/outcome.html" %}
-{% block outcome %}
-{% if language == "fr" %}
-<h1>Ce lien n’est plus valable</h1>
-<p class="secondary">Il a expiré ou a déjà servi. Demandez-en un nouveau depuis l’application.</p>
-{% else %}
-<h1>This link is no longer valid</h1>
-<p class="secondary">It has expired or was already used. Ask for a new one in the app.</p>
-{% endif %}
+{% extends "message.html" %}
+{% set icon = "clock" %}
+{% block heading %}{% if language == "fr" %}Ce lien n’est plus valable{% else %}This link is no longer valid{% endif %}{% endblock %}
+{% block message %}
+{% if language == "fr" %}Il a expiré ou a déjà servi. Demandez-en un nouveau depuis l’application.
+{% else %}It has expired or was already used. Ask for a new one in the app.{% endif %}
 {% endblock %}

@@ -1,10 +1,7 @@
-{% extends "accounts/outcome.html" %}
-{% block outcome %}
-{% if language == "fr" %}
-<h1>Mot de passe modifié</h1>
-<p class="secondary">Tous vos appareils ont été déconnectés. Connectez-vous avec votre nouveau mot de passe.</p>
-{% else %}
-<h1>Password changed</h1>
-<p class="secondary">All your devices were signed out. Sign in with your new password.</p>
-{% endif %}
+{% extends "message.html" %}
+{% set icon = "check" %}
+{% block heading %}{% if language == "fr" %}Mot de passe modifié{% else %}Password changed{% endif %}{% endblock %}
+{% block message %}
+{% if language == "fr" %}Tous vos appareils ont été déconnectés. Connectez-vous avec votre nouveau mot de passe.
+{% else %}All your devices were signed out. Sign in with your new password.{% endif %}
 {% endblock %}

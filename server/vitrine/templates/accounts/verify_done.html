@@ -1,10 +1,7 @@
-{% extends "accounts/outcome.html" %}
-{% block outcome %}
-{% if language == "fr" %}
-<h1>Adresse confirmée</h1>
-<p class="secondary">Merci&nbsp;! Vous pouvez retourner dans l’application.</p>
-{% else %}
-<h1>Address confirmed</h1>
-<p class="secondary">Thank you! You can go back to the app.</p>
-{% endif %}
+{% extends "message.html" %}
+{% set icon = "check" %}
+{% block heading %}{% if language == "fr" %}Adresse confirmée{% else %}Address confirmed{% endif %}{% endblock %}
+{% block message %}
+{% if language == "fr" %}Merci&nbsp;! Vous pouvez retourner dans l’application.
+{% else %}Thank you! You can go back to the app.{% endif %}
 {% endblock %}
