@@ -120,7 +120,7 @@ async def test_counter_counts_games_and_barcodes(
     assert (counts["games"], counts["barcodes"]) == (1, 1)
 
 
-async def test_approved_photo_stays_the_cover_after_its_author_leaves(
+async def test_approved_photo_stays_the_cover_after_its_author_is_deleted(
     moderator_client, photo_offer, client, context
 ):
     await post_photo_decision(moderator_client, photo_offer, APPROVAL)

@@ -53,6 +53,14 @@ async def test_profile_gives_the_reason_of_the_suspension(trade, suspend_seller)
     assert (await trade.seller_client.get("/me")).json()["suspensionReason"] == EXPLANATION
 
 
+async def test_suspension_notice_does_not_link_to_the_reported_listing(trade, suspend_seller):
+    await suspend_seller()
+
+    [notification] = await list_items(trade.seller_client, "/notifications")
+
+    assert (notification["title"], notification["targetType"]) == ("Compte suspendu", None)
+
+
 @pytest.mark.parametrize("path", ["/copies", "/orders", "/me/export"])
 async def test_suspended_user_keeps_access_to_their_own_data(trade, suspend_seller, path):
     await suspend_seller()

@@ -1,5 +1,6 @@
 """The queue of games that users created, and rulings on games, barcodes and box photos."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -18,8 +19,28 @@ from vitrine.models.catalog import BarcodeClaim, Game, GameStatus
 from vitrine.models.moderation import Decision, DecisionAction
 from vitrine.models.scans import BoxPhotoOffer
 from vitrine.moderation.decision_log import announce_decision, require_impartial
-from vitrine.moderation.schemas import ContributionDecisionRequest, PendingGame
+from vitrine.moderation.schemas import PendingGame
 from vitrine.scans.offers import approve_box_photo_offer, reject_box_photo_offer
+
+
+@dataclass(frozen=True)
+class ContributionRuling:
+    moderator_id: UUID
+    is_approved: bool
+    explanation: str
+    created_at: datetime
+
+    def build_decision(
+        self, action: DecisionAction, contributor_id: UUID | None, game_id: UUID
+    ) -> Decision:
+        return Decision(
+            action=action,
+            explanation=self.explanation,
+            moderator_id=self.moderator_id,
+            subject_id=contributor_id,
+            game_id=game_id,
+            created_at=self.created_at,
+        )
 
 
 def is_game_pending_for(moderator_id: UUID) -> ColumnElement[bool]:
@@ -54,77 +75,51 @@ async def list_pending_games(
 
 
 async def decide_game(
-    session: AsyncSession,
-    settings: ServerSettings,
-    moderator_id: UUID,
-    game_id: UUID,
-    request: ContributionDecisionRequest,
-    now: datetime,
+    session: AsyncSession, settings: ServerSettings, game_id: UUID, ruling: ContributionRuling
 ) -> None:
-    game = await (approve_game if request.is_approved else reject_game)(session, game_id, now)
-    require_impartial(moderator_id, game.creator_id)
-    decision = Decision(
-        action=DecisionAction.APPROVE_GAME if request.is_approved else DecisionAction.REJECT_GAME,
-        explanation=request.explanation,
-        moderator_id=moderator_id,
-        subject_id=game.creator_id,
-        game_id=game.id,
-        created_at=now,
-    )
-    await announce_decision(session, settings, decision)
+    creator_id = await session.scalar(select(Game.creator_id).filter_by(id=game_id))
+    require_impartial(ruling.moderator_id, creator_id)
+    if ruling.is_approved:
+        action = DecisionAction.APPROVE_GAME
+        await approve_game(session, game_id, ruling.created_at)
+    else:
+        action = DecisionAction.REJECT_GAME
+        await reject_game(session, game_id, ruling.created_at)
+    await announce_decision(session, settings, ruling.build_decision(action, creator_id, game_id))
 
 
 async def decide_barcode(
     session: AsyncSession,
     settings: ServerSettings,
-    moderator_id: UUID,
     game_id: UUID,
     gtin: str,
-    request: ContributionDecisionRequest,
-    now: datetime,
+    ruling: ContributionRuling,
 ) -> None:
     statement = select(BarcodeClaim.user_id).filter_by(game_id=game_id, gtin=gtin)
     claimant_ids = (await session.scalars(statement)).all()
-    require_impartial(moderator_id, *claimant_ids)
-    if request.is_approved:
+    require_impartial(ruling.moderator_id, *claimant_ids)
+    if ruling.is_approved:
         action = DecisionAction.APPROVE_BARCODE
         await confirm_barcode(session, game_id, gtin)
     else:
         action = DecisionAction.REJECT_BARCODE
         await reject_barcode(session, game_id, gtin)
     for claimant_id in claimant_ids:
-        decision = Decision(
-            action=action,
-            explanation=request.explanation,
-            moderator_id=moderator_id,
-            subject_id=claimant_id,
-            game_id=game_id,
-            gtin=gtin,
-            created_at=now,
-        )
+        decision = ruling.build_decision(action, claimant_id, game_id)
+        decision.gtin = gtin
         await announce_decision(session, settings, decision)
 
 
 async def decide_photo(
-    context: ServerContext,
-    session: AsyncSession,
-    moderator_id: UUID,
-    offer_id: UUID,
-    request: ContributionDecisionRequest,
-    now: datetime,
+    context: ServerContext, session: AsyncSession, offer_id: UUID, ruling: ContributionRuling
 ) -> None:
     author_id = await session.scalar(select(BoxPhotoOffer.user_id).filter_by(id=offer_id))
-    require_impartial(moderator_id, author_id)
-    if request.is_approved:
-        offer = await approve_box_photo_offer(context, session, offer_id, now)
+    require_impartial(ruling.moderator_id, author_id)
+    if ruling.is_approved:
+        action = DecisionAction.APPROVE_PHOTO
+        offer = await approve_box_photo_offer(context, session, offer_id, ruling.created_at)
     else:
+        action = DecisionAction.REJECT_PHOTO
         offer = await reject_box_photo_offer(session, offer_id)
-    decision = Decision(
-        action=DecisionAction.APPROVE_PHOTO if request.is_approved else DecisionAction.REJECT_PHOTO,
-        explanation=request.explanation,
-        moderator_id=moderator_id,
-        subject_id=offer.user_id,
-        game_id=offer.game_id,
-        created_at=now,
-    )
+    decision = ruling.build_decision(action, author_id, offer.game_id)
     await announce_decision(session, context.settings, decision)

@@ -49,18 +49,19 @@ DECISION_TEXTS = {
         is_contestable=True,
     ),
     DecisionAction.UNHIDE_LISTING: _define_text(
-        fr=("Annonce rétablie", "La modération ne masque plus votre annonce « {game} »."),
+        fr=("Annonce rétablie", "Votre annonce « {game} » n’est plus masquée."),
         en=("Listing restored", "Your listing “{game}” is no longer hidden."),
     ),
     DecisionAction.SUSPEND_USER: _define_text(
         fr=(
             "Compte suspendu",
-            "Vous ne pouvez plus acheter ni vendre, et vos annonces sont retirées. "
+            "Vous ne pouvez plus acheter, vendre ni envoyer de messages. "
+            "Vos annonces sont retirées. "
             "Votre collection, vos commandes et vos exports restent accessibles.",
         ),
         en=(
             "Account suspended",
-            "You can no longer buy or sell, and your listings are withdrawn. "
+            "You can no longer buy, sell or send messages. Your listings are withdrawn. "
             "Your collection, orders and exports remain available.",
         ),
         is_contestable=True,
@@ -74,12 +75,12 @@ DECISION_TEXTS = {
     ),
     DecisionAction.EXCLUDE_SALE: _define_text(
         fr=("Vente écartée de la cote", "Votre vente de « {game} » ne compte plus dans sa cote."),
-        en=("Sale left out", "Your sale of “{game}” no longer counts toward its estimate."),
+        en=("Sale left out", "Your sale of “{game}” no longer counts toward its market price."),
         is_contestable=True,
     ),
     DecisionAction.INCLUDE_SALE: _define_text(
         fr=("Vente prise en compte", "Votre vente de « {game} » compte de nouveau dans sa cote."),
-        en=("Sale counted again", "Your sale of “{game}” counts toward its estimate again."),
+        en=("Sale counted again", "Your sale of “{game}” counts toward its market price again."),
     ),
     DecisionAction.APPROVE_GAME: _define_text(
         fr=("Jeu ajouté au catalogue", "Merci ! « {game} » est visible de tous et peut se vendre."),
@@ -92,7 +93,7 @@ DECISION_TEXTS = {
     ),
     DecisionAction.MERGE_GAME: _define_text(
         fr=("Jeu déjà au catalogue", "Le jeu que vous avez créé est rattaché à « {game} »."),
-        en=("Game already in the catalog", "The game that you created is merged into “{game}”."),
+        en=("Game already in the catalog", "The game you created was merged into “{game}”."),
     ),
     DecisionAction.APPROVE_BARCODE: _define_text(
         fr=("Code-barres validé", "Merci ! Tout le monde peut maintenant scanner « {game} »."),
@@ -100,7 +101,7 @@ DECISION_TEXTS = {
     ),
     DecisionAction.REJECT_BARCODE: _define_text(
         fr=("Code-barres non retenu", "Il n’est plus associé à « {game} »."),
-        en=("Barcode not accepted", "It is no longer attached to “{game}”."),
+        en=("Barcode not accepted", "It is no longer linked to “{game}”."),
         is_contestable=True,
     ),
     DecisionAction.APPROVE_PHOTO: _define_text(
@@ -119,7 +120,7 @@ EXPLAINED_BODY = LocalizedText(
 )
 CONTESTABLE_BODY = LocalizedText(
     fr="{body}\n\nPour contester, écrivez à {contact}.",
-    en="{body}\n\nTo contest this decision, write to {contact}.",
+    en="{body}\n\nTo appeal, write to {contact}.",
 )
 REPORT_TITLE = LocalizedText(fr="Votre signalement a été examiné", en="Your report was reviewed")
 REPORT_UPHELD_BODY = LocalizedText(
@@ -160,6 +161,9 @@ async def notify_reporters(
 
 
 def _get_target(decision: Decision) -> tuple[NotificationTargetType | None, UUID | None]:
+    # A suspension can follow from a listing's reports, but it applies to the whole account.
+    if decision.action in (DecisionAction.SUSPEND_USER, DecisionAction.LIFT_SUSPENSION):
+        return None, None
     if decision.listing_id:
         return NotificationTargetType.LISTING, decision.listing_id
     if decision.order_id:
