@@ -156,13 +156,18 @@ async def test_address_is_free_again_after_deletion(client, user, anonymous_clie
     assert (await post_sign_up(anonymous_client, email=user.email)).status_code == 201
 
 
-async def test_unfinished_order_is_named_and_blocks_deletion(marketplace, user, client):
+async def test_unfinished_order_is_listed_as_a_blocker(marketplace, user, client):
     trade = await marketplace.create_trade(buyer=user)
     await trade.reach_paid()
 
     [blocker] = await list_items(client, "/me/deletion-blockers")
 
     assert (blocker["gameTitle"], blocker["status"]) == ("Super Metroid", "paid")
+
+
+async def test_unfinished_order_blocks_deletion(marketplace, user, client):
+    await (await marketplace.create_trade(buyer=user)).reach_paid()
+
     assert (await client.delete("/me")).json()["code"] == "unfinished_orders"
 
 
@@ -184,7 +189,12 @@ async def test_refused_deletion_keeps_the_listings(marketplace, session, user, c
 
 async def test_deletion_needs_a_recent_authentication(client, clock):
     clock.advance_time(minutes=11)
+
     assert (await client.delete("/me")).json()["code"] == "reauthentication_required"
+
+
+async def test_reauthentication_allows_deletion(client, clock):
+    clock.advance_time(minutes=11)
 
     await client.post("/auth/reauthenticate", json={"password": PASSWORD})
 

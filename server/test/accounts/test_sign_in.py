@@ -94,16 +94,17 @@ async def test_password_matches_however_its_accents_are_composed(anonymous_clien
     assert response.status_code == 200
 
 
-async def test_failed_sign_ins_lock_the_account_for_the_window(
-    anonymous_client, user, settings, clock
+@pytest.mark.parametrize(("elapsed_minutes", "expected_status"), [(14, 429), (15, 200)])
+async def test_failed_sign_ins_lock_the_account_for_15_minutes(
+    anonymous_client, user, settings, clock, elapsed_minutes, expected_status
 ):
     settings.failed_sign_ins_per_quarter_hour = 2
     for _ in range(2):
         await post_sign_in(anonymous_client, user.email, "majora's mask")
 
-    assert (await post_sign_in(anonymous_client, user.email)).status_code == 429
-    clock.advance_time(minutes=15)
-    assert (await post_sign_in(anonymous_client, user.email)).status_code == 200
+    clock.advance_time(minutes=elapsed_minutes)
+
+    assert (await post_sign_in(anonymous_client, user.email)).status_code == expected_status
 
 
 async def test_successful_sign_ins_do_not_count_as_failures(anonymous_client, user, settings):

@@ -20,7 +20,7 @@ ALLOWED_CALLERS = {
     "sign_in": EVERYONE,
     "refresh_tokens": EVERYONE,
     "sign_out": EVERYONE,
-    "reauthenticate": SIGNED_IN,
+    "reauthenticate_with_password": SIGNED_IN,
     "change_email": SIGNED_IN,
     "change_password": SIGNED_IN,
     "request_password_reset": EVERYONE,

@@ -75,7 +75,7 @@ async def sign_out(
 
 
 @router.post("/reauthenticate", status_code=204)
-async def reauthenticate(
+async def reauthenticate_with_password(
     body: ReauthenticationRequest,
     user: CurrentUser,
     login_id: LoginId,

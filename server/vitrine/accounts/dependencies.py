@@ -57,14 +57,16 @@ async def check_recent_authentication(
     await require_recent_authentication(session, login_id, now)
 
 
-# For a route's `dependencies`: the action needs more proof than an unlocked phone.
+# For a route's `dependencies`: the caller must have authenticated recently.
 RECENT_AUTHENTICATION = Depends(check_recent_authentication)
 
 
-async def limit_address(request: Request, context: Context, session: Session, now: Now) -> None:
+async def enforce_address_rate_limit(
+    request: Request, context: Context, session: Session, now: Now
+) -> None:
     max_count = context.settings.auth_requests_per_address_per_hour
     limit = RateLimit("auth_requests", max_count, timedelta(hours=1))
     await enforce_rate_limit(session, limit, request.client.host if request.client else None, now)
 
 
-ADDRESS_RATE_LIMIT = Depends(limit_address)
+ADDRESS_RATE_LIMIT = Depends(enforce_address_rate_limit)

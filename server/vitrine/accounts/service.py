@@ -131,7 +131,7 @@ async def reset_password(
 ) -> None:
     """Give the account to the holder of a reset link, who has proved that the address is theirs."""
     if user.email_verified_at is None:
-        # Whoever created the account never proved the address, and must not keep a way in.
+        # Whoever created the account never verified the address, and must lose access.
         await session.execute(delete(FederatedIdentity).where(FederatedIdentity.user_id == user.id))
         await mark_email_verified(session, user, now)
     await replace_password(session, settings, user, password, now)

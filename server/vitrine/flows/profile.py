@@ -28,16 +28,16 @@ async def build_profile(session: AsyncSession, user: User) -> ProfileResponse:
         .select_from(User)
         .where(User.id == user.id)
     )
-    standing = result.one()
+    totals = result.one()
     return ProfileResponse(
         id=user.id,
         display_name=user.display_name,
         country=user.country,
-        level=compute_level(standing.xp),
-        xp=standing.xp,
-        rating_avg=standing.rating_avg or 0,
-        rating_count=standing.rating_count,
-        payout_status=standing.payout_status or PayoutStatus.NONE,
+        level=compute_level(totals.xp),
+        xp=totals.xp,
+        rating_avg=totals.rating_avg or 0,
+        rating_count=totals.rating_count,
+        payout_status=totals.payout_status or PayoutStatus.NONE,
         role=user.role,
         created_at=user.created_at,
         email=user.email,

@@ -36,7 +36,7 @@ async def purge_deleted_media(context: ServerContext) -> None:
             await asyncio.to_thread(erase_image, context.gateways.storage, url)
             erased_urls.append(url)
         except (OSError, UnavailableError) as error:
-            # The row stays for the next run, and must not hold back the others.
+            # The row stays for the next run, and must not block the other deletions.
             logger.warning("media_not_erased", error_type=type(error).__name__)
     async with context.sessions.begin() as session:
         await session.execute(delete(MediaFile).where(MediaFile.url.in_(erased_urls)))
