@@ -1,9 +1,7 @@
 // A sheet of actions. List a destructive action last.
-import { YStack } from "@tamagui/stacks";
-
 import type { IconName } from "./Icon";
-import { Row, ROW_PADDING } from "./Row";
-import { RowGroup } from "./RowGroup";
+import { Row } from "./Row";
+import { SheetRows } from "./RowGroup";
 import { Sheet } from "./Sheet";
 import { useActionAfterClose } from "./useActionAfterClose";
 
@@ -27,20 +25,18 @@ export function ActionMenu({ actions, ...sheetProps }: ActionMenuProps) {
 
   return (
     <Sheet {...sheetProps} onClosed={onClosed}>
-      <YStack marginHorizontal={-ROW_PADDING}>
-        <RowGroup>
-          {actions.map((action) => (
-            <Row
-              key={action.label}
-              title={action.label}
-              icon={action.icon}
-              isDestructive={action.isDestructive}
-              trailing={null}
-              onPress={() => closeWithAction(action.onPress)}
-            />
-          ))}
-        </RowGroup>
-      </YStack>
+      <SheetRows>
+        {actions.map((action) => (
+          <Row
+            key={action.label}
+            title={action.label}
+            icon={action.icon}
+            isDestructive={action.isDestructive}
+            trailing={null}
+            onPress={() => closeWithAction(action.onPress)}
+          />
+        ))}
+      </SheetRows>
     </Sheet>
   );
 }

@@ -42,3 +42,12 @@ export function RowGroup({ children }: { children: ReactNode }) {
     </YStack>
   );
 }
+
+/** Rows whose content lines up with the margin of the sheet that holds them. */
+export function SheetRows({ children }: { children: ReactNode }) {
+  return (
+    <YStack marginHorizontal={-ROW_PADDING}>
+      <RowGroup>{children}</RowGroup>
+    </YStack>
+  );
+}

@@ -28,7 +28,7 @@ export { Pill, PillBar } from "./Pill";
 export { ProgressBar } from "./ProgressBar";
 export { QueryView } from "./QueryView";
 export { Row } from "./Row";
-export { RowGroup } from "./RowGroup";
+export { RowGroup, SheetRows } from "./RowGroup";
 export { Screen } from "./Screen";
 export { SearchField } from "./SearchField";
 export { SectionHeader } from "./SectionHeader";

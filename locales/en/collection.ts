@@ -69,13 +69,6 @@ export const collection: Translation<typeof french> = {
     remove: "Forget {{name}}",
     identify: "Identify this game",
   },
-  picker: {
-    placeholder: "Game title",
-    prompt: "Type the title printed on the box.",
-    unknownBarcode: "This barcode is unknown. Search for the game by its title.",
-    offline: "While offline, only the games saved on this phone are shown.",
-    create: "Create this game",
-  },
   actions: {
     sell: "Sell this copy",
     showListing: "View my listing",

@@ -192,8 +192,6 @@ export const imports: Translation<typeof french> = {
     question: "Which game is it?",
     notFound: "No game matches",
     search: "Search for another game",
-    searchPlaceholder: "Title, console…",
-    noResults: "No results. Try fewer words.",
     keepPrivate: "Keep this title as it is",
     keepPrivateHint: "As a private entry, with no price",
     chooseConsole: "On which console?",

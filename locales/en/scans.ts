@@ -90,8 +90,6 @@ export const scans: Translation<typeof french> = {
   },
   picker: {
     title: "Which game is it?",
-    placeholder: "Game title",
-    prompt: "Type the title, and the console if needed: “zelda n64”.",
   },
   offer: {
     open: "Contribute this photo",

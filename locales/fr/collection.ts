@@ -72,13 +72,6 @@ export const collection = {
     remove: "Oublier {{name}}",
     identify: "Identifier ce jeu",
   },
-  picker: {
-    placeholder: "Titre du jeu",
-    prompt: "Saisissez le titre inscrit sur la boîte.",
-    unknownBarcode: "Ce code-barres est inconnu. Cherchez le jeu par son titre.",
-    offline: "Hors ligne, seuls les jeux enregistrés sur ce téléphone sont proposés.",
-    create: "Créer ce jeu",
-  },
   actions: {
     sell: "Vendre cet exemplaire",
     showListing: "Voir mon annonce",

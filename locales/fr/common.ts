@@ -67,6 +67,14 @@ export const common = {
     uploadFailed: "Une photo n’a pas été envoyée. Touchez-la pour réessayer.",
     cameraDenied: "Autorisez l’appareil photo dans les réglages.",
   },
+  gamePicker: {
+    placeholder: "Titre du jeu",
+    prompt: "Saisissez le titre, et la console si besoin : « zelda n64 ».",
+    unknownBarcode: "Ce code-barres est inconnu. Cherchez le jeu par son titre.",
+    noResults: "Aucun résultat. Essayez avec moins de mots.",
+    offline: "Hors ligne, seuls les jeux enregistrés sur ce téléphone sont proposés.",
+    create: "Créer ce jeu",
+  },
   chart: {
     ranges: { month: "1 M", halfYear: "6 M", year: "1 A", all: "Tout" },
     rangeNames: { month: "Un mois", halfYear: "Six mois", year: "Un an", all: "Tout l’historique" },
@@ -87,7 +95,7 @@ export const common = {
     timeout: "Le serveur met trop de temps à répondre. Réessayez.",
     server_error: "Un problème est survenu de notre côté. Réessayez dans un instant.",
     unauthorized: "Votre session a expiré. Reconnectez-vous.",
-    forbidden: "Vous n’avez pas accès à cette action.",
+    forbidden: "Vous n’avez pas l’autorisation de faire cela.",
     not_found: "Cet élément n’existe pas ou n’est plus disponible.",
     conflict: "Cet élément a changé entre-temps. Actualisez, puis réessayez.",
     too_large: "Cet envoi est trop volumineux.",

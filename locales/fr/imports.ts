@@ -190,8 +190,6 @@ export const imports = {
     question: "De quel jeu s’agit-il ?",
     notFound: "Aucun jeu ne correspond",
     search: "Chercher un autre jeu",
-    searchPlaceholder: "Titre, console…",
-    noResults: "Aucun résultat. Essayez avec moins de mots.",
     keepPrivate: "Garder ce titre tel quel",
     keepPrivateHint: "Dans une fiche privée, sans cote",
     chooseConsole: "Sur quelle console ?",

@@ -89,8 +89,6 @@ export const scans = {
   },
   picker: {
     title: "Quel est ce jeu ?",
-    placeholder: "Titre du jeu",
-    prompt: "Tapez le titre, et la console si besoin : « zelda n64 ».",
   },
   offer: {
     open: "Proposer cette photo",

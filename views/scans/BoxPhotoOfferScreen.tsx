@@ -2,13 +2,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { GamePickerSheet } from "./GamePickerSheet";
 import { ScanPhoto } from "./ScanPhoto";
 
+import { GamePickerSheet } from "@/components/GamePickerSheet";
 import { GameRow } from "@/components/GameRow";
 import { Button, Card, ErrorNotice, Row, RowGroup, Screen, Text, YStack } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useBoxPhotoOffer } from "@/hooks/scans/useBoxPhotoOffer";
+import { useGamePicker } from "@/hooks/useGamePicker";
 import { showToast } from "@/stores/toast";
 import type { Game } from "@/sync/types";
 
@@ -17,8 +18,7 @@ export function BoxPhotoOfferScreen({ route, navigation }: ScreenProps<"BoxPhoto
   const { scanId, photoUri } = route.params;
   const offer = useBoxPhotoOffer();
   const [game, setGame] = useState<Game | null>(null);
-  const [isPicking, setIsPicking] = useState(false);
-  const openPicker = () => setIsPicking(true);
+  const { openPicker, sheetProps } = useGamePicker();
 
   function sendOffer(gameId: string) {
     offer.mutate(
@@ -61,7 +61,7 @@ export function BoxPhotoOfferScreen({ route, navigation }: ScreenProps<"BoxPhoto
           <Row icon="search" title={t("scans.offer.chooseGame")} onPress={openPicker} />
         )}
       </RowGroup>
-      <GamePickerSheet isOpen={isPicking} onPick={setGame} onClose={() => setIsPicking(false)} />
+      <GamePickerSheet {...sheetProps} title={t("scans.picker.title")} onPick={setGame} />
     </Screen>
   );
 }

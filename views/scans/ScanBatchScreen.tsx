@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import { BatchEntryRow } from "./BatchEntryRow";
 import { BatchSummary } from "./BatchSummary";
-import { GamePickerSheet } from "./GamePickerSheet";
+import { ReleaseRow } from "./ReleaseRow";
 
+import { GamePickerSheet } from "@/components/GamePickerSheet";
 import { ShelfIllustration } from "@/components/ShelfIllustration";
 import {
   Button,
@@ -23,6 +24,7 @@ import { useDevice } from "@/device/context";
 import { useAddCopies } from "@/hooks/collection/useCopyMutations";
 import { useOwnershipLookup } from "@/hooks/collection/useOwnedCopies";
 import { getUnknownBarcode, useBatchBarcodeLookup, useScanBatch } from "@/hooks/scans/useScanBatch";
+import { useGamePicker } from "@/hooks/useGamePicker";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { requestConfirmation } from "@/stores/confirmation";
 import type { BatchEntry } from "@/stores/scanBatch";
@@ -45,6 +47,7 @@ export function ScanBatchScreen() {
   const addCopies = useAddCopies();
   const [condition, setCondition] = useState<Condition>("cib");
   const [editedEntry, setEditedEntry] = useState<BatchEntry | null>(null);
+  const { openPicker, sheetProps } = useGamePicker();
 
   const isOwned = (entry: IdentifiedEntry) => getOwnership(entry.game).ownedCount > 0;
   const isIncluded = (entry: IdentifiedEntry) => entry.isIncluded ?? !isOwned(entry);
@@ -82,7 +85,10 @@ export function ScanBatchScreen() {
   }
 
   function renderEntry(entry: BatchEntry) {
-    const editEntry = () => setEditedEntry(entry);
+    function editEntry() {
+      setEditedEntry(entry);
+      openPicker({ suggestions: entry.suggestions });
+    }
     if (!isIdentified(entry)) {
       const identifyButton = (
         <Button
@@ -171,12 +177,12 @@ export function ScanBatchScreen() {
         }
       />
       <GamePickerSheet
-        isOpen={editedEntry !== null}
-        suggestions={editedEntry?.suggestions}
+        {...sheetProps}
+        title={t("scans.picker.title")}
+        renderGame={(game, onPress) => <ReleaseRow release={{ game }} onPress={onPress} />}
         onPick={(game) =>
           editedEntry && updateEntry(editedEntry.id, { game, isIncluded: undefined })
         }
-        onClose={() => setEditedEntry(null)}
       />
     </Screen>
   );

@@ -1,11 +1,10 @@
 // The form that adds or edits a copy. Saving returns to the Collection tab.
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { type Control, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { GamePickerSheet } from "../GamePickerSheet";
 import { useCopyActions } from "../useCopyActions";
 import { copyFormSchema, type CopyFormValues, toCopyEdit } from "./copyFormSchema";
 import {
@@ -15,6 +14,7 @@ import {
   VersionSection,
 } from "./CopySections";
 
+import { GamePickerSheet } from "@/components/GamePickerSheet";
 import { GameRow } from "@/components/GameRow";
 import {
   Button,
@@ -27,6 +27,7 @@ import {
 } from "@/components/ui";
 import { useDevice } from "@/device/context";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useGamePicker } from "@/hooks/useGamePicker";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { useFormat } from "@/locales/useFormat";
 import { showToast } from "@/stores/toast";
@@ -52,7 +53,7 @@ export function CopyForm({ initialValues, copy, gameTags, notice, onSave }: Copy
   const form = useForm({ resolver: zodResolver(copyFormSchema), defaultValues: initialValues });
   const game = useWatch({ control: form.control, name: "game" });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { openPicker, sheetProps } = useGamePicker();
 
   function showCollection() {
     allowLeaving();
@@ -93,7 +94,7 @@ export function CopyForm({ initialValues, copy, gameTags, notice, onSave }: Copy
             copy && (
               <TextLink
                 label={t("collection.form.changeGame")}
-                onPress={() => setIsPickerOpen(true)}
+                onPress={() => openPicker({ text: game.title })}
               />
             )
           }
@@ -114,10 +115,8 @@ export function CopyForm({ initialValues, copy, gameTags, notice, onSave }: Copy
         />
       )}
       <GamePickerSheet
-        isOpen={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
+        {...sheetProps}
         title={t("collection.form.chooseGame")}
-        initialText={game.title}
         onPick={(pickedGame) => {
           form.setValue("game", pickedGame, { shouldDirty: true });
           if (pickedGame.region) form.setValue("region", pickedGame.region);

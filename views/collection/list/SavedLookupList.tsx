@@ -3,8 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { GamePickerSheet } from "../GamePickerSheet";
-
+import { GamePickerSheet } from "@/components/GamePickerSheet";
 import {
   IconButton,
   IconCircle,
@@ -15,6 +14,7 @@ import {
   YStack,
 } from "@/components/ui";
 import { useRemoveLookup, useSavedLookups } from "@/hooks/collection/useSavedLookups";
+import { useGamePicker } from "@/hooks/useGamePicker";
 import { useFormat } from "@/locales/useFormat";
 import type { SavedLookup } from "@/sync/savedLookups";
 import { formatBarcode } from "@/utils/barcodes";
@@ -48,7 +48,7 @@ function SavedLookupRow({ lookup }: { lookup: SavedLookup }) {
   const navigation = useNavigation();
   const { formatRelativeTime } = useFormat();
   const removeLookup = useRemoveLookup();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { openPicker, sheetProps } = useGamePicker();
   const { id: lookupId, barcode } = lookup;
   const name = lookup.barcode === undefined ? lookup.title : formatBarcode(lookupId);
   return (
@@ -59,7 +59,7 @@ function SavedLookupRow({ lookup }: { lookup: SavedLookup }) {
           title={name}
           subtitle={t("collection.lookups.savedAt", { time: formatRelativeTime(lookup.savedAt) })}
           trailing={null}
-          onPress={() => setIsPickerOpen(true)}
+          onPress={() => openPicker({ text: lookup.title, barcode })}
         />
       </YStack>
       <IconButton
@@ -69,11 +69,8 @@ function SavedLookupRow({ lookup }: { lookup: SavedLookup }) {
         onPress={() => removeLookup(lookupId)}
       />
       <GamePickerSheet
-        isOpen={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
+        {...sheetProps}
         title={t("collection.lookups.identify")}
-        initialText={lookup.title}
-        barcode={barcode}
         onPick={(game) => navigation.navigate("CopyForm", { gameId: game.id, barcode, lookupId })}
         onCreate={(title) => navigation.navigate("GameCreate", { title, barcode })}
       />

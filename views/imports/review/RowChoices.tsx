@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { RowTags } from "../RowTags";
 import { useRowLocation } from "../useRowLocation";
-import { GameSearchSheet } from "./GameSearchSheet";
 
+import { GamePickerSheet } from "@/components/GamePickerSheet";
 import { GameRow } from "@/components/GameRow";
 import {
   Card,
@@ -19,6 +19,7 @@ import {
 } from "@/components/ui";
 import { useConsoleOptions } from "@/hooks/catalog/useConsoles";
 import type { ImportRow, RowDecision } from "@/hooks/imports/useImports";
+import { useGamePicker } from "@/hooks/useGamePicker";
 import { joinDetails } from "@/utils/text";
 
 interface RowChoicesProps {
@@ -31,10 +32,10 @@ export function RowChoices({ row, chosenGameId, onDecide }: RowChoicesProps) {
   const { t } = useTranslation();
   const getLocation = useRowLocation();
   const consoleOptions = useConsoleOptions();
-  const [openSheet, setOpenSheet] = useState<"search" | "console" | null>(null);
+  const { openPicker, sheetProps } = useGamePicker();
+  const [isChoosingConsole, setIsChoosingConsole] = useState(false);
   const otherCandidates = row.candidates.filter(({ id }) => id !== row.game?.id);
   const games = row.game ? [row.game, ...otherCandidates] : otherCandidates;
-  const closeSheet = () => setOpenSheet(null);
   const chooseGame = (gameId: string) => onDecide({ decision: "game", gameId });
 
   return (
@@ -75,26 +76,25 @@ export function RowChoices({ row, chosenGameId, onDecide }: RowChoicesProps) {
         <Row
           icon="search-outline"
           title={t("imports.review.search")}
-          onPress={() => setOpenSheet("search")}
+          onPress={() => openPicker({ text: row.gameTitle })}
         />
         <Row
           icon="lock-closed-outline"
           title={t("imports.review.keepPrivate")}
           subtitle={t("imports.review.keepPrivateHint")}
           onPress={() =>
-            row.consoleId ? onDecide({ decision: "private" }) : setOpenSheet("console")
+            row.consoleId ? onDecide({ decision: "private" }) : setIsChoosingConsole(true)
           }
         />
       </RowGroup>
-      <GameSearchSheet
-        isOpen={openSheet === "search"}
-        onClose={closeSheet}
-        initialText={row.gameTitle}
-        onChoose={chooseGame}
+      <GamePickerSheet
+        {...sheetProps}
+        title={t("imports.review.search")}
+        onPick={(game) => chooseGame(game.id)}
       />
       <OptionSheet
-        isOpen={openSheet === "console"}
-        onClose={closeSheet}
+        isOpen={isChoosingConsole}
+        onClose={() => setIsChoosingConsole(false)}
         title={t("imports.review.chooseConsole")}
         options={consoleOptions}
         value={null}
