@@ -1,7 +1,9 @@
 """Each known format gives the right entries."""
 
+import io
 from datetime import date, datetime
 
+import openpyxl
 import pytest
 
 from test.builders.imports import build_workbook, load_sample, read_entries
@@ -147,3 +149,46 @@ def test_each_sheet_of_a_workbook_can_be_a_console():
         ("Stats", None, "unknown_sheet"),
         ("PS2", "ps2", None),
     ]
+
+
+def test_a_remark_beside_the_table_of_a_workbook_keeps_its_row():
+    rows = [["Titre", "Console"], ["Ico", "PS2", None, "Total : 2 jeux"]]
+
+    [entry] = read_entries(build_workbook({"Jeux": rows}))
+
+    assert entry.skip_reason is None
+
+
+@pytest.mark.parametrize(
+    ("number_format", "expected_currency"),
+    [("[$¥-411]#,##0", "JPY"), ('"$"0.00', "USD"), ("0.00 [$€-40C]", "EUR"), ("[$-40C]0", None)],
+)
+def test_the_cell_format_of_a_workbook_gives_the_currency(number_format, expected_currency):
+    workbook, output = openpyxl.Workbook(), io.BytesIO()
+    for row in (["Titre", "Console", "Prix"], ["Ico", "PS2", 3000]):
+        workbook.active.append(row)
+    workbook.active["C2"].number_format = number_format
+    workbook.save(output)
+
+    parsed_file = read_file(output.getvalue(), "jeux.xlsx", ReadingHints())
+
+    assert parsed_file.description.currency == expected_currency
+    assert parsed_file.entries[0].purchase_price == 300000
+
+
+def test_a_column_in_another_currency_is_not_read_as_euros():
+    [entry] = read_entries("Titre;Console;Prix (€);Cote ($)\nIco;PS2;10;25")
+
+    assert (entry.own_estimate, entry.unread_cells) == (None, ["Cote ($): 25"])
+
+
+def test_a_console_written_once_applies_to_its_group():
+    entries = read_entries("Console;Titre\nSNES;F-Zero\n;Axelay\n;Mario Paint\nPS2;Ico\n;Rez")
+
+    assert [entry.console_id for entry in entries] == ["snes", "snes", "snes", "ps2", "ps2"]
+
+
+def test_a_console_omitted_on_one_row_is_not_guessed():
+    entries = read_entries("Console;Titre\nSNES;F-Zero\nPS2;Ico\n;Rez")
+
+    assert entries[2].console_id is None

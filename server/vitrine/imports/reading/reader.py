@@ -116,7 +116,10 @@ def read_file(content: bytes, file_name: str, hints: ReadingHints) -> ParsedFile
 
 def _read_table(table: Table, conventions: Conventions) -> Iterator[Entry]:
     console_name = table.console_name
+    is_grouped = table.names_each_console_once()
     for row in table.rows:
+        if is_grouped:
+            console_name = table.get_cell(row, ImportField.CONSOLE) or console_name
         if heading := get_console_heading(row):
             console_name = heading
         elif row.cells != table.headers:

@@ -216,10 +216,12 @@ class RowReader:
 
     def _read_amount(self, field: ImportField) -> int | None:
         conventions = self._conventions
-        has_cents = is_in_cents(self._table.get_header(field))
+        header = self._table.get_header(field)
+        has_cents = is_in_cents(header)
 
         def parse_in_file_currency(cell: str) -> int | None:
-            if amounts.find_currency(cell) not in (None, conventions.currency or amounts.EURO):
+            currency = amounts.find_currency(cell) or amounts.find_currency(header)
+            if currency not in (None, conventions.currency or amounts.EURO):
                 return None
             return amounts.parse_amount(cell, conventions.decimal_separator, is_in_cents=has_cents)
 

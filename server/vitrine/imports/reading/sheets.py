@@ -35,6 +35,8 @@ _DELIMITERS = ";,\t|"
 _ZIP_SIGNATURE = b"PK\x03\x04"
 _CONTROL_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1a]")
 _MAX_CONTROL_RATIO = 0.05
+# A cell format has its currency in a tag, as in "[$¥-411]0", or as a bare sign.
+_FORMAT_CURRENCY = re.compile(r"\[\$(?P<tagged>[^\]-]*)|(?P<bare>[$£¥€])")
 # Empty rows included: Excel can write all the rows of a worksheet.
 _MAX_LINE_COUNT = 1_048_576
 # Formatting alone can extend a worksheet to a million rows.
@@ -165,20 +167,27 @@ def _read_worksheets(content: bytes) -> list[Sheet]:
         # Some writers declare a wrong size, at which openpyxl would stop.
         worksheet.reset_dimensions()
         records = (
-            [_format_value(value) for value in values[:MAX_COLUMN_COUNT]]
-            for values in islice(worksheet.values, _MAX_SCANNED_ROW_COUNT)
+            [_format_value(cell.value, cell.number_format) for cell in cells[:MAX_COLUMN_COUNT]]
+            for cells in islice(worksheet.rows, _MAX_SCANNED_ROW_COUNT)
         )
         rows = _collect_rows(records, scanned_row_count)
         # Each sheet has its own header row, which is not counted.
         scanned_row_count += max(len(rows) - 1, 0)
-        sheets.append(Sheet(worksheet.title, rows))
+        sheets.append(Sheet(worksheet.title, _pad_rows(rows)))
     return sheets
 
 
-def _format_value(value: object) -> str:
+def _pad_rows(rows: list[Row]) -> list[Row]:
+    """Give `rows` one width, so that a remark beside the table does not read as a shifted row."""
+    width = max((len(row.cells) for row in rows), default=0)
+    return [Row(row.number, row.cells + [""] * (width - len(row.cells))) for row in rows]
+
+
+def _format_value(value: object, number_format: str) -> str:
     """Spell numbers and dates in the one way that is never ambiguous."""
     if isinstance(value, datetime.date):
         return f"{value:%Y-%m-%d}"
-    if isinstance(value, float):
-        return f"{value:.2f}".removesuffix(".00")
-    return "" if value is None else str(value)
+    text = f"{value:.2f}".removesuffix(".00") if isinstance(value, float) else str(value)
+    if isinstance(value, int | float) and (sign := _FORMAT_CURRENCY.search(number_format)):
+        return f"{text} {sign['bare'] or sign['tagged']}"
+    return "" if value is None else text

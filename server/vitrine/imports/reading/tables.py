@@ -39,6 +39,11 @@ class Table:
         column_index = self.column_indexes.get(field)
         return "" if column_index is None else row.get_cell(column_index)
 
+    def names_each_console_once(self) -> bool:
+        """Whether a console is written only on the first row of its group, as in merged cells."""
+        names = [name for row in self.rows if (name := self.get_cell(row, ImportField.CONSOLE))]
+        return len(names) == len(set(names)) and len(names) * 2 < len(self.rows)
+
     def is_recognized(self) -> bool:
         """Whether the table says which game each row is, and on which console."""
         has_console = ImportField.CONSOLE in self.column_indexes or self.console_name != ""
