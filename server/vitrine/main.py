@@ -94,4 +94,6 @@ def create_production_app() -> FastAPI:
     app = create_app(settings, create_gateways(settings))
     # Modules and routes are never freed; a large request would otherwise rescan them many times.
     gc.freeze()
+    # At the default of 700, collections take a third of the CPU time of a 10,000-row import.
+    gc.set_threshold(20_000)
     return app

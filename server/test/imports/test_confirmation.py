@@ -20,6 +20,7 @@ from vitrine.flows.account_deletion import delete_account
 from vitrine.flows.game_merge import merge_games
 from vitrine.imports.jobs import delete_expired_imports
 from vitrine.imports.previews import MAX_PREVIEW_COUNT, PREVIEW_RETENTION
+from vitrine.models.catalog import Game, GameStatus
 from vitrine.models.imports import ImportRow
 
 pytestmark = pytest.mark.usefixtures("games")
@@ -215,6 +216,38 @@ async def test_undo_leaves_edited_and_listed_copies_and_counts_them(client, sess
     result = await undo_import(client, result)
 
     assert result["keptCopyCount"] == len(await list_copies(client)) == 2
+
+
+@pytest.mark.parametrize("status", ["Possédé", "Envie"])
+async def test_undo_erases_the_private_games(client, status):
+    result = await import_file(client, f"Titre;Console;Statut\nZorglub;PS2;{status}")
+
+    await undo_import(client, result)
+
+    assert (await client.get("/games?q=zorglub")).json()["items"] == []
+
+
+async def test_undo_takes_the_private_games_out_of_the_moderation_queue(client, session):
+    await undo_import(client, await import_file(client, UNKNOWN))
+
+    assert await session.scalar(select(Game).filter_by(status=GameStatus.PENDING)) is None
+
+
+async def test_undo_leaves_a_private_game_that_another_copy_uses(client):
+    result = await import_file(client, UNKNOWN)
+    await import_file(client, UNKNOWN, skipsOwned=False)
+
+    await undo_import(client, result)
+
+    assert await list_titles(client) == ["Zorglub"]
+
+
+async def test_a_file_can_be_imported_again_after_an_undo(client):
+    await undo_import(client, await import_file(client, UNKNOWN))
+
+    await import_file(client, UNKNOWN)
+
+    assert await list_titles(client) == ["Zorglub"]
 
 
 async def test_an_undone_import_cannot_be_confirmed_again(client):

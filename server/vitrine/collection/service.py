@@ -13,12 +13,15 @@ from vitrine.catalog.service import get_visible_game
 from vitrine.collection.queries import build_not_found_error, is_in_collection
 from vitrine.collection.releases import choose_game_ids
 from vitrine.collection.schemas import CopyCreateRequest, CopyDraft, CopyFields, CopyUpdateRequest
+from vitrine.core.batches import split_batches
 from vitrine.core.bulk_insert import build_bulk_insert
 from vitrine.core.errors import ConflictError, InvalidInputError
 from vitrine.core.sql import acquire_advisory_lock, match_any
 from vitrine.media.service import require_owned_media
 from vitrine.models.accounts import User
 from vitrine.models.collection import Copy
+from vitrine.notifications.live_events import publish_live_event
+from vitrine.notifications.schemas import LiveEventType
 from vitrine.progress import service as progress
 
 MAX_COPY_COUNT = 50_000
@@ -51,20 +54,35 @@ async def add_copies(
     if not drafts:
         return []
     await _lock_collection(session, owner_id)
-    game_ids = await choose_game_ids(session, owner_id, drafts)
-    rows = [
-        draft.model_dump(include=set(CopyDraft.model_fields))
-        | {"game_id": game_id, "owner_id": owner_id, "created_at": now}
-        for draft, game_id in zip(drafts, game_ids, strict=True)
-    ]
-    statement = build_bulk_insert(Copy, rows).on_conflict_do_nothing().returning(Copy.id)
-    added_ids = list(await session.scalars(statement))
+    added_ids: list[UUID] = []
+    for batch in split_batches(drafts):
+        added_ids += await _insert_copies(session, owner_id, batch, now)
     if await count_copies(session, owner_id) > MAX_COPY_COUNT:
         raise InvalidInputError(
             "collection_full", f"a collection holds at most {MAX_COPY_COUNT} copies"
         )
     await progress.record_added_copies(session, owner_id, added_ids, now)
+    await _publish_change(session, owner_id)
     return added_ids
+
+
+async def _insert_copies(
+    session: AsyncSession, owner_id: UUID, drafts: Sequence[CopyDraft], now: datetime
+) -> Sequence[UUID]:
+    game_ids = await choose_game_ids(session, owner_id, drafts)
+    field_names = set(CopyDraft.model_fields)
+    rows = [
+        draft.model_dump(include=field_names)
+        | {"game_id": game_id, "owner_id": owner_id, "created_at": now}
+        for draft, game_id in zip(drafts, game_ids, strict=True)
+    ]
+    statement = build_bulk_insert(Copy, rows).on_conflict_do_nothing().returning(Copy.id)
+    return (await session.scalars(statement)).all()
+
+
+async def _publish_change(session: AsyncSession, owner_id: UUID) -> None:
+    """Make every device of the owner sync when the transaction commits."""
+    await publish_live_event(session, owner_id, LiveEventType.COLLECTION)
 
 
 async def _lock_collection(session: AsyncSession, owner_id: UUID) -> None:
@@ -112,19 +130,24 @@ async def update_copy(session: AsyncSession, copy: Copy, fields: CopyFields, now
         update(Copy).where(Copy.id == copy.id).values(**fields.model_dump(), edited_at=now)
     )
     await progress.record_changed_copies(session, copy.owner_id, game_ids, now)
+    await _publish_change(session, copy.owner_id)
 
 
 async def set_copy_listed(session: AsyncSession, copy_id: UUID, listed: bool) -> None:
-    await session.execute(update(Copy).where(Copy.id == copy_id).values(listed=listed))
+    statement = update(Copy).where(Copy.id == copy_id).values(listed=listed)
+    if owner_id := await session.scalar(statement.returning(Copy.owner_id)):
+        await _publish_change(session, owner_id)
 
 
 async def archive_copy(session: AsyncSession, copy_id: UUID, now: datetime) -> None:
     """Take a sold copy out of its collection. It keeps its note, purchase price and XP."""
-    await session.execute(
+    statement = (
         update(Copy)
         .where(Copy.id == copy_id, Copy.removed_at.is_(None))
         .values(removed_at=now, is_sold=True, listed=False, photo_urls=[])
     )
+    if owner_id := await session.scalar(statement.returning(Copy.owner_id)):
+        await _publish_change(session, owner_id)
 
 
 async def delete_copies(
@@ -146,4 +169,5 @@ async def delete_copies(
         statement = statement.where(Copy.edited_at.is_(None))
     deleted_ids = list(await session.scalars(statement))
     await progress.record_deleted_copies(session, owner_id, deleted_ids, now)
+    await _publish_change(session, owner_id)
     return deleted_ids

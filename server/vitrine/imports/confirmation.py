@@ -5,15 +5,16 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, insert, select
+from sqlalchemy import delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from vitrine.catalog.erasure import erase_unused_games
 from vitrine.catalog.private_games import NewGame, create_private_games
 from vitrine.collection.schemas import CopyDraft
 from vitrine.collection.service import add_copies, delete_copies
+from vitrine.core.batches import fetch_rows, split_batches
 from vitrine.core.errors import ConflictError, InvalidInputError
 from vitrine.core.sql import acquire_advisory_lock, match_any
-from vitrine.imports.batches import split_batches
 from vitrine.imports.previews import require_preview
 from vitrine.imports.queries import build_response
 from vitrine.imports.schemas import ImportRowResponse
@@ -30,8 +31,7 @@ async def confirm_import(session: AsyncSession, preview: CollectionImport, now: 
         return
     require_preview(preview)
     owner_id = preview.owner_id
-    # Two previews of one file, confirmed at once, would each find none of its games owned.
-    await acquire_advisory_lock(session, f"imports:{owner_id}")
+    await _lock_imports(session, owner_id)
     plan = await build_response(session, preview)
     if plan.needs_exchange_rate:
         detail = f"the file is in {plan.currency}; set options.exchangeRate before confirming"
@@ -39,15 +39,19 @@ async def confirm_import(session: AsyncSession, preview: CollectionImport, now: 
     rows = [row for row in plan.rows if row.is_imported()]
     game_ids = await _assign_game_ids(session, owner_id, rows, now)
 
-    copy_ids = []
-    for drafts in split_batches(await asyncio.to_thread(_build_drafts, rows, game_ids)):
-        copy_ids += await add_copies(session, owner_id, drafts, now)
+    drafts = await asyncio.to_thread(_build_drafts, rows, game_ids)
+    copy_ids = await add_copies(session, owner_id, drafts, now)
     wished_ids = {game_ids[row.index] for row in rows if row.is_wish}
     await add_wishes(session, owner_id, wished_ids, now)
 
     await _keep_only_wishes(session, preview, wished_ids)
     preview.status, preview.expires_at = ImportStatus.CONFIRMED, now + UNDO_PERIOD
     preview.copy_ids, preview.wish_count = copy_ids, len(wished_ids)
+
+
+async def _lock_imports(session: AsyncSession, owner_id: UUID) -> None:
+    """Serialize confirmations and undos, since each depends on what the owner already has."""
+    await acquire_advisory_lock(session, f"imports:{owner_id}")
 
 
 async def _assign_game_ids(
@@ -91,13 +95,15 @@ async def undo_import(session: AsyncSession, confirmed: CollectionImport, now: d
         return
     if confirmed.status != ImportStatus.CONFIRMED:
         raise ConflictError("import_not_confirmed", f"import {confirmed.id} is still a preview")
-    await delete_copies(session, confirmed.owner_id, confirmed.copy_ids, now, keep_edited=True)
-    wished_ids = await session.scalars(
-        delete(ImportRow).filter_by(import_id=confirmed.id).returning(ImportRow.game_id)
-    )
-    await delete_unedited_wishes(session, confirmed.owner_id, list(filter(None, wished_ids)))
-    kept_copies = select(func.count()).where(
-        match_any(Copy.id, confirmed.copy_ids), Copy.removed_at.is_(None)
-    )
-    confirmed.kept_copy_count = (await session.scalars(kept_copies)).one()
+    owner_id = confirmed.owner_id
+    await _lock_imports(session, owner_id)
+    await delete_copies(session, owner_id, confirmed.copy_ids, now, keep_edited=True)
+    wish_rows = delete(ImportRow).filter_by(import_id=confirmed.id).returning(ImportRow.game_id)
+    wished_ids = set(filter(None, await session.scalars(wish_rows)))
+    await delete_unedited_wishes(session, owner_id, wished_ids)
+
+    statement = select(Copy.game_id, Copy.removed_at).where(match_any(Copy.id, confirmed.copy_ids))
+    copies = await fetch_rows(session, statement)
+    await erase_unused_games(session, owner_id, wished_ids | {copy.game_id for copy in copies})
+    confirmed.kept_copy_count = sum(copy.removed_at is None for copy in copies)
     confirmed.status = ImportStatus.UNDONE

@@ -11,8 +11,8 @@ from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.collection.queries import is_in_collection
+from vitrine.core.batches import fetch_rows
 from vitrine.core.language import Language, LocalizedText
-from vitrine.imports.batches import fetch_rows
 from vitrine.imports.formulas import escape_formula
 from vitrine.models.catalog import Console, Game
 from vitrine.models.collection import Copy, WearGrade

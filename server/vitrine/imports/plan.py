@@ -25,6 +25,13 @@ class StoredRow:
     game_id: UUID | None
     candidate_ids: Sequence[UUID]
 
+    def list_game_ids(self) -> list[UUID]:
+        return [self.game_id, *self.candidate_ids] if self.game_id else list(self.candidate_ids)
+
+    def get_stated_region(self, options: ImportOptions) -> Region | None:
+        is_replaced = self.entry.is_region_doubtful and options.replaces_doubtful_regions
+        return None if is_replaced else self.entry.region
+
 
 class CopyTraits(NamedTuple):
     """What tells whether a row is a copy that the user already has."""
@@ -48,7 +55,7 @@ def plan_rows(
     options: ImportOptions,
     holdings: Holdings,
 ) -> list[ImportRowResponse]:
-    """`games` holds every release of the rows' works, the most popular first."""
+    """`games` holds the rows' games and their other releases, the most popular first."""
     releases = {(game.work_id, game.region): game for game in reversed(list(games.values()))}
     rows = [_plan_row(stored_row, games, releases, options) for stored_row in stored_rows]
     if options.skips_owned:
@@ -67,8 +74,7 @@ def _plan_row(
     options: ImportOptions,
 ) -> ImportRowResponse:
     entry, decision = stored_row.entry, stored_row.decision
-    is_replaced = entry.is_region_doubtful and options.replaces_doubtful_regions
-    stated_region = None if is_replaced else entry.region
+    stated_region = stored_row.get_stated_region(options)
     region = stated_region or options.default_region
 
     def find_release(game_id: UUID) -> ImportGame:

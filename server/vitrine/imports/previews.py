@@ -12,9 +12,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from vitrine.catalog.consoles import CONSOLES
 from vitrine.catalog.service import get_visible_game
 from vitrine.catalog.text import clean_title
+from vitrine.core.batches import split_batches
 from vitrine.core.bulk_insert import build_bulk_insert
 from vitrine.core.errors import ConflictError, InvalidInputError, NotFoundError
-from vitrine.imports.batches import split_batches
 from vitrine.imports.entry import Entry
 from vitrine.imports.matching.matcher import MatchedEntry, match_entries
 from vitrine.imports.reading.reader import ReadingHints, read_file

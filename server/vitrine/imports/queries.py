@@ -7,13 +7,14 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Row, Select, Text, cast, select, union
+from sqlalchemy import ColumnElement, Row, Select, Text, cast, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.service import get_cover_url, is_visible_to
 from vitrine.collection.queries import is_in_collection
+from vitrine.core.batches import fetch_rows
 from vitrine.core.errors import NotFoundError
-from vitrine.imports.batches import fetch_rows
+from vitrine.core.sql import match_any
 from vitrine.imports.entry import Entry
 from vitrine.imports.plan import CopyTraits, Holdings, StoredRow, plan_rows
 from vitrine.imports.reading.amounts import EURO
@@ -74,8 +75,9 @@ async def build_response(
     )
     if collection_import.status == ImportStatus.PREVIEW:
         stored_rows = await _load_rows(session, collection_import.id)
-        games = await _load_releases(session, collection_import)
-        holdings = await _load_holdings(session, collection_import.owner_id)
+        owner_id = collection_import.owner_id
+        games = await _load_releases(session, owner_id, stored_rows, response.options)
+        holdings = await _load_holdings(session, owner_id)
         await asyncio.to_thread(_add_plan, response, stored_rows, games, holdings)
     return response
 
@@ -126,14 +128,24 @@ async def _load_rows(session: AsyncSession, import_id: UUID) -> list[StoredRow]:
 
 
 async def _load_releases(
-    session: AsyncSession, collection_import: CollectionImport
+    session: AsyncSession, owner_id: UUID, rows: Sequence[StoredRow], options: ImportOptions
 ) -> dict[UUID, ImportGame]:
-    """Return every release of the works that the rows refer to, the most popular first."""
-    game_ids: CompoundSelect[UUID | None] = union(
-        select(ImportRow.game_id).filter_by(import_id=collection_import.id),
-        select(ImportCandidate.game_id).filter_by(import_id=collection_import.id),
-    )
-    work_ids = select(Game.work_id).where(Game.id.in_(game_ids)).correlate(None)
+    """Return the rows' games, with every release of those that are not in their row's region."""
+    game_ids = {game_id for row in rows for game_id in row.list_game_ids()}
+    games = await _load_games(session, owner_id, match_any(Game.id, game_ids))
+    work_ids = {
+        game.work_id
+        for row in rows
+        for game in map(games.get, row.list_game_ids())
+        if game and game.region != (row.get_stated_region(options) or options.default_region)
+    }
+    return await _load_games(session, owner_id, match_any(Game.work_id, work_ids)) | games
+
+
+async def _load_games(
+    session: AsyncSession, owner_id: UUID, condition: ColumnElement[bool]
+) -> dict[UUID, ImportGame]:
+    """The most popular game comes first."""
     rows = await fetch_rows(
         session,
         select(
@@ -142,7 +154,7 @@ async def _load_releases(
             Console.name.label("console"),
         )
         .join(Console, Console.id == Game.console_id)
-        .where(Game.work_id.in_(work_ids), is_visible_to(collection_import.owner_id))
+        .where(condition, is_visible_to(owner_id))
         .order_by(Game.popularity.desc(), Game.id),
     )
     return await asyncio.to_thread(lambda: {row.id: _build_game(row) for row in rows})

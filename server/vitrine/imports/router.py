@@ -1,7 +1,6 @@
 """Previews, confirms and undoes the import of a file, and exports the collection."""
 
 import asyncio
-from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
@@ -14,6 +13,7 @@ from vitrine.core.clock import get_business_date
 from vitrine.core.language import Language
 from vitrine.core.schemas import ItemList
 from vitrine.imports import confirmation, export, inspection, previews, queries
+from vitrine.imports.dependencies import CONCURRENCY_LIMIT, UPLOAD_LIMIT, create_import_semaphore
 from vitrine.imports.reading.reader import ReadingHints
 from vitrine.imports.reading.sheets import MAX_ROW_COUNT
 from vitrine.imports.schemas import (
@@ -24,19 +24,13 @@ from vitrine.imports.schemas import (
     RowDecisionRequest,
 )
 from vitrine.models.imports import CollectionImport
-from vitrine.web.dependencies import Context, Now, Session
-from vitrine.web.rate_limits import RateLimit, enforce_rate_limit
+from vitrine.web.dependencies import Now, Session
 
-router = APIRouter(tags=["imports"])
+router = APIRouter(tags=["imports"], lifespan=create_import_semaphore)
 
 
 class CsvResponse(Response):
     media_type = "text/csv"
-
-
-async def limit_uploads(user: CurrentUser, session: Session, context: Context, now: Now) -> None:
-    limit = RateLimit("importing", context.settings.uploads_per_hour, timedelta(hours=1))
-    await enforce_rate_limit(session, limit, user.id, now)
 
 
 async def parse_hints(
@@ -58,7 +52,7 @@ Hints = Annotated[ReadingHints, Depends(parse_hints)]
 OwnImport = Annotated[CollectionImport, Depends(lock_import)]
 
 
-@router.post("/imports", status_code=201, dependencies=[Depends(limit_uploads)])
+@router.post("/imports", status_code=201, dependencies=[CONCURRENCY_LIMIT, UPLOAD_LIMIT])
 async def create_import(
     file: UploadFile, hints: Hints, user: CurrentUser, session: Session, now: Now
 ) -> ImportResponse:
@@ -68,7 +62,7 @@ async def create_import(
     return await queries.build_response(session, preview)
 
 
-@router.post("/imports/inspection", dependencies=[Depends(limit_uploads)])
+@router.post("/imports/inspection", dependencies=[CONCURRENCY_LIMIT, UPLOAD_LIMIT])
 async def inspect_import_file(file: UploadFile, hints: Hints) -> FileInspectionResponse:
     """Describe the file's columns, and the problem for which `POST /imports` would refuse it."""
     content = await file.read()
@@ -81,7 +75,7 @@ async def list_imports(user: CurrentUser, session: Session, now: Now) -> ItemLis
     return ItemList(items=await queries.list_imports(session, user.id, now))
 
 
-@router.get("/imports/{import_id}")
+@router.get("/imports/{import_id}", dependencies=[CONCURRENCY_LIMIT])
 async def get_import(own_import: OwnImport, session: Session) -> ImportResponse:
     return await queries.build_response(session, own_import)
 
@@ -91,7 +85,7 @@ async def delete_import(own_import: OwnImport, session: Session) -> None:
     await previews.delete_preview(session, own_import)
 
 
-@router.put("/imports/{import_id}/options")
+@router.put("/imports/{import_id}/options", dependencies=[CONCURRENCY_LIMIT])
 async def set_import_options(
     body: ImportOptions, own_import: OwnImport, session: Session
 ) -> ImportResponse:
@@ -110,7 +104,7 @@ async def decide_import_row(
     await previews.decide_row(session, user, own_import, row_index, body)
 
 
-@router.post("/imports/{import_id}/confirm")
+@router.post("/imports/{import_id}/confirm", dependencies=[CONCURRENCY_LIMIT])
 async def confirm_import(own_import: OwnImport, session: Session, now: Now) -> ImportResponse:
     """Add the matched and the private rows. Rows that are still ambiguous are left out."""
     await confirmation.confirm_import(session, own_import, now)

@@ -11,8 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.service import is_visible_to, resolve_game_ids
 from vitrine.catalog.text import build_title_key
+from vitrine.core.batches import fetch_rows
 from vitrine.core.sql import match_any
-from vitrine.imports.batches import fetch_rows
 from vitrine.imports.entry import Entry
 from vitrine.imports.matching.rules import (
     MAX_CANDIDATE_COUNT,

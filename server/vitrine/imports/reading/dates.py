@@ -70,10 +70,11 @@ def parse_date(cell: str, order: DateOrder | None) -> datetime.date | None:
     else:
         text = _WORD.sub(_translate_word, cell[:_MAX_DATE_LENGTH])
         is_day_first = bool(_NUMERIC_DATE.match(cell)) and order != DateOrder.MONTH_FIRST
+        defaults = _DEFAULTS[:1] if _NUMERIC_DATE.fullmatch(cell) else _DEFAULTS
         try:
             dates = {
                 parser.parse(text, default=default, dayfirst=is_day_first, ignoretz=True).date()
-                for default in _DEFAULTS
+                for default in defaults
             }
         except (ValueError, ArithmeticError):
             return None
