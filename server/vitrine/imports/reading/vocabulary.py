@@ -79,6 +79,9 @@ _NOT_OWNED_KEYS = build_key_set(
 
 @lru_cache(maxsize=4096)
 def is_unknown(cell: str) -> bool:
+    # Amounts and dates are rarely repeated, so they would each build a key.
+    if cell[:1].isdigit():
+        return False
     return _UNKNOWN_VALUE.fullmatch(cell) is not None or build_key(cell) in _UNKNOWN_KEYS
 
 
