@@ -73,6 +73,24 @@ async def test_draft_repeats_the_last_shipping_cost(client, session, user, game,
     assert (await get_draft(client, copy))["shippingCost"] == 0
 
 
+async def test_draft_repeats_the_text_and_photos_of_a_withdrawn_listing(client, session, user):
+    listing = await create_listing(session, user, description="Coin abîmé")
+    await client.delete(f"/listings/{listing.id}")
+
+    draft = await get_draft(client, await session.get(Copy, listing.copy_id))
+
+    assert (draft["description"], draft["photoUrls"]) == ("Coin abîmé", listing.photo_urls)
+
+
+async def test_draft_ignores_a_listing_that_described_other_parts(client, session, user):
+    listing = await create_listing(session, user, description="Sans notice", has_manual=False)
+    await client.delete(f"/listings/{listing.id}")
+
+    draft = await get_draft(client, await session.get(Copy, listing.copy_id))
+
+    assert (draft["description"], draft["photoUrls"]) == ("", [])
+
+
 async def test_draft_of_another_users_copy_is_not_found(session, sign_in, copy):
     stranger_client = await sign_in(await create_user(session))
 

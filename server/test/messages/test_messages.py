@@ -228,3 +228,34 @@ async def test_read_message_causes_no_mail(
     await remind_unread_messages(context)
 
     assert await list_mail_recipients(session) == []
+
+
+class TestAfterAReminder:
+    @pytest.fixture(autouse=True)
+    async def remind_seller(self, client, context, thread_id, clock):
+        await send_message(client, thread_id)
+        clock.advance_time(minutes=15)
+        await remind_unread_messages(context)
+
+    @pytest.fixture
+    async def list_titles(self, sign_in, seller):
+        seller_client = await sign_in(seller)
+
+        async def fetch_titles():
+            page = (await seller_client.get("/notifications")).json()
+            return [notification["title"] for notification in page["items"]]
+
+        return fetch_titles
+
+    async def test_reminder_names_the_sender(self, user, list_titles):
+        assert await list_titles() == [f"{user.display_name} vous a écrit"]
+
+    async def test_deleting_the_sender_erases_the_notification(self, sign_in, user, list_titles):
+        (await (await sign_in(user)).delete("/me")).raise_for_status()
+
+        assert await list_titles() == []
+
+    async def test_deleting_the_sender_erases_the_unsent_mail(self, session, sign_in, user, seller):
+        (await (await sign_in(user)).delete("/me")).raise_for_status()
+
+        assert seller.email not in await list_mail_recipients(session)

@@ -52,6 +52,17 @@ async def test_marking_read_clears_the_unread_count(client, user, notify_user):
     assert (count_before, count_after) == (1, 0)
 
 
+async def test_marking_one_notification_leaves_the_others_unread(client, user, notify_user):
+    await notify_user(user)
+    await notify_user(user)
+    [first, _] = (await client.get("/notifications")).json()["items"]
+
+    await client.post("/notifications/read", json={"notificationId": first["id"]})
+
+    items = (await client.get("/notifications")).json()["items"]
+    assert [item["isRead"] for item in items] == [True, False]
+
+
 async def test_mail_is_in_the_language_of_its_recipient(session, context, inbox, notify_user):
     await notify_user(await create_user(session, language=Language.EN))
 

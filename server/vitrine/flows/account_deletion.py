@@ -12,6 +12,7 @@ from vitrine.core.errors import ConflictError
 from vitrine.flows.explanation_erasure import erase_explanations
 from vitrine.listings.lifecycle import withdraw_seller_listings
 from vitrine.media.cleanup import mark_owner_media_deleted
+from vitrine.messages.service import delete_peer_reminders
 from vitrine.models.accounts import User
 from vitrine.models.catalog import Game, GameStatus
 from vitrine.models.collection import Copy
@@ -47,6 +48,7 @@ async def delete_account(session: AsyncSession, user_id: UUID, now: datetime) ->
     await withdraw_seller_listings(session, user_id, now)
     await erase_explanations(session, user_id)
     await delete_listing_reports(session, user_id, now)
+    await delete_peer_reminders(session, user_id)
     await anonymize_user_orders(session, user_id)
     await mark_owner_media_deleted(session, user_id, now)
     await end_user_logins(session, user_id)

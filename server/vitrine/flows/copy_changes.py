@@ -10,9 +10,7 @@ from vitrine.collection.schemas import CopyFields, CopyUpdateRequest
 from vitrine.core.errors import ConflictError
 from vitrine.listings.lifecycle import lock_copy_listings, require_no_order, withdraw_listing
 from vitrine.models.collection import Copy
-from vitrine.models.listings import Listing
-
-LISTED_FIELDS = ("game_id", "region", "condition", "has_box", "has_manual", "has_media")
+from vitrine.models.listings import LISTED_FIELDS, Listing
 
 
 async def edit_copy(

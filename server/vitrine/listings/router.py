@@ -83,10 +83,10 @@ async def list_own_listings(
 
 @router.get("/copies/{copy_id}/listing-draft")
 async def get_listing_draft(
-    copy_id: UUID, user: CurrentUser, context: Context, session: Session
+    copy_id: UUID, user: CurrentUser, context: Context, session: Session, now: Now
 ) -> ListingDraftResponse:
     is_open = context.gateways.payment is not None
-    return await service.get_draft(session, user, copy_id, is_marketplace_open=is_open)
+    return await service.get_draft(session, user, copy_id, now, is_marketplace_open=is_open)
 
 
 @router.get("/games/{game_id}/listings")

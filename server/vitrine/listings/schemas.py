@@ -149,6 +149,12 @@ class PublishBlocker(StrEnum):
     LISTING_HIDDEN = "listing_hidden"
 
 
+class HiddenListingResponse(ApiModel):
+    id: UUID
+    # Null when only a moderator can end the block.
+    blocks_until: datetime | None
+
+
 class ListingDraftResponse(ListedItem):
     """What prefills the listing form of a copy."""
 
@@ -156,7 +162,10 @@ class ListingDraftResponse(ListedItem):
     game: GameResponse
     suggested_price: int | None
     shipping_cost: int
+    description: str
     blockers: list[PublishBlocker]
+    # The cause of the `listing_hidden` blocker.
+    hidden_listing: HiddenListingResponse | None
     # Set when the copy is listed already.
     listing_id: UUID | None
 

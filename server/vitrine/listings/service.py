@@ -3,27 +3,25 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.catalog.service import get_games
 from vitrine.collection.service import lock_copy, set_copy_listed
 from vitrine.core.errors import ConflictError, ForbiddenError, NotFoundError
 from vitrine.listings import lifecycle
-from vitrine.listings.hiding import IS_HIDDEN_BY_MODERATOR, IS_HIDDEN_BY_REPORTS
+from vitrine.listings.blockers import find_hidden_listing, list_blockers
 from vitrine.listings.schemas import (
     CreateListingRequest,
     ListedItem,
     ListingDraftResponse,
-    PublishBlocker,
     UpdateListingRequest,
 )
 from vitrine.media.service import require_owned_media
 from vitrine.models.accounts import User
-from vitrine.models.catalog import Game, GameStatus
+from vitrine.models.catalog import Game
 from vitrine.models.collection import Copy
-from vitrine.models.listings import MAX_PRICE, MIN_PRICE, Listing, ListingStatus
-from vitrine.models.orders import PayoutAccount, PayoutStatus
+from vitrine.models.listings import LISTED_FIELDS, MAX_PRICE, MIN_PRICE, Listing, ListingStatus
 from vitrine.models.valuation import PriceEstimate
 from vitrine.valuation.copy_value import COPY_VALUE
 from vitrine.wishlist.service import notify_wishlist_matches
@@ -32,7 +30,7 @@ DEFAULT_SHIPPING_COST = 490
 
 
 async def get_draft(
-    session: AsyncSession, seller: User, copy_id: UUID, *, is_marketplace_open: bool
+    session: AsyncSession, seller: User, copy_id: UUID, now: datetime, *, is_marketplace_open: bool
 ) -> ListingDraftResponse:
     result = await session.execute(
         select(Copy, COPY_VALUE)
@@ -44,14 +42,32 @@ async def get_draft(
         raise NotFoundError("copy_not_found", f"copy {copy_id} is not in this collection")
     copy, value = row
     game = (await get_games(session, [copy.game_id]))[copy.game_id]
+    item = ListedItem.model_validate(copy)
+    previous_listing = await _find_previous_listing(session, copy)
+    if previous_listing:
+        item.photo_urls = previous_listing.photo_urls
     return ListingDraftResponse(
-        **dict(ListedItem.model_validate(copy)),
+        **dict(item),
+        description=previous_listing.description if previous_listing else "",
         copy_id=copy.id,
         game=game,
         suggested_price=None if value is None else min(max(value, MIN_PRICE), MAX_PRICE),
         shipping_cost=await _get_last_shipping_cost(session, seller.id),
-        blockers=await _list_blockers(session, seller, copy, is_marketplace_open),
+        blockers=await list_blockers(
+            session, seller, copy, now, is_marketplace_open=is_marketplace_open
+        ),
+        hidden_listing=await find_hidden_listing(session, copy, now),
         listing_id=await _find_live_listing_id(session, copy.id),
+    )
+
+
+async def _find_previous_listing(session: AsyncSession, copy: Copy) -> Listing | None:
+    """Return the last listing of `copy` that still describes it."""
+    return await session.scalar(
+        select(Listing)
+        .filter_by(copy_id=copy.id, **{name: getattr(copy, name) for name in LISTED_FIELDS})
+        .order_by(Listing.created_at.desc())
+        .limit(1)
     )
 
 
@@ -70,29 +86,6 @@ async def _find_live_listing_id(session: AsyncSession, copy_id: UUID) -> UUID | 
     return await session.scalar(select(Listing.id).where(Listing.copy_id == copy_id, is_live))
 
 
-async def _list_blockers(
-    session: AsyncSession, seller: User, copy: Copy, is_marketplace_open: bool
-) -> list[PublishBlocker]:
-    if not is_marketplace_open:
-        return [PublishBlocker.MARKETPLACE_CLOSED]
-    if seller.suspended_at is not None:
-        return [PublishBlocker.ACCOUNT_SUSPENDED]
-    account = await session.get(PayoutAccount, seller.id)
-    payout_status = account.status if account else PayoutStatus.NONE
-    game = await session.get_one(Game, copy.game_id)
-    has_hidden_listing = exists().where(
-        Listing.copy_id == copy.id, IS_HIDDEN_BY_MODERATOR | IS_HIDDEN_BY_REPORTS
-    )
-    applies_by_blocker = {
-        PublishBlocker.PAYOUT_SETUP_REQUIRED: payout_status == PayoutStatus.NONE,
-        PublishBlocker.PAYOUT_SETUP_PENDING: payout_status == PayoutStatus.PENDING,
-        PublishBlocker.EMAIL_NOT_VERIFIED: seller.email_verified_at is None,
-        PublishBlocker.GAME_NOT_APPROVED: game.status != GameStatus.APPROVED,
-        PublishBlocker.LISTING_HIDDEN: await session.scalar(select(has_hidden_listing)),
-    }
-    return [blocker for blocker, applies in applies_by_blocker.items() if applies]
-
-
 async def publish_listing(
     session: AsyncSession,
     seller: User,
@@ -105,7 +98,10 @@ async def publish_listing(
     await session.refresh(seller, with_for_update={"read": True})
     copy = await lock_copy(session, seller.id, request.copy_id)
     game = await session.get_one(Game, copy.game_id)
-    if blockers := await _list_blockers(session, seller, copy, is_marketplace_open):
+    blockers = await list_blockers(
+        session, seller, copy, now, is_marketplace_open=is_marketplace_open
+    )
+    if blockers:
         raise ForbiddenError(blockers[0].value, f"publishing is blocked by: {', '.join(blockers)}")
     if await _find_live_listing_id(session, copy.id):
         raise ConflictError("copy_already_listed", f"copy {copy.id} has a listing")

@@ -13,9 +13,10 @@ from vitrine.core.schemas import CursorPage
 from vitrine.messages.schemas import MessageResponse, SendMessageRequest
 from vitrine.messages.threads import MEMBER_CAN_SEND, build_thread_not_found_error
 from vitrine.models.messages import Message, Thread, ThreadMember
+from vitrine.models.notifications import NotificationTargetType
 from vitrine.notifications.live_events import publish_live_event
 from vitrine.notifications.schemas import LiveEventType
-from vitrine.notifications.service import mark_notifications_read
+from vitrine.notifications.service import delete_notices, mark_notifications_read
 
 REMINDER_DELAY = timedelta(minutes=15)
 
@@ -106,7 +107,15 @@ async def mark_thread_read(
     member.unread_count = min(member.unread_count, newer_count.scalar_one())
     if member.unread_count == 0:
         member.reminder_due_at = None
-        await mark_notifications_read(session, user_id, thread_id, now)
+        await mark_notifications_read(session, user_id, now, target_id=thread_id)
+
+
+async def delete_peer_reminders(session: AsyncSession, user_id: UUID) -> None:
+    """Delete the reminders that name `user_id`, which their peers received."""
+    # The lock waits for a reminder that the job is writing.
+    peers = await session.scalars(select(ThreadMember).filter_by(peer_id=user_id).with_for_update())
+    for peer in peers.all():
+        await delete_notices(session, peer.user_id, NotificationTargetType.THREAD, peer.thread_id)
 
 
 async def _lock_thread(

@@ -15,6 +15,9 @@ MIN_PRICE = 100
 MAX_PRICE = 1_000_000
 MAX_SHIPPING_COST = 10_000
 
+# A listing describes its copy for as long as these columns are equal on both.
+LISTED_FIELDS = ("game_id", "region", "condition", "has_box", "has_manual", "has_media")
+
 # A literal, because a prepared statement with a bound status cannot use the partial indexes.
 LISTING_IS_ACTIVE = text("listings.status = 'active'")
 

@@ -28,6 +28,15 @@ async def publish_live_event(
     await session.execute(select(func.pg_notify(CHANNEL, f"{user_id} {event.model_dump_json()}")))
 
 
+async def wait_for_event(events: asyncio.Queue[LiveEvent], timeout_seconds: float) -> LiveEvent:
+    """Return the next of `events`, or a heartbeat when none arrives within `timeout_seconds`."""
+    try:
+        async with asyncio.timeout(timeout_seconds):
+            return await events.get()
+    except TimeoutError:
+        return LiveEvent(type=LiveEventType.HEARTBEAT)
+
+
 class LiveEventListener:
     """Holds one connection per process and hands each event to that process's sockets."""
 

@@ -12,11 +12,12 @@ from vitrine.accounts.access_tokens import decode_login_id, get_login_user
 from vitrine.context import ServerContext
 from vitrine.core.errors import UnauthorizedError
 from vitrine.core.schemas import ErrorResponse
-from vitrine.notifications.live_events import LiveEventListener
+from vitrine.notifications.live_events import LiveEventListener, wait_for_event
 from vitrine.notifications.schemas import LiveCredentials, LiveEvent, LiveEventType
 from vitrine.web.dependencies import Context
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
+HEARTBEAT_INTERVAL_SECONDS = 25
 UNAUTHORIZED_CLOSE_CODE = 4401
 
 
@@ -80,7 +81,7 @@ async def _forward_events(socket: WebSocket, context: ServerContext, login_id: U
     with listener.subscribe_user(await _get_user_id(context, login_id)) as events:
         events.put_nowait(LiveEvent(type=LiveEventType.READY))
         while True:
-            event = await events.get()
+            event = await wait_for_event(events, HEARTBEAT_INTERVAL_SECONDS)
             if event.type in {LiveEventType.READY, LiveEventType.ACCOUNT}:
                 await _get_user_id(context, login_id)
             await socket.send_text(event.model_dump_json(by_alias=True))

@@ -39,7 +39,9 @@ async def count_unread_notifications(
 async def mark_notifications_read(
     request: MarkNotificationsReadRequest, user: CurrentUser, session: Session, now: Now
 ) -> None:
-    await service.mark_notifications_read(session, user.id, request.target_id, now)
+    await service.mark_notifications_read(
+        session, user.id, now, target_id=request.target_id, notification_id=request.notification_id
+    )
 
 
 @router.get("/open/{target_type}/{target_id}", include_in_schema=False)

@@ -25,14 +25,17 @@ class UnreadNotificationsResponse(ApiModel):
 
 
 class MarkNotificationsReadRequest(ApiModel):
-    """Marks the notifications about `target_id`, or all of them without it."""
+    """Marks one notification, those about `target_id`, or all of them without either field."""
 
     target_id: UUID | None = None
+    notification_id: UUID | None = None
 
 
 class LiveEventType(StrEnum):
     # The socket is authenticated: refetch whatever may have changed while it was closed.
     READY = "ready"
+    # Sent on an idle socket, so that the client can detect a dead connection.
+    HEARTBEAT = "heartbeat"
     NOTIFICATION = "notification"
     THREAD = "thread"
     ORDER = "order"

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.core.language import Language, LocalizedText
@@ -16,6 +16,7 @@ from vitrine.models.notifications import (
     Notification,
     NotificationCategory,
     NotificationTargetType,
+    QueuedMail,
 )
 from vitrine.notifications.live_events import publish_live_event
 from vitrine.notifications.mail_queue import MailAction, queue_mail
@@ -30,7 +31,7 @@ OPEN_APP_LABEL = LocalizedText(fr="Voir dans Vitrine", en="View in Vitrine")
 
 @dataclass(frozen=True)
 class Notice:
-    """What to tell a user. It must not name another user, whose account may later be erased."""
+    """What to tell a user. One that names another user must be deleted with that account."""
 
     category: NotificationCategory
     title: LocalizedText
@@ -65,9 +66,22 @@ def _build_notification(user_id: UUID, notice: Notice, now: datetime) -> Notific
 
 
 def _build_mail_action(notice: Notice) -> MailAction | None:
-    if notice.target_type is None:
+    if notice.target_type is None or notice.target_id is None:
         return None
-    return MailAction(OPEN_APP_LABEL, f"/open/{notice.target_type}/{notice.target_id}")
+    return MailAction(OPEN_APP_LABEL, _build_open_path(notice.target_type, notice.target_id))
+
+
+def _build_open_path(target_type: NotificationTargetType, target_id: UUID) -> str:
+    return f"/open/{target_type}/{target_id}"
+
+
+async def delete_notices(
+    session: AsyncSession, user_id: UUID, target_type: NotificationTargetType, target_id: UUID
+) -> None:
+    """Delete the notifications and the unsent mail of `user_id` about one target."""
+    await session.execute(delete(Notification).filter_by(user_id=user_id, target_id=target_id))
+    action_path = _build_open_path(target_type, target_id)
+    await session.execute(delete(QueuedMail).filter_by(user_id=user_id, action_path=action_path))
 
 
 async def list_notifications(
@@ -107,11 +121,18 @@ async def count_unread(session: AsyncSession, user_id: UUID) -> UnreadNotificati
 
 
 async def mark_notifications_read(
-    session: AsyncSession, user_id: UUID, target_id: UUID | None, now: datetime
+    session: AsyncSession,
+    user_id: UUID,
+    now: datetime,
+    *,
+    target_id: UUID | None = None,
+    notification_id: UUID | None = None,
 ) -> None:
     statement = update(Notification).where(
         Notification.user_id == user_id, Notification.read_at.is_(None)
     )
     if target_id is not None:
         statement = statement.where(Notification.target_id == target_id)
+    if notification_id is not None:
+        statement = statement.where(Notification.id == notification_id)
     await session.execute(statement.values(read_at=now))
