@@ -1,6 +1,7 @@
 import { openLiveConnection } from "./liveConnection";
 
 const MAX_RETRY_DELAY_MS = 30_000;
+const IDLE_TIMEOUT_MS = 60_000;
 
 let sockets: FakeSocket[];
 
@@ -9,7 +10,7 @@ class FakeSocket {
   onmessage = (_: { data: string }) => {};
   onclose = (_: { code: number }) => {};
   send = jest.fn();
-  close = () => this.onclose({ code: 1000 });
+  close = jest.fn(() => this.onclose?.({ code: 1000 }));
 
   constructor(readonly url: string) {
     sockets.push(this);
@@ -99,6 +100,34 @@ test("does not reconnect once it is closed", async () => {
   openConnection().closeConnection();
 
   await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
+
+  expect(sockets).toHaveLength(1);
+});
+
+test("closes a socket that opens after the connection was closed, without authenticating", () => {
+  openConnection().closeConnection();
+  sockets[0]?.close.mockClear();
+
+  sockets[0]?.onopen();
+
+  expect(sockets[0]?.close).toHaveBeenCalled();
+  expect(sockets[0]?.send).not.toHaveBeenCalled();
+});
+
+test("replaces a socket that receives nothing", async () => {
+  openConnection();
+
+  await jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS + 1000);
+
+  expect(sockets).toHaveLength(2);
+});
+
+test("keeps a socket that receives heartbeats", async () => {
+  openConnection();
+  await jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS - 1);
+
+  sockets[0]?.onmessage({ data: '{"type":"heartbeat"}' });
+  await jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS - 1);
 
   expect(sockets).toHaveLength(1);
 });

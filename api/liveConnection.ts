@@ -7,6 +7,8 @@ export type LiveEvent = Schemas["LiveEvent"];
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
+// The server sends a heartbeat every 25 seconds on an idle socket.
+const IDLE_TIMEOUT_MS = 60_000;
 
 export interface LiveConnectionOptions {
   getAccessToken: () => string | undefined;
@@ -21,10 +23,19 @@ function getRetryDelayMs(failureCount: number): number {
   return delayMs * (0.5 + Math.random() / 2);
 }
 
+function discardSocket(socket: WebSocket): void {
+  socket.onmessage = null;
+  socket.onclose = null;
+  // Android ignores `close` on a socket that is still connecting.
+  socket.onopen = () => socket.close();
+  socket.close();
+}
+
 /** Returns the function that closes the connection. */
 export function openLiveConnection(options: LiveConnectionOptions): () => void {
   let socket: WebSocket;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isClosed = false;
 
@@ -33,12 +44,22 @@ export function openLiveConnection(options: LiveConnectionOptions): () => void {
     socket.onopen = () => socket.send(JSON.stringify({ accessToken: options.getAccessToken() }));
     socket.onmessage = ({ data }) => {
       failureCount = 0;
+      restartIdleTimer();
       options.onEvent(JSON.parse(data));
     };
     socket.onclose = ({ code }) => void scheduleReconnect(code);
+    restartIdleTimer();
   }
 
-  async function scheduleReconnect(closeCode: number) {
+  /** React Native sends no pings, so a socket that a change of network broke never closes. */
+  function restartIdleTimer() {
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(scheduleReconnect, IDLE_TIMEOUT_MS);
+  }
+
+  async function scheduleReconnect(closeCode?: number) {
+    clearTimeout(idleTimer);
+    discardSocket(socket);
     if (closeCode === UNAUTHORIZED_CLOSE_CODE) {
       // A refused refresh ends the session, and the next attempt repeats any other failure.
       await options.refreshTokens().catch(() => undefined);
@@ -52,6 +73,7 @@ export function openLiveConnection(options: LiveConnectionOptions): () => void {
   return () => {
     isClosed = true;
     clearTimeout(retryTimer);
-    socket.close();
+    clearTimeout(idleTimer);
+    discardSocket(socket);
   };
 }
