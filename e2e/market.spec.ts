@@ -1,19 +1,7 @@
-import { randomUUID } from "node:crypto";
-
-import { createUser, expect, readData, test, type TestUser } from "./support";
+import { createUser, expect, readData, test } from "./support";
 import { addCopy } from "./support/copies";
 import { addCopyWithPhoto, createSeller, publishListing } from "./support/listings";
-
-async function createThread() {
-  const [seller, buyer] = await Promise.all([createSeller(), createUser()]);
-  const listing = await publishListing(seller);
-  const thread = await readData(buyer.api.POST("/threads", { body: { listingId: listing.id } }));
-  return { seller, buyer, threadId: thread.id };
-}
-
-function sendMessage({ api }: TestUser, threadId: string, text: string) {
-  return api.POST("/messages", { body: { id: randomUUID(), threadId, text } });
-}
+import { createThread, sendMessage } from "./support/messages";
 
 test("acceptance check 7: selling without a payout account prompts to set one up", async ({
   app,

@@ -9,7 +9,7 @@ import { joinDetails } from "@/utils/text";
 
 export function useListingText() {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
+  const { formatNumber, formatPrice } = useFormat();
 
   /** Gives "Complet", or "Sans notice" for an incomplete item. */
   function describeCondition(item: ItemParts): string {
@@ -37,5 +37,11 @@ export function useListingText() {
     return `★ ${formatNumber(ratingAvg, 1)} (${formatNumber(ratingCount)})`;
   }
 
-  return { describeCondition, describeItem, describeRating };
+  /** Gives "+ 4,90 € de livraison". */
+  function describeShipping({ shippingCost }: { shippingCost: number }): string {
+    if (shippingCost === 0) return t("market.listing.freeShipping");
+    return t("market.listing.shipping", { price: formatPrice(shippingCost) });
+  }
+
+  return { describeCondition, describeItem, describeRating, describeShipping };
 }

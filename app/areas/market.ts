@@ -8,15 +8,17 @@ import { ListingDetailScreen } from "@/views/market/listing/ListingDetailScreen"
 import { MarketRuntime } from "@/views/market/MarketRuntime";
 import { ThreadListScreen } from "@/views/market/messages/ThreadListScreen";
 import { ThreadScreen } from "@/views/market/messages/ThreadScreen";
-import { MyListingsScreen } from "@/views/market/MyListingsScreen";
 import { NotificationListScreen } from "@/views/market/NotificationListScreen";
 import { SellerProfileScreen } from "@/views/market/profile/SellerProfileScreen";
+import { MyListingsScreen } from "@/views/market/selling/MyListingsScreen";
+import { SellPickerScreen } from "@/views/market/selling/SellPickerScreen";
 
 export const marketArea: Area = {
   tabs: { MarketTab: { component: MarketScreen, path: "market" } },
   screens: {
     ListingDetail: { component: ListingDetailScreen, path: "listings/:listingId" },
     ListingForm: { component: ListingFormScreen, path: "copies/:copyId/sell" },
+    SellPicker: { component: SellPickerScreen, path: "sell" },
     MyListings: { component: MyListingsScreen, path: "my-listings" },
     GameListings: { component: GameListingsScreen, path: "games/:gameId/listings" },
     SellerProfile: { component: SellerProfileScreen, path: "users/:userId" },

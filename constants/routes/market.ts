@@ -2,6 +2,7 @@
 export type MarketRoutes = {
   ListingDetail: { listingId: string };
   ListingForm: { copyId: string } | { listingId: string };
+  SellPicker: undefined;
   MyListings: undefined;
   GameListings: { gameId: string };
   SellerProfile: { userId: string };

@@ -1,6 +1,4 @@
 // Reads listings: the feed, one listing, a game's offers and the user's own.
-import { keepPreviousData } from "@tanstack/react-query";
-
 import type { paths } from "@/api/schema";
 import type { Schemas } from "@/api/types";
 import { api } from "@/stores/api";
@@ -17,7 +15,11 @@ export function useListingFeed(query: FeedQuery) {
     "get",
     "/listings",
     { params },
-    { ...cursorPagingOptions, placeholderData: keepPreviousData },
+    {
+      ...cursorPagingOptions,
+      // An empty result would read as the answer to the new query.
+      placeholderData: (previous) => (previous?.pages[0]?.items.length ? previous : undefined),
+    },
   );
 }
 

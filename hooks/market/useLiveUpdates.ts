@@ -9,11 +9,13 @@ import { invalidateRoutes } from "@/stores/queryClient";
 import { sessionTokens } from "@/stores/session";
 
 const ROUTES_BY_EVENT: Record<Exclude<LiveEvent["type"], "ready">, string[]> = {
-  notification: ["/notifications"],
+  heartbeat: [],
+  // A notification can announce a wishlist match or a decision about one of the user's listings.
+  notification: ["/notifications", "/wishlist", "/me/listings", "/listings/{listing_id}"],
   thread: ["/threads", "/messages"],
-  order: ["/orders", "/listings/{listing_id}", "/copies", "/portfolio", "/me"],
-  collection: ["/copies", "/collection"],
-  progress: ["/progress", "/sets", "/wishlist", "/games/{game_id}/sets", "/me"],
+  order: ["/orders", "/listings/{listing_id}", "/threads", "/copies", "/portfolio", "/me"],
+  collection: ["/copies", "/portfolio"],
+  progress: ["/progress", "/sets", "/wishlist", "/games/{game_id}/sets", "/portfolio", "/me"],
   account: ["/me", "/copies/{copy_id}/listing-draft"],
 };
 

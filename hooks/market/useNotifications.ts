@@ -16,3 +16,11 @@ export function useMarkNotificationsRead() {
     onSuccess: () => invalidateRoutes("/notifications"),
   });
 }
+
+/** For a notification that has no target. */
+export function useMarkNotificationRead(notificationId: string) {
+  return useMutation({
+    mutationFn: () => apiClient.POST("/notifications/read", { body: { notificationId } }),
+    onSuccess: () => invalidateRoutes("/notifications"),
+  });
+}

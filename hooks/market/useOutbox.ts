@@ -4,6 +4,10 @@ import { randomUUID } from "expo-crypto";
 import { useEffect } from "react";
 import { useMMKVObject } from "react-native-mmkv";
 
+import { addMessageToCache } from "./useThreads";
+
+import { readData } from "@/api/client";
+import { isNetworkError } from "@/api/errors";
 import type { Schemas } from "@/api/types";
 import { apiClient } from "@/stores/api";
 import { useProfile } from "@/stores/profile";
@@ -45,12 +49,16 @@ export function useOutbox(threadId: string, deliveredMessages: { id: string }[])
     mutationKey,
     // One request at a time, so that messages arrive in the order they were written.
     scope: { id: threadId },
-    mutationFn: (body: OutgoingMessage) => apiClient.POST("/messages", { body }),
-    async onSuccess(_, { id }) {
-      await invalidateRoutes("/messages", "/threads");
-      discardMessage(id);
+    mutationFn: (body: OutgoingMessage) => readData(apiClient.POST("/messages", { body })),
+    onSuccess(message) {
+      addMessageToCache(message);
+      discardMessage(message.id);
+      void invalidateRoutes("/messages", "/threads");
     },
-    onError: showErrorToast,
+    onError(error) {
+      // The bubble already says that the message was not sent; a toast gives any other cause.
+      if (!isNetworkError(error)) showErrorToast(error);
+    },
   });
 
   function sendText(text: string) {

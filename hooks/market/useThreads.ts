@@ -1,12 +1,14 @@
 // Reads threads and their messages, and marks them read.
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, type InfiniteData } from "@tanstack/react-query";
 
 import { readData } from "@/api/client";
 import type { Schemas } from "@/api/types";
 import { api, apiClient } from "@/stores/api";
-import { cursorPagingOptions, invalidateRoutes } from "@/stores/queryClient";
+import { cursorPagingOptions, invalidateRoutes, queryClient } from "@/stores/queryClient";
 
 export type ThreadTarget = { threadId: string } | Schemas["OpenThreadRequest"];
+
+type MessagePage = Schemas["CursorPage_MessageResponse_"];
 
 export function useThreads() {
   return api.useInfiniteQuery("get", "/threads", {}, cursorPagingOptions);
@@ -36,6 +38,18 @@ export function useMessages(threadId: string) {
     { params: { query: { threadId } } },
     cursorPagingOptions,
   );
+}
+
+/** Shows a message that the server has just stored, without waiting for a refetch. */
+export function addMessageToCache(message: Schemas["MessageResponse"]): void {
+  const params = { query: { threadId: message.threadId } };
+  const { queryKey } = api.queryOptions("get", "/messages", { params });
+  queryClient.setQueriesData<InfiniteData<MessagePage>>({ queryKey }, (data) => {
+    const [newestPage, ...olderPages] = data?.pages ?? [];
+    if (!data || !newestPage || newestPage.items.some(({ id }) => id === message.id)) return data;
+    const items = [message, ...newestPage.items];
+    return { ...data, pages: [{ ...newestPage, items }, ...olderPages] };
+  });
 }
 
 /** `mutate(messageId)` marks that message and the older ones read. */

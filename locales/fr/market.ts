@@ -2,10 +2,10 @@
 export const market = {
   owned: "Déjà possédé ×{{count}}",
   listingCount_one: "{{count}} annonce",
-  listingCount_other: "{{count}} annonces",
-  noRating: "Pas encore d’avis",
+  listingCount_other: "{{count, number}} annonces",
+  noRating: "Pas encore d’évaluation",
   orders: "Commandes",
-  browse: "Parcourir le marché",
+  browse: "Parcourir le Marché",
   statuses: {
     active: "En vente",
     reserved: "Réservé",
@@ -21,6 +21,7 @@ export const market = {
   },
   feed: {
     search: "Chercher un jeu",
+    sell: "Vendre",
     sort: "Trier",
     sorts: { newest: "Récentes", price_asc: "Prix croissant", price_desc: "Prix décroissant" },
     condition: "État",
@@ -40,7 +41,7 @@ export const market = {
     priceFrom: "Dès {{min}}",
     priceUpTo: "Jusqu’à {{max}}",
     priceBetween: "{{min}} – {{max}}",
-    invertedRange: "Le maximum doit dépasser le minimum.",
+    invertedRange: "Le maximum doit être supérieur au minimum.",
     apply: "Voir les annonces",
     noMatchTitle: "Aucune annonce ne correspond",
     noMatchMessage:
@@ -58,7 +59,7 @@ export const market = {
     shipping: "+ {{price}} de livraison",
     freeShipping: "Livraison offerte",
     estimate: "Cote",
-    wearGrade: "Aspect",
+    wearGrade: "Usure",
     edition: "Édition",
     published: "Publiée",
     parts: { box: "Boîte", manual: "Notice", media: "Jeu" },
@@ -69,7 +70,7 @@ export const market = {
     buy: "Acheter",
     message: "Message",
     seeOrder: "Voir la commande",
-    otherListings: "Autres annonces",
+    otherListings: "Autres offres",
     relist: "Remettre en vente",
     withdrawTitle: "Retirer cette annonce ?",
     withdrawMessage: "Le jeu reste dans votre collection. Vous pourrez le remettre en vente.",
@@ -77,6 +78,12 @@ export const market = {
     withdrawConfirm: "Retirer l’annonce",
     resume: "Reprendre l’achat",
     withdrawn: "Annonce retirée",
+    unavailableTitle: "Cette annonce n’est plus disponible",
+    unavailableMessage: "D’autres jeux vous attendent sur le Marché.",
+    buyerNotices: {
+      reserved: "Ce jeu vous est réservé le temps de terminer votre paiement.",
+      sold: "Vous avez acheté ce jeu.",
+    },
     statusNotices: {
       reserved:
         "Un paiement est en cours. S’il n’aboutit pas, le jeu revient en vente sous 15 minutes.",
@@ -92,6 +99,7 @@ export const market = {
     photos: "Photos",
     photosHint: "De 1 à 6 photos de votre exemplaire. La première illustre l’annonce.",
     photoRequired: "Ajoutez au moins une photo de votre exemplaire.",
+    photoFailed: "Renvoyez ou retirez la photo en échec.",
     photosUploading: "Attendez la fin de l’envoi des photos.",
     price: "Prix",
     shippingCost: "Livraison",
@@ -109,12 +117,13 @@ export const market = {
     published: "Votre annonce est en ligne",
     saved: "Annonce mise à jour",
     alreadyListedTitle: "Cet exemplaire est déjà en vente",
+    alreadyListedMessage: "Vous pouvez modifier son annonce ou la retirer.",
     seeListing: "Voir l’annonce",
     setUpPayouts: "Configurer mes versements",
   },
   blockers: {
     marketplace_closed: {
-      title: "Le marché n’est pas encore ouvert",
+      title: "Le Marché n’est pas encore ouvert",
       message: "Vous pourrez acheter et vendre ici dès l’ouverture des paiements.",
     },
     account_suspended: {
@@ -138,9 +147,10 @@ export const market = {
       message: "Vous pourrez le vendre une fois sa fiche validée par la modération.",
     },
     listing_hidden: {
-      title: "Cet exemplaire ne peut pas être remis en vente",
-      message:
-        "Sa dernière annonce a été signalée ou masquée. Vous pourrez le vendre si la modération la rétablit.",
+      title: "Une de vos annonces pour ce jeu est masquée",
+      message: "Vous pourrez vendre cet exemplaire si la modération la rétablit.",
+      datedMessage:
+        "Vous pourrez vendre cet exemplaire à partir du {{date}}, ou plus tôt si la modération la rétablit.",
     },
   },
   ownListings: {
@@ -151,9 +161,14 @@ export const market = {
       sold: "Aucune vente pour l’instant",
       withdrawn: "Aucune annonce retirée",
     },
-    emptyMessage:
-      "Ouvrez un jeu de votre collection et touchez « Vendre » : l’annonce est déjà remplie.",
+    emptyMessage: "Choisissez un jeu de votre collection : son annonce est déjà remplie.",
     sell: "Choisir un jeu à vendre",
+  },
+  picker: {
+    title: "Vendre un jeu",
+    emptyTitle: "Aucun jeu à vendre",
+    emptyMessage: "Pour vendre un jeu, ajoutez-le d’abord à votre collection.",
+    scan: "Scanner un jeu",
   },
   gameListings: {
     title: "Annonces",
@@ -165,13 +180,13 @@ export const market = {
     title: "Profil",
     memberSince: "Membre depuis {{month}}",
     saleCount_one: "{{count}} vente",
-    saleCount_other: "{{count}} ventes",
-    ratingCount_one: "{{count}} avis",
-    ratingCount_other: "{{count}} avis",
-    tabs: { listings: "Annonces", ratings: "Avis" },
+    saleCount_other: "{{count, number}} ventes",
+    ratingCount_one: "{{count}} évaluation",
+    ratingCount_other: "{{count, number}} évaluations",
+    tabs: { listings: "Annonces", ratings: "Évaluations" },
     noListingsTitle: "Aucune annonce",
     noListingsMessage: "{{name}} ne vend rien en ce moment.",
-    noRatingsMessage: "Les avis arrivent après chaque vente ou achat terminé.",
+    noRatingsMessage: "Les évaluations arrivent après chaque vente ou achat terminé.",
     deletedUser: "Ancien membre",
     fromBuyer: "Après une vente",
     fromSeller: "Après un achat",
@@ -192,7 +207,10 @@ export const market = {
     sending: "Envoi…",
     failed: "Non envoyé",
     closed: "Vous ne pouvez plus écrire dans cette conversation.",
+    suspended: "Votre compte est suspendu : vous ne pouvez plus écrire.",
+    offline: "Vous êtes hors ligne.",
     today: "Aujourd’hui",
+    yesterday: "Hier",
   },
   notifications: {
     title: "Notifications",
@@ -210,7 +228,7 @@ export const market = {
     payout_setup_pending: "Votre compte bancaire est en cours de validation.",
     email_not_verified: "Confirmez votre adresse e-mail pour continuer.",
     game_not_approved: "Ce jeu doit être validé par la modération avant sa mise en vente.",
-    listing_hidden: "La modération doit rétablir cet exemplaire avant sa remise en vente.",
+    listing_hidden: "La modération doit rétablir l’annonce avant toute remise en vente.",
     thread_not_found: "Cette conversation n’existe plus.",
     user_blocked: "Vous ne pouvez plus échanger avec ce membre.",
   },

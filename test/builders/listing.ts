@@ -45,7 +45,15 @@ export function buildListing(
 export function buildListingDraft(
   overrides: Partial<Schemas["ListingDraftResponse"]> = {},
 ): Schemas["ListingDraftResponse"] {
-  return { ...ITEM, suggestedPrice: 4500, blockers: [], listingId: null, ...overrides };
+  return {
+    ...ITEM,
+    suggestedPrice: 4500,
+    description: "",
+    blockers: [],
+    hiddenListing: null,
+    listingId: null,
+    ...overrides,
+  };
 }
 
 export function buildMessage(

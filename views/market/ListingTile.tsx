@@ -11,7 +11,7 @@ import type { Schemas } from "@/api/types";
 import { GameCover } from "@/components/GameCover";
 import { GameHintTag } from "@/components/progress/GameHintTag";
 import { OwnedTag } from "@/components/OwnedTag";
-import { Card, Skeleton, Text, Touchable, XStack, YStack } from "@/components/ui";
+import { Card, Skeleton, Text, Touchable, useIsTextLarge, XStack, YStack } from "@/components/ui";
 import { useOwnership } from "@/hooks/collection/useOwnedCopies";
 import { useFormat } from "@/locales/useFormat";
 import { useListingText } from "@/locales/useListingText";
@@ -41,6 +41,8 @@ export function ListingTile({ listing }: { listing: Listing }) {
   const { formatPrice } = useFormat();
   const { describeCondition } = useListingText();
   const width = useTileWidth();
+  // A large tag would cover the photo.
+  const isTagUnderText = useIsTextLarge();
   const {
     game,
     estimate,
@@ -66,25 +68,33 @@ export function ListingTile({ listing }: { listing: Listing }) {
           width={width - 40}
           height={width - 48}
         />
-        <YStack position="absolute" top={8} left={8} right={8}>
-          <TileTag listing={listing} />
-        </YStack>
+        {!isTagUnderText && (
+          <YStack position="absolute" top={8} left={8} right={8}>
+            <TileTag listing={listing} />
+          </YStack>
+        )}
       </YStack>
       <YStack padding={11} paddingTop={9}>
-        <XStack alignItems="baseline" justifyContent="space-between" gap={6}>
+        <XStack alignItems="baseline" justifyContent="space-between" flexWrap="wrap" columnGap={6}>
           <Text bold fontSize={17} lineHeight={24}>
             {formatPrice(listing.price)}
           </Text>
           {estimate !== null && (
-            <Text variant="caption" color="$textSecondary" numberOfLines={1} flexShrink={1}>
+            <Text variant="caption" color="$textSecondary">
               {t("market.estimate.short", { price: formatPrice(estimate) })}
             </Text>
           )}
         </XStack>
-        <Text numberOfLines={2}>{game.title}</Text>
-        <Text variant="secondary" numberOfLines={2}>
-          {joinDetails(game.consoleShortName, listing.region, describeCondition(listing))}
-        </Text>
+        <Text numberOfLines={3}>{game.title}</Text>
+        <XStack justifyContent="space-between" flexWrap="wrap" columnGap={8}>
+          <Text variant="secondary">{joinDetails(game.consoleShortName, listing.region)}</Text>
+          <Text variant="secondary">{describeCondition(listing)}</Text>
+        </XStack>
+        {isTagUnderText && (
+          <YStack marginTop={6}>
+            <TileTag listing={listing} />
+          </YStack>
+        )}
       </YStack>
     </Touchable>
   );

@@ -24,9 +24,9 @@ const api = {
   "POST /notifications/read": null,
 };
 
-function expectReadRequest(targetId: string | null) {
+function expectReadRequest(expectedBody: object) {
   return waitFor(() =>
-    expect(fakeApi.getRequests("POST /notifications/read")[0]?.body).toEqual({ targetId }),
+    expect(fakeApi.getRequests("POST /notifications/read")[0]?.body).toEqual(expectedBody),
   );
 }
 
@@ -35,8 +35,19 @@ test("a notification opens its target and becomes read", async () => {
 
   fireEvent.press(await screen.findByText("Jeu vendu"));
 
-  await expectReadRequest("order-1");
+  await expectReadRequest({ targetId: "order-1" });
   expect(navigations).toEqual([{ name: "OrderDetail", params: { orderId: "order-1" } }]);
+});
+
+test("a press marks a notification without a target read", async () => {
+  const notification = { ...NOTIFICATION, targetType: null, targetId: null };
+  await renderScreen(NotificationListScreen, {
+    api: { ...api, "GET /notifications": buildPage([notification]) },
+  });
+
+  fireEvent.press(await screen.findByText("Jeu vendu"));
+
+  await expectReadRequest({ notificationId: "notification-1" });
 });
 
 test("the header button marks every notification read", async () => {
@@ -44,5 +55,5 @@ test("the header button marks every notification read", async () => {
 
   fireEvent.press(await screen.findByRole("button", { name: "Tout marquer comme lu" }));
 
-  await expectReadRequest(null);
+  await expectReadRequest({ targetId: null });
 });

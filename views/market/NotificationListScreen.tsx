@@ -15,7 +15,11 @@ import {
   type IconName,
   type Tone,
 } from "@/components/ui";
-import { useMarkNotificationsRead, useNotifications } from "@/hooks/market/useNotifications";
+import {
+  useMarkNotificationRead,
+  useMarkNotificationsRead,
+  useNotifications,
+} from "@/hooks/market/useNotifications";
 import { useOnlineOnly } from "@/hooks/market/useOnlineOnly";
 import { useUnreadCounts } from "@/hooks/market/useUnreadCounts";
 import { useFormat } from "@/locales/useFormat";
@@ -45,7 +49,14 @@ function NotificationRow({ notification }: { notification: Schemas["Notification
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormat();
   const openTarget = useOpenTarget();
-  const { targetType, targetId } = notification;
+  const markRead = useMarkNotificationRead(notification.id);
+  const { targetType, targetId, isRead } = notification;
+
+  function getPressHandler() {
+    if (targetType && targetId) return () => openTarget(targetType, targetId);
+    return isRead ? undefined : () => markRead.mutate(undefined, { onError: showErrorToast });
+  }
+
   const unreadDot = (
     <YStack
       accessible
@@ -65,8 +76,8 @@ function NotificationRow({ notification }: { notification: Schemas["Notification
           <IconCircle {...CATEGORY_ICONS[notification.category]} />
         </YStack>
       }
-      trailing={notification.isRead ? null : unreadDot}
-      onPress={targetType && targetId ? () => openTarget(targetType, targetId) : undefined}
+      trailing={isRead ? null : unreadDot}
+      onPress={getPressHandler()}
     >
       <Text fontSize={14} lineHeight={20}>
         {notification.body}

@@ -1,15 +1,15 @@
-// An empty state that sends the user to their collection to pick a game to sell.
+// An empty state that invites the user to pick a game to sell.
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/ui";
-import { useOpenTab } from "@/hooks/useOpenTab";
 
 export function SellPrompt({ title, message }: { title: string; message: string }) {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
+  const navigation = useNavigation();
   const action = {
     label: t("market.ownListings.sell"),
-    onPress: () => openTab({ screen: "CollectionTab" }),
+    onPress: () => navigation.navigate("SellPicker"),
   };
   return <EmptyState icon="pricetags-outline" title={title} message={message} action={action} />;
 }

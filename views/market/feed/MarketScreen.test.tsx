@@ -6,7 +6,7 @@ import { MarketScreen } from "./MarketScreen";
 import { getOfflineData } from "@/sync/runtime";
 import { buildListing } from "@/test/builders/listing";
 import { buildPage } from "@/test/builders/page";
-import { fakeApi } from "@/test/fakeApi";
+import { fakeApi, neverReply } from "@/test/fakeApi";
 import { renderScreen } from "@/test/render";
 
 async function renderFeed(listing = buildListing()) {
@@ -65,6 +65,25 @@ test("a tile opens its listing", async () => {
   expect(navigations).toEqual([{ name: "ListingDetail", params: { listingId: "listing-1" } }]);
 });
 
+test("the Sell button opens the choice of a copy", async () => {
+  const { navigations } = await renderFeed();
+
+  fireEvent.press(screen.getByRole("button", { name: "Vendre" }));
+
+  expect(navigations).toEqual([{ name: "SellPicker" }]);
+});
+
+test("does not show the previous query's empty result while the next one loads", async () => {
+  await renderScreen(MarketScreen, { api: { "GET /listings": buildPage([]) } });
+  await screen.findByText("Aucune annonce pour l’instant");
+  fakeApi.reply({ "GET /listings": neverReply });
+
+  fireEvent.changeText(screen.getByLabelText("Chercher un jeu"), "zelda");
+
+  await expectLastQuery({ q: "zelda" });
+  expect(screen.queryByText("Aucune annonce ne correspond")).not.toBeOnTheScreen();
+});
+
 test("sends the search text", async () => {
   await renderFeed();
 
@@ -95,7 +114,7 @@ test("refuses a maximum below the minimum", async () => {
 
   await submitPriceRange("30", "10");
 
-  expect(await screen.findByText("Le maximum doit dépasser le minimum.")).toBeOnTheScreen();
+  expect(await screen.findByText("Le maximum doit être supérieur au minimum.")).toBeOnTheScreen();
 });
 
 test("replaces loaded listings with a notice when the connection drops", async () => {
@@ -112,5 +131,5 @@ test("says that the market is not open when the server has no payment gateway", 
     api: { "GET /listings": buildPage([]), "GET /marketplace/terms": { isOpen: false } },
   });
 
-  expect(await screen.findByText("Le marché n’est pas encore ouvert")).toBeOnTheScreen();
+  expect(await screen.findByText("Le Marché n’est pas encore ouvert")).toBeOnTheScreen();
 });

@@ -9,7 +9,17 @@ import { buildFeedQuery, hasAnyFilter, NO_FILTERS } from "./filters";
 
 import type { Schemas } from "@/api/types";
 import { MarketClosedState } from "@/components/market/MarketClosedState";
-import { EmptyState, IconButton, PagedList, Screen, SearchField, YStack } from "@/components/ui";
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  SearchField,
+  useIsTextLarge,
+  XStack,
+  YStack,
+} from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useListingFeed } from "@/hooks/market/useListings";
 import { useOnlineOnly } from "@/hooks/market/useOnlineOnly";
@@ -26,6 +36,7 @@ export function MarketScreen({ navigation }: ScreenProps<"MarketTab">) {
   const feedQuery = { q, sort, ...buildFeedQuery(filters) };
   const feed = useOnlineOnly(useListingFeed(feedQuery));
   const { orderCount, messageCount } = useUnreadCounts();
+  const isTextLarge = useIsTextLarge();
   const isClosed = useMarketplaceTerms().data?.isOpen === false;
 
   function clearFilters() {
@@ -85,11 +96,23 @@ export function MarketScreen({ navigation }: ScreenProps<"MarketTab">) {
       }
     >
       <YStack gap={10} paddingHorizontal="$gutter" paddingBottom="$card">
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t("market.feed.search")}
-        />
+        <XStack gap={8}>
+          <YStack flex={1}>
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t("market.feed.search")}
+            />
+          </YStack>
+          {!isClosed && (
+            <Button
+              size="small"
+              icon={isTextLarge ? undefined : "add"}
+              label={t("market.feed.sell")}
+              onPress={() => navigation.navigate("SellPicker")}
+            />
+          )}
+        </XStack>
         <FeedFilterBar
           sort={sort}
           onSortChange={setSort}

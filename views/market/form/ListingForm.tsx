@@ -19,6 +19,7 @@ import { useDevice } from "@/device/context";
 import type { ListingValues } from "@/hooks/market/useSelling";
 import { usePhotoUploads } from "@/hooks/media/usePhotoUploads";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { showToast } from "@/stores/toast";
 
 type SavedListing = Schemas["ListingDetailResponse"];
 
@@ -29,6 +30,7 @@ interface ListingFormProps {
   initialValues: Partial<ListingFields>;
   suggestedPrice: number | null;
   blockers: Schemas["PublishBlocker"][];
+  hiddenListing?: Schemas["HiddenListingResponse"] | null;
   mutation: UseMutationResult<SavedListing, Error, ListingValues>;
   onSaved: (listing: SavedListing) => void;
 }
@@ -40,6 +42,7 @@ export function ListingForm({
   initialValues,
   suggestedPrice,
   blockers,
+  hiddenListing = null,
   mutation,
   onSaved,
 }: ListingFormProps) {
@@ -54,12 +57,20 @@ export function ListingForm({
   const allowLeaving = useDiscardGuard(form.formState.isDirty || photos.isDirty);
 
   function findPhotoError(): string | undefined {
+    const hasFailedUpload = photos.pickerProps.photos.some(({ status }) => status === "failed");
+    if (hasFailedUpload) return t("market.form.photoFailed");
     if (!photos.isComplete) return t("market.form.photosUploading");
     return photos.urls.length === 0 ? t("market.form.photoRequired") : undefined;
   }
 
   function saveListing(fields: ListingFields) {
-    if (findPhotoError()) return device.playHaptic("error");
+    const photoError = findPhotoError();
+    if (photoError) {
+      device.playHaptic("error");
+      // The photos may have scrolled out of view.
+      showToast(photoError, { tone: "error" });
+      return;
+    }
     mutation.mutate(
       { ...fields, photoUrls: photos.urls },
       {
@@ -98,7 +109,7 @@ export function ListingForm({
       }
     >
       {blockers.map((blocker) => (
-        <BlockerNotice key={blocker} blocker={blocker} />
+        <BlockerNotice key={blocker} blocker={blocker} hiddenListing={hiddenListing} />
       ))}
       <RowGroup>
         <GameRow game={{ ...item.game, region: item.region }} tags={<ConditionTag {...item} />} />

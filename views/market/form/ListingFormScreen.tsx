@@ -2,8 +2,10 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
+
 import { PendingScreen } from "../PendingScreen";
 import { ListingForm } from "./ListingForm";
+import { ListingFormSkeleton } from "./ListingFormSkeleton";
 
 import { MarketClosedState } from "@/components/market/MarketClosedState";
 import { EmptyState, Screen } from "@/components/ui";
@@ -25,7 +27,8 @@ function NewListing({ copyId }: { copyId: string }) {
   // The user comes back from payout setup with one blocker less.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
-  if (!draft) return <PendingScreen title={title} query={query} />;
+  if (!draft)
+    return <PendingScreen title={title} query={query} skeleton={<ListingFormSkeleton />} />;
 
   const { listingId, blockers } = draft;
   if (blockers.includes("marketplace_closed")) {
@@ -45,6 +48,7 @@ function NewListing({ copyId }: { copyId: string }) {
         <EmptyState
           icon="pricetags-outline"
           title={t("market.form.alreadyListedTitle")}
+          message={t("market.form.alreadyListedMessage")}
           action={action}
         />
       </Screen>
@@ -58,10 +62,11 @@ function NewListing({ copyId }: { copyId: string }) {
       initialValues={{
         price: draft.suggestedPrice ?? undefined,
         shippingCost: draft.shippingCost,
-        description: "",
+        description: draft.description,
       }}
       suggestedPrice={draft.suggestedPrice}
       blockers={blockers}
+      hiddenListing={draft.hiddenListing}
       mutation={publishListing}
       onSaved={(listing) => {
         showToast(t("market.form.published"));
@@ -79,7 +84,8 @@ function EditedListing({ listingId }: { listingId: string }) {
   const listing = query.data;
   const title = t("market.form.editTitle");
 
-  if (!listing) return <PendingScreen title={title} query={query} />;
+  if (!listing)
+    return <PendingScreen title={title} query={query} skeleton={<ListingFormSkeleton />} />;
   return (
     <ListingForm
       title={title}

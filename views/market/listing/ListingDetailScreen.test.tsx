@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ListingDetailScreen } from "./ListingDetailScreen";
 
+import { invalidateRoutes } from "@/stores/queryClient";
 import { buildListing } from "@/test/builders/listing";
 import { fakeApi, replyWithError } from "@/test/fakeApi";
 import { renderScreen } from "@/test/render";
@@ -71,6 +72,12 @@ test("the buyer who holds the reservation can resume the checkout", async () => 
   expect(navigations).toEqual([{ name: "Checkout", params }]);
 });
 
+test("tells the buyer that the reservation is theirs", async () => {
+  await renderListing(buildListing({ status: "reserved", orderId: "order-1" }));
+
+  expect(screen.getByText(/Ce jeu vous est réservé/)).toBeOnTheScreen();
+});
+
 test("the seller withdraws the listing after confirming", async () => {
   await renderListing(buildListing(), "seller-1");
 
@@ -84,5 +91,15 @@ test("says when the listing is no longer available", async () => {
   const api = { "GET /listings/{id}": replyWithError(404, "listing_not_found") };
   await renderScreen(ListingDetailScreen, { params, api });
 
-  expect(await screen.findByText("Cette annonce n’est plus disponible.")).toBeOnTheScreen();
+  expect(await screen.findByText("Cette annonce n’est plus disponible")).toBeOnTheScreen();
+});
+
+test("stops offering a listing that was withdrawn after it loaded", async () => {
+  await renderListing();
+  fakeApi.reply({ "GET /listings/{id}": replyWithError(404, "listing_not_found") });
+
+  void invalidateRoutes("/listings");
+
+  await screen.findByText("Cette annonce n’est plus disponible");
+  expect(screen.queryByRole("button", { name: "Acheter" })).not.toBeOnTheScreen();
 });

@@ -1,15 +1,15 @@
 // One listing: its photos, price, condition and seller, and the way to buy or manage it.
 import { useTranslation } from "react-i18next";
 
-import { EstimateTag, ListingStatusTag } from "../ListingTags";
 import { getPhotoTint } from "../photoTint";
 import { ListingActions } from "./ListingActions";
 import { ListingFacts } from "./ListingFacts";
+import { ListingHeadline } from "./ListingHeadline";
 import { PhotoGallery } from "./PhotoGallery";
+import { StatusNotice } from "./StatusNotice";
+import { UnavailableListingScreen } from "./UnavailableListingScreen";
 
-import type { Schemas } from "@/api/types";
-import { GameHintTag } from "@/components/progress/GameHintTag";
-import { OwnedTag } from "@/components/OwnedTag";
+import { hasErrorCode } from "@/api/errors";
 import {
   Avatar,
   Button,
@@ -21,54 +21,15 @@ import {
   RowGroup,
   Screen,
   Skeleton,
-  Text,
-  XStack,
-  YStack,
+  SkeletonRows,
 } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useDevice } from "@/device/context";
 import { useListing } from "@/hooks/market/useListings";
 import { useOnlineOnly } from "@/hooks/market/useOnlineOnly";
-import { useFormat } from "@/locales/useFormat";
 import { useListingText } from "@/locales/useListingText";
 import { useProfile } from "@/stores/profile";
 import { showErrorToast } from "@/stores/toast";
-import { joinDetails } from "@/utils/text";
-
-type Listing = Schemas["ListingDetailResponse"];
-
-function ListingHeadline({ listing, isOwn }: { listing: Listing; isOwn: boolean }) {
-  const { t } = useTranslation();
-  const { formatPrice } = useFormat();
-  const { describeCondition } = useListingText();
-  const { game, shippingCost } = listing;
-  return (
-    <Card gap={8}>
-      <YStack>
-        <Text variant="heading" role="heading">
-          {game.title}
-        </Text>
-        <Text variant="secondary">
-          {joinDetails(game.console, listing.region, describeCondition(listing))}
-        </Text>
-      </YStack>
-      <XStack alignItems="baseline" flexWrap="wrap" columnGap={8}>
-        <Text variant="title">{formatPrice(listing.price)}</Text>
-        <Text variant="secondary">
-          {shippingCost === 0
-            ? t("market.listing.freeShipping")
-            : t("market.listing.shipping", { price: formatPrice(shippingCost) })}
-        </Text>
-      </XStack>
-      <XStack flexWrap="wrap" gap={6}>
-        {(isOwn || listing.status !== "active") && <ListingStatusTag status={listing.status} />}
-        {!isOwn && <OwnedTag count={listing.ownedCount} />}
-        <GameHintTag hints={listing.hints} />
-        <EstimateTag listing={listing} />
-      </XStack>
-    </Card>
-  );
-}
 
 function ListingSkeleton() {
   return (
@@ -79,7 +40,7 @@ function ListingSkeleton() {
         <Skeleton width="45%" />
         <Skeleton width="30%" height={28} />
       </Card>
-      <Card height={160} />
+      <SkeletonRows count={2} />
     </>
   );
 }
@@ -92,6 +53,9 @@ export function ListingDetailScreen({ route, navigation }: ScreenProps<"ListingD
   const listing = query.data;
   const userId = useProfile().id;
   const isOwn = listing?.sellerId === userId;
+
+  // Checked before `listing`, which stays cached after a failed refetch.
+  if (hasErrorCode(query.error, "listing_not_found")) return <UnavailableListingScreen />;
 
   const shareButton = listing?.status === "active" && (
     <IconButton
@@ -115,12 +79,7 @@ export function ListingDetailScreen({ route, navigation }: ScreenProps<"ListingD
       <QueryView query={query} skeleton={<ListingSkeleton />}>
         {(listing) => (
           <>
-            {listing.status !== "active" && (
-              <Notice
-                tone={listing.status === "hidden" ? "red" : "blue"}
-                message={t(`market.listing.statusNotices.${listing.status}`)}
-              />
-            )}
+            <StatusNotice listing={listing} isOwn={isOwn} />
             <PhotoGallery
               photoUrls={listing.photoUrls}
               backgroundColor={getPhotoTint(listing.id)}

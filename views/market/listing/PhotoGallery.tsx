@@ -55,15 +55,17 @@ export function PhotoGallery({ photoUrls, backgroundColor }: PhotoGalleryProps) 
           </Touchable>
         ))}
       </ScrollView>
-      <YStack position="absolute" right={10} bottom={10} pointerEvents="none">
-        <Tag
-          icon="expand-outline"
-          label={t("market.gallery.position", {
-            position: visibleIndex + 1,
-            total: photoUrls.length,
-          })}
-        />
-      </YStack>
+      {photoUrls.length > 1 && (
+        <YStack position="absolute" right={10} bottom={10} pointerEvents="none">
+          <Tag
+            icon="expand-outline"
+            label={t("market.gallery.position", {
+              position: visibleIndex + 1,
+              total: photoUrls.length,
+            })}
+          />
+        </YStack>
+      )}
       {enlargedIndex !== null && (
         <PhotoViewer
           photoUrls={photoUrls}

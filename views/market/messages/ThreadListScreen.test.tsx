@@ -11,7 +11,7 @@ test("shows the unread count of a thread", async () => {
     api: { "GET /threads": buildPage([buildThread({ unreadCount: 3 })]) },
   });
 
-  expect(await screen.findByText("3")).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /^Léa, 3 non lus/ })).toHaveTextContent(/3$/);
 });
 
 test("says when the last message is the user's own", async () => {

@@ -5,11 +5,11 @@ import { ThreadScreen } from "./ThreadScreen";
 import { invalidateRoutes } from "@/stores/queryClient";
 import { buildMessage, buildThread } from "@/test/builders/listing";
 import { buildPage } from "@/test/builders/page";
-import { failWithNetworkError, fakeApi } from "@/test/fakeApi";
+import { failWithNetworkError, fakeApi, type RecordedRequest } from "@/test/fakeApi";
 import { renderScreen } from "@/test/render";
 
 async function renderThread(thread = buildThread(), profile = {}) {
-  await renderScreen(ThreadScreen, {
+  const result = await renderScreen(ThreadScreen, {
     params: { threadId: thread.id },
     profile,
     api: {
@@ -20,11 +20,16 @@ async function renderThread(thread = buildThread(), profile = {}) {
     },
   });
   await screen.findByText("Bonjour !");
+  return result;
+}
+
+function sendMessage() {
+  fireEvent.changeText(screen.getByLabelText("Votre message"), "Toujours dispo ?");
+  fireEvent.press(screen.getByRole("button", { name: "Envoyer" }));
 }
 
 async function sendFailingMessage() {
-  fireEvent.changeText(screen.getByLabelText("Votre message"), "Toujours dispo ?");
-  fireEvent.press(screen.getByRole("button", { name: "Envoyer" }));
+  sendMessage();
   await screen.findByText("Non envoyé");
 }
 
@@ -91,6 +96,50 @@ test("shows a message once when it was stored despite the failure", async () => 
 
   await waitFor(() => expect(screen.queryByText("Non envoyé")).not.toBeOnTheScreen());
   expect(screen.getAllByText("Toujours dispo ?")).toHaveLength(1);
+});
+
+test("keeps a sent message on screen when the refetch fails", async () => {
+  await renderThread();
+  fakeApi.reply({
+    "POST /messages": ({ body }: RecordedRequest) => buildMessage(body as object),
+    "GET /messages": failWithNetworkError,
+  });
+
+  sendMessage();
+
+  await waitFor(() => expect(fakeApi.getRequests("GET /messages")).toHaveLength(2));
+  await waitFor(() => expect(screen.queryByText("Envoi…")).not.toBeOnTheScreen());
+  expect(screen.getByText("Toujours dispo ?")).toBeOnTheScreen();
+});
+
+test("shows one time under consecutive messages of one sender", async () => {
+  const messages = [buildMessage({ id: "message-2", text: "Il est à vous." }), buildMessage()];
+  await renderScreen(ThreadScreen, {
+    params: { threadId: "thread-1" },
+    api: { "GET /threads/{id}": buildThread(), "GET /messages": buildPage(messages) },
+  });
+
+  expect(await screen.findAllByText(/^\d\d:\d\d$/)).toHaveLength(1);
+});
+
+test("the buyer starts the checkout from the thread", async () => {
+  const { navigations } = await renderThread();
+
+  fireEvent.press(screen.getByRole("button", { name: "Acheter" }));
+
+  expect(navigations).toEqual([{ name: "Checkout", params: { listingId: "listing-1" } }]);
+});
+
+test("the seller has no Buy button", async () => {
+  await renderThread(buildThread({ peer: { id: "buyer-1", displayName: "Malik" } }));
+
+  expect(screen.queryByRole("button", { name: "Acheter" })).not.toBeOnTheScreen();
+});
+
+test("tells a suspended user that they cannot write", async () => {
+  await renderThread(buildThread(), { suspendedAt: "2027-01-04T10:00:00Z" });
+
+  expect(screen.getByText(/Votre compte est suspendu/)).toBeOnTheScreen();
 });
 
 test("has no message field while a party blocks the other", async () => {

@@ -1,21 +1,22 @@
 // The conversation between a buyer and a seller about one listing.
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, type FlatList } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
-import { ListingRow } from "../ListingRow";
 import { MemberMenu } from "../MemberMenu";
 import { PendingScreen } from "../PendingScreen";
+import { BubbleSkeletons } from "./Bubble";
 import { Composer } from "./Composer";
-import { BubbleSkeletons, MessageList } from "./MessageList";
+import { MessageList, type ListedMessage } from "./MessageList";
+import { ThreadListingCard } from "./ThreadListingCard";
 
 import type { Schemas } from "@/api/types";
 import {
   EmptyState,
   Notice,
   QueryView,
-  RowGroup,
   Screen,
   Text,
   YStack,
@@ -25,6 +26,8 @@ import type { ScreenProps } from "@/constants/routes";
 import { useOutbox } from "@/hooks/market/useOutbox";
 import { useMarkThreadRead, useMessages, useThread } from "@/hooks/market/useThreads";
 import { useIsOnline } from "@/stores/connection";
+import { useProfile } from "@/stores/profile";
+import { PAGE_MARGIN } from "@/tamagui.config";
 
 type Thread = Schemas["ThreadResponse"];
 
@@ -37,6 +40,16 @@ function useReadReceipt({ id, unreadCount }: Thread, newestMessageId: string | u
   }, [isFocused, unreadCount, newestMessageId, markRead]);
 }
 
+/** Returns why the user cannot write in `thread`, or null when they can. */
+function useClosedReason({ canSend, isBlocked, peer }: Thread): string | null {
+  const { t } = useTranslation();
+  if (useProfile().suspendedAt) return t("market.threads.suspended");
+  if (canSend) return null;
+  return isBlocked
+    ? t("market.profile.blockedNotice", { name: peer.displayName })
+    : t("market.threads.closed");
+}
+
 function Conversation({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -45,8 +58,15 @@ function Conversation({ thread }: { thread: Thread }) {
   const query = useMessages(thread.id);
   const messages = query.data?.pages.flatMap((page) => page.items) ?? [];
   const outbox = useOutbox(thread.id, messages);
+  const closedReason = useClosedReason(thread);
+  const list = useRef<FlatList<ListedMessage>>(null);
   const { peer } = thread;
   useReadReceipt(thread, messages[0]?.id);
+
+  function sendText(text: string) {
+    outbox.sendText(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   function loadOlderMessages() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -57,12 +77,12 @@ function Conversation({ thread }: { thread: Thread }) {
     icon: "person-outline",
     onPress: () => navigation.navigate("SellerProfile", { userId: peer.id }),
   };
-  const closedNotice = (
+  const footer = closedReason ? (
     <Text variant="secondary" textAlign="center" paddingVertical={8}>
-      {thread.isBlocked
-        ? t("market.profile.blockedNotice", { name: peer.displayName })
-        : t("market.threads.closed")}
+      {closedReason}
     </Text>
+  ) : (
+    <Composer threadId={thread.id} onSend={sendText} />
   );
   const hasMessages = messages.length + outbox.unsentMessages.length > 0;
 
@@ -78,29 +98,24 @@ function Conversation({ thread }: { thread: Thread }) {
           extraActions={[profileAction]}
         />
       }
-      footer={
-        thread.canSend ? <Composer threadId={thread.id} onSend={outbox.sendText} /> : closedNotice
-      }
+      footer={footer}
     >
       <YStack gap={8} paddingHorizontal="$gutter" paddingBottom={4}>
-        {!isKeyboardOpen && (
-          <RowGroup>
-            <ListingRow listing={thread.listing} game={thread.game} />
-          </RowGroup>
-        )}
+        {!isKeyboardOpen && <ThreadListingCard thread={thread} />}
         {!isOnline && query.data && (
-          <Notice icon="cloud-offline-outline" message={t("common.states.offlineTitle")} />
+          <Notice tone="blue" icon="cloud-offline-outline" message={t("market.threads.offline")} />
         )}
       </YStack>
       {query.data && hasMessages ? (
         <MessageList
+          ref={list}
           messages={messages}
           outbox={outbox}
           peer={peer}
           onEndReached={loadOlderMessages}
         />
       ) : (
-        <YStack flex={1} overflow="hidden" paddingHorizontal="$gutter" paddingTop={8}>
+        <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.placeholder}>
           <QueryView query={query} skeleton={<BubbleSkeletons />}>
             {() => (
               <EmptyState
@@ -110,7 +125,7 @@ function Conversation({ thread }: { thread: Thread }) {
               />
             )}
           </QueryView>
-        </YStack>
+        </ScrollView>
       )}
     </Screen>
   );
@@ -124,3 +139,7 @@ export function ThreadScreen({ route }: ScreenProps<"Thread">) {
     <PendingScreen title={t("market.threads.title")} query={query} skeleton={<BubbleSkeletons />} />
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { paddingHorizontal: PAGE_MARGIN, paddingVertical: 8 },
+});

@@ -2,7 +2,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/api/types";
-import { Avatar, Card, Stars, Text, XStack, YStack } from "@/components/ui";
+import { Avatar, Card, Skeleton, Stars, Text, XStack, YStack } from "@/components/ui";
 import { getCountryName } from "@/locales/countries";
 import { useFormat, useLanguage } from "@/locales/useFormat";
 import { joinDetails } from "@/utils/text";
@@ -39,6 +39,19 @@ export function ProfileSummary({ profile }: { profile: Schemas["PublicProfileRes
         <Text variant="secondary">
           {t("market.profile.memberSince", { month: formatMonth(profile.createdAt) })}
         </Text>
+      </YStack>
+    </Card>
+  );
+}
+
+export function ProfileSummarySkeleton() {
+  return (
+    <Card flexDirection="row" alignItems="center" gap={14}>
+      <Skeleton width={64} height={64} borderRadius="$round" />
+      <YStack flex={1} gap={12} paddingVertical={8}>
+        <Skeleton width="40%" height={20} />
+        <Skeleton width="70%" />
+        <Skeleton width="55%" height={11} />
       </YStack>
     </Card>
   );

@@ -40,7 +40,7 @@ test("requests only the listings of that seller", async () => {
 test("shows the rating of a deleted account without a name", async () => {
   await renderProfile();
 
-  fireEvent.press(screen.getByRole("radio", { name: "Avis" }));
+  fireEvent.press(screen.getByRole("radio", { name: "Évaluations" }));
 
   expect(await screen.findByText("Ancien membre")).toBeOnTheScreen();
 });

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { LISTING_GRID_PROPS } from "../ListingTile";
 import { MemberMenu } from "../MemberMenu";
 import { PendingScreen } from "../PendingScreen";
-import { ProfileSummary } from "./ProfileSummary";
+import { ProfileSummary, ProfileSummarySkeleton } from "./ProfileSummary";
 import { RatingRow } from "./RatingRow";
 
 import type { Schemas } from "@/api/types";
-import { EmptyState, PagedList, Screen, SegmentedControl } from "@/components/ui";
+import { EmptyState, PagedList, Screen, SegmentedControl, Skeleton } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useListingFeed } from "@/hooks/market/useListings";
 import { useOnlineOnly } from "@/hooks/market/useOnlineOnly";
@@ -62,6 +62,16 @@ function RatingsTab({ profile, header }: TabProps) {
   );
 }
 
+function ProfileSkeleton() {
+  return (
+    <>
+      <ProfileSummarySkeleton />
+      <Skeleton height={44} borderRadius="$control" />
+      {LISTING_GRID_PROPS.skeleton}
+    </>
+  );
+}
+
 export function SellerProfileScreen({ route: { params } }: ScreenProps<"SellerProfile">) {
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>("listings");
@@ -70,7 +80,7 @@ export function SellerProfileScreen({ route: { params } }: ScreenProps<"SellerPr
   const profile = query.data;
   const title = t("market.profile.title");
 
-  if (!profile) return <PendingScreen title={title} query={query} />;
+  if (!profile) return <PendingScreen title={title} query={query} skeleton={<ProfileSkeleton />} />;
 
   const tabOptions = TABS.map((value) => ({ value, label: t(`market.profile.tabs.${value}`) }));
   const header = (

@@ -132,7 +132,7 @@ test("a listing that another buyer holds cannot be paid", async () => {
 test("a server without a payment gateway says that the market is not open", async () => {
   await renderCheckout({ "GET /marketplace/terms": { ...TERMS, isOpen: false } });
 
-  expect(await screen.findByText("Le marché n’est pas encore ouvert")).toBeOnTheScreen();
+  expect(await screen.findByText("Le Marché n’est pas encore ouvert")).toBeOnTheScreen();
 });
 
 test("offline, checkout requires a connection", async () => {
