@@ -74,13 +74,22 @@ test("an edit is saved and shown in the list", async ({ app, page }) => {
   expect(await listCopies(user)).toMatchObject([{ condition: "new", purchasePrice: 1250 }]);
 });
 
+test("a copy added on another device appears without a refresh", async ({ app, page }) => {
+  const user = await createUser();
+  await app.signIn(user);
+  await app.open("collection");
+  await page.getByRole("heading", { name: "Scannez votre premier jeu" }).waitFor();
+
+  await addCopy(user);
+
+  await expect(getCopyRows(page)).toHaveCount(1);
+});
+
 test("swiping a copy left offers to sell it", async ({ app, page }) => {
   const user = await createUser();
   await addCopy(user);
   await app.signIn(user);
   await app.open("collection");
-  // The gesture targets coordinates, and the row moves down when the summary arrives.
-  await expect(page.getByText("sur 30 jours")).toBeVisible();
 
   await app.swipeLeft(getCopyRows(page));
   await page.getByRole("button", { name: "Vendre", exact: true }).click();

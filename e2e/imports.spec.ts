@@ -1,9 +1,6 @@
-import { createUser, expect, readData, test, type AppDriver, type TestUser } from "./support";
+import { createUser, expect, readData, test, type AppDriver } from "./support";
+import { listCopies } from "./support/copies";
 import { getSamplePath, importSample } from "./support/imports";
-
-async function listCopies(user: TestUser) {
-  return (await readData(user.api.GET("/copies"))).items;
-}
 
 function pressButton({ page }: AppDriver, name: string | RegExp) {
   return page.getByRole("button", { name }).click();
@@ -29,7 +26,7 @@ test("a GAMEYE export is reviewed, confirmed and shown in the collection", async
   await app.expectAccessible();
   await pressButton(app, /Donkey Kong Country 2/);
   await expect(page.getByText("2 sur 2")).toBeVisible();
-  await pressButton(app, "Ne pas importer cette ligne");
+  await pressButton(app, "Ignorer cette ligne");
   await pressButton(app, "Importer 7 jeux");
   await pressButton(app, "Voir ma collection");
 
@@ -49,7 +46,7 @@ test("an unknown file in dollars asks for its columns, date order and rate", asy
   await page.getByRole("radio", { name: "Mois/jour" }).click();
   await pressButton(app, "Continuer");
   await pressButton(app, /Taux de change/);
-  await page.getByLabel("Valeur en euros de 1 USD").fill("0,9");
+  await page.getByLabel(/euros pour 1\sUSD/).fill("0,9");
   await pressButton(app, "Valider");
   await pressButton(app, "Importer 2 jeux");
 

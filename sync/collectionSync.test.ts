@@ -239,6 +239,37 @@ describe("the cache", () => {
     expect(server.requests).toEqual(["getChanges"]);
   });
 
+  test("has the valuation before its first copies", async () => {
+    const { server, startApp } = createSyncFixture();
+
+    await startApp().synchronize();
+
+    expect(server.requests).toEqual(["getSnapshots", "getChanges"]);
+  });
+
+  test("receives its first copies though the summary fails", async () => {
+    const { server, startApp } = createSyncFixture();
+    const copy = server.saveCopy(buildCopy());
+    jest.spyOn(server.client, "getSummary").mockRejectedValue(new Error("Unavailable"));
+    const sync = startApp();
+
+    await trySync(sync);
+
+    expect(listCopies(sync)).toEqual([copy]);
+  });
+
+  test("is pulled once more for all the calls made during a sync", async () => {
+    const { server, sync } = await syncCopies(1);
+    await sync.addCopies([{ game }]);
+    const laterRuns: Promise<void>[] = [];
+    server.onWrite = async () => laterRuns.push(sync.synchronize(), sync.synchronize());
+
+    await sync.synchronize();
+    await Promise.all(laterRuns);
+
+    expect(server.requests.filter((request) => request === "getChanges")).toHaveLength(2);
+  });
+
   test("keeps a synced copy as it was when its edit fails", async () => {
     const { server, copies, sync } = await syncCopies(1);
     server.faults = ["timeout"];

@@ -53,16 +53,18 @@ export function createCollectionSync(dependencies: SyncDependencies) {
   });
 
   let lastRun: Promise<unknown> = Promise.resolve();
+  let waitingRun: Promise<void> | undefined;
 
-  /** Sends the queue, then pulls the changes. Runs never overlap: a call waits for the last one. */
+  /** Sends the queue, then pulls the changes. The calls made during a run share the next one. */
   function synchronize(): Promise<void> {
-    const run = lastRun.then(async () => {
+    waitingRun ??= lastRun.then(async () => {
+      waitingRun = undefined;
       do {
         await replayQueue({ client, queue, cache }).finally(() => pullCollection(client, cache));
       } while (queue.findNextAdd());
     });
-    lastRun = run.catch(() => undefined);
-    return run;
+    lastRun = waitingRun.catch(() => undefined);
+    return waitingRun;
   }
 
   /** Copies new photos out of the system's cache directory; `storedPhotos` are already out. */

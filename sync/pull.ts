@@ -5,6 +5,9 @@ import type { CopyChanges, SyncClient } from "./types";
 import { hasErrorCode } from "@/api/errors";
 
 export async function pullCollection(client: SyncClient, cache: CopyCache): Promise<void> {
+  // On a first sync the chart arrives before the rows, which it would otherwise push down.
+  // A failure is left to the last call, so that it does not hold the copies back.
+  if (!cache.store.getState().valuation) await pullValuation(client, cache).catch(() => undefined);
   try {
     await pullCopies(client, cache);
   } catch (error) {

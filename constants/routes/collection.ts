@@ -10,9 +10,14 @@ export interface AddCopyParams {
   lookupId?: string;
 }
 
+export interface EditCopyParams {
+  copyId: string;
+  focusedField?: "ownEstimate";
+}
+
 export type CollectionRoutes = {
   CopyDetail: { copyId: string };
-  CopyForm: AddCopyParams | { copyId: string };
+  CopyForm: AddCopyParams | EditCopyParams;
   OfflineCatalog: undefined;
 };
 

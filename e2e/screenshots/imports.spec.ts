@@ -1,13 +1,23 @@
 import { createUser, type AppDriver, type TestUser } from "../support";
+import { dismissCelebrations } from "../support/copies";
 import { createPreview, getSamplePath, importSample } from "../support/imports";
 import { defineScreenshots, type ScreenshotSpec } from "../support/screenshots";
 
-function buildPreviewScene(suffix = "") {
+function buildPreviewScene(suffix = "", fileName?: string) {
   return {
     user: createUser,
-    path: async (user: TestUser) => `imports/${(await createPreview(user)).id}${suffix}`,
+    path: async (user: TestUser) => `imports/${(await createPreview(user, fileName)).id}${suffix}`,
   };
 }
+
+const RESULT_SCENE = {
+  user: createUser,
+  async path(user: TestUser) {
+    const { id } = await importSample(user);
+    await dismissCelebrations(user);
+    return `imports/${id}`;
+  },
+};
 
 function chooseSample(app: AppDriver, buttonName: string, fileName: string) {
   return app.chooseFile(getSamplePath(fileName), () =>
@@ -62,14 +72,22 @@ defineScreenshots("imports", [
     states: ["data"],
     act: ({ page, text }) => page.getByRole("button", { name: text.imports.rate.title }).click(),
   },
+  { name: "preview-dollars", ...buildPreviewScene("", "pricecharting.csv"), states: ["data"] },
   { name: "review", ...buildPreviewScene("/review") },
   { name: "rows-matched", ...buildPreviewScene("/rows/matched") },
   { name: "rows-skipped", ...buildPreviewScene("/rows/skipped"), states: ["data"] },
+  { name: "rows-unmatched", ...buildPreviewScene("/rows/unmatched"), states: ["data"] },
+  { name: "rows-unread", ...buildPreviewScene("/rows/unread"), states: ["data"] },
+  { name: "result", ...RESULT_SCENE, states: ["data"] },
   {
-    name: "result",
-    user: createUser,
-    path: async (user) => `imports/${(await importSample(user)).id}`,
+    name: "undone",
+    ...RESULT_SCENE,
     states: ["data"],
+    async act({ page, text }) {
+      await page.getByRole("button", { name: text.imports.result.undo }).click();
+      await page.getByRole("button", { name: text.imports.result.undoConfirm }).click();
+      await page.getByText(text.imports.result.undoneTitle).waitFor();
+    },
   },
   { name: "export", path: "export", states: ["data", "offline"], empty: { user: "alex" } },
 ]);

@@ -35,3 +35,9 @@ export async function createCollector() {
 export async function listCopies({ api }: TestUser) {
   return (await readData(api.GET("/copies"))).items;
 }
+
+/** Keeps the banners of the badges that `user` has earned so far from covering a screenshot. */
+export async function dismissCelebrations({ api }: TestUser) {
+  const { items } = await readData(api.GET("/progress/celebrations"));
+  await api.POST("/progress/celebrations/seen", { body: { ids: items.map(({ id }) => id) } });
+}

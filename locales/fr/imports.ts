@@ -1,8 +1,6 @@
 // French text of the imports screens. `errors` is keyed by the API's error codes.
 export const imports = {
   title: "Importer",
-  gameCount_one: "{{count, number}} jeu",
-  gameCount_other: "{{count, number}} jeux",
   start: {
     title: "Ne ressaisissez rien",
     message: "Choisissez un fichier CSV ou Excel. Vous verrez un aperçu avant tout ajout.",
@@ -13,7 +11,7 @@ export const imports = {
     sources: {
       apps: {
         title: "GAMEYE, PriceCharting, CLZ",
-        hint: "Exportez votre collection en CSV depuis l’application.",
+        hint: "Exportez d’abord votre collection en CSV depuis cette application.",
       },
       spreadsheet: {
         title: "Votre tableur",
@@ -93,8 +91,9 @@ export const imports = {
   preview: {
     title: "Aperçu de l’import",
     toAdd: "à ajouter à votre collection",
-    toAddWithWishes_one: "à ajouter à votre collection, et {{count, number}} envie",
-    toAddWithWishes_other: "à ajouter à votre collection, et {{count, number}} envies",
+    toAddWithWishes_one: "à ajouter à votre collection, et {{count, number}} envie",
+    toAddWithWishes_other: "à ajouter à votre collection, et {{count, number}} envies",
+    toAddToWishlist: "à ajouter à vos envies",
     nothingToAdd: "Rien à ajouter pour l’instant.",
     review_one: "Vérifier {{count, number}} ligne",
     review_other: "Vérifier {{count, number}} lignes",
@@ -151,7 +150,7 @@ export const imports = {
     already_owned: "Déjà dans votre collection",
     already_wished: "Déjà dans vos envies",
     wishlist_full: "Liste d’envies pleine",
-    user_choice: "Ignoré par vous",
+    user_choice: "Vous l’avez ignoré",
   },
   options: {
     title: "Options",
@@ -175,9 +174,10 @@ export const imports = {
     unknown: "Si les montants ne sont pas en euros",
     required: "À saisir",
     none: "Aucun",
-    label: "Valeur en euros de 1 {{unit}}",
-    unit: "unité du fichier",
+    label: "Combien d’euros pour 1 {{currency}} ?",
     message: "Les prix d’achat et les estimations du fichier sont multipliés par ce taux.",
+    unknownLabel: "Combien d’euros pour 1 unité de la devise ?",
+    placeholder: "Par exemple 0,92",
     invalid: "Saisissez un taux, par exemple 0,92.",
   },
   review: {
@@ -193,13 +193,15 @@ export const imports = {
     keepPrivate: "Garder ce titre tel quel",
     keepPrivateHint: "Dans une fiche privée, sans cote",
     chooseConsole: "Sur quelle console ?",
-    skip: "Ne pas importer cette ligne",
+    skip: "Ignorer cette ligne",
     emptyTitle: "Tout est vérifié",
   },
   result: {
     added_one: "{{count, number}} jeu ajouté",
     added_other: "{{count, number}} jeux ajoutés",
-    message: "Votre collection, sa valeur et vos séries sont à jour.",
+    message: "Votre collection, sa valeur et vos sets sont à jour.",
+    addedWishes_one: "{{count, number}} envie ajoutée",
+    addedWishes_other: "{{count, number}} envies ajoutées",
     copies: "Exemplaires",
     wishes: "Envies",
     undoUntil: "Annulable jusqu’au",
@@ -251,13 +253,14 @@ export const imports = {
     import_unclosed_quote:
       "Un guillemet y est ouvert sans être refermé. Corrigez-le dans le fichier, puis réessayez.",
     import_columns_unknown: "Indiquez la colonne des titres.",
-    import_date_ambiguous: "Indiquez l’ordre des dates, en haut de l’écran.",
-    import_amount_ambiguous: "Indiquez le signe des centimes, en haut de l’écran.",
+    import_date_ambiguous: "Choisissez l’ordre des dates pour continuer.",
+    import_amount_ambiguous: "Choisissez le signe des centimes pour continuer.",
     import_too_large:
-      "Ce fichier est trop lourd : 10 Mo au plus. Retirez ses images ou coupez-le en deux.",
+      "Ce fichier est trop lourd : 10 Mo au plus. Retirez ses images ou coupez-le en deux.",
     import_too_many_rows: "Ce fichier dépasse 20 000 lignes. Coupez-le en plusieurs fichiers.",
-    import_exchange_rate_required: "Saisissez le taux de change dans les options.",
+    import_exchange_rate_required: "Saisissez le taux de change pour importer.",
     import_not_found: "Cet import a expiré. Choisissez de nouveau votre fichier.",
+    imports_busy: "Beaucoup d’imports sont en cours. Réessayez dans une minute.",
     import_not_preview: "Cet import est déjà terminé.",
   },
 } as const;

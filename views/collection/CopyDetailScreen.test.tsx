@@ -41,6 +41,16 @@ test("a copy with no price says so instead of 0 €", async () => {
   expect(screen.getByText("Pas encore de cote")).toBeOnTheScreen();
 });
 
+test("a copy with no price opens the form on the owner's estimate", async () => {
+  const { navigations } = await renderCopy({ value: null });
+
+  fireEvent.press(screen.getByText("Saisir mon estimation"));
+
+  expect(navigations).toMatchObject([
+    { name: "CopyForm", params: { focusedField: "ownEstimate" } },
+  ]);
+});
+
 test("selling opens the listing form for this copy", async () => {
   const { navigations } = await renderCopy();
 

@@ -1,11 +1,13 @@
 // One copy: its value and history, what the owner recorded, and the way to sell it.
 import { useTranslation } from "react-i18next";
 
-import { CopyRow, StatusTag } from "./CopyRow";
+import { StatusTag } from "./CopyRow";
 import { CopyFactsCard } from "./detail/CopyFactsCard";
 import { CopyValueCard } from "./detail/CopyValueCard";
+import { OtherCopies } from "./detail/OtherCopies";
 import { FailedAddCard } from "./FailedAddCard";
 import { MissingCopyScreen } from "./MissingCopyScreen";
+import { CopyDetailSkeleton } from "./Skeletons";
 import { findSaleBlocker, useCopyActions } from "./useCopyActions";
 
 import { ConditionTag } from "@/components/ConditionTag";
@@ -22,22 +24,21 @@ import {
   YStack,
 } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
-import { useOwnedCopy, useOwnership } from "@/hooks/collection/useOwnedCopies";
+import { useOwnedCopy } from "@/hooks/collection/useOwnedCopies";
 import { useIsOnline } from "@/stores/connection";
 import type { OwnedCopy } from "@/sync/types";
 import { joinDetails } from "@/utils/text";
 
-const MAX_OTHER_COPY_COUNT = 10;
-
 export function CopyDetailScreen({ route, navigation }: ScreenProps<"CopyDetail">) {
   const { t } = useTranslation();
   const copy = useOwnedCopy(route.params.copyId);
-  const gameCopies = useOwnership(copy?.game).copies;
   const { buildSaleAction, editCopy } = useCopyActions();
-  if (!copy) return <MissingCopyScreen />;
+  if (!copy)
+    return (
+      <MissingCopyScreen title={t("collection.detail.copy")} skeleton={<CopyDetailSkeleton />} />
+    );
 
   const saleBlocker = findSaleBlocker(copy);
-  const otherCopies = gameCopies.filter(({ id }) => id !== copy.id).slice(0, MAX_OTHER_COPY_COUNT);
   return (
     <Screen
       scrolledTitle={copy.game.title}
@@ -57,23 +58,15 @@ export function CopyDetailScreen({ route, navigation }: ScreenProps<"CopyDetail"
     >
       <CopyHeading copy={copy} />
       <FailedAddCard copy={copy} onDiscard={navigation.goBack} />
-      <CopyValueCard copy={copy} onEdit={() => editCopy(copy)} />
+      <CopyValueCard
+        copy={copy}
+        onAddEstimate={() =>
+          navigation.navigate("CopyForm", { copyId: copy.id, focusedField: "ownEstimate" })
+        }
+      />
       <SectionHeader title={t("collection.detail.copy")} />
       <CopyFactsCard copy={copy} />
-      {otherCopies.length > 0 && (
-        <>
-          <SectionHeader title={t("collection.detail.otherCopies")} />
-          <RowGroup>
-            {otherCopies.map((otherCopy) => (
-              <CopyRow
-                key={otherCopy.id}
-                copy={otherCopy}
-                onPress={() => navigation.push("CopyDetail", { copyId: otherCopy.id })}
-              />
-            ))}
-          </RowGroup>
-        </>
-      )}
+      <OtherCopies copy={copy} onOpen={(copyId) => navigation.push("CopyDetail", { copyId })} />
       <RowGroup>
         <Row
           icon="game-controller-outline"

@@ -11,12 +11,18 @@ import { renderScreen } from "@/test/render";
 
 const pressButton = (name: string) => fireEvent.press(screen.getByRole("button", { name }));
 
+const JAPANESE_RELEASE = buildGame({
+  id: "game-jap",
+  region: "JAP",
+  prices: { ...buildGame().prices, cib: 1200 },
+});
+
 async function renderAddForm(params = {}) {
   const profile = storeCollection([]);
   const { device, navigations } = await renderScreen(CopyFormScreen, {
     profile,
     params: { gameId: "game-1", ...params },
-    api: { "GET /games/{id}": buildGame() },
+    api: { "GET /games/{id}": { ...buildGame(), otherReleases: [JAPANESE_RELEASE] } },
   });
   await screen.findByText("Super Metroid");
   const { store } = getOfflineData(profile.id, device.files).collection;
@@ -52,6 +58,39 @@ test("the value follows the parts that are ticked", async () => {
   fireEvent.press(screen.getByRole("checkbox", { name: "Notice" }));
 
   expect(await screen.findByText("35,00 €")).toBeOnTheScreen();
+});
+
+test("the value is that of the chosen region's release", async () => {
+  await renderAddForm();
+
+  fireEvent.press(screen.getByRole("radio", { name: "JAP" }));
+
+  expect(await screen.findByText("12,00 €")).toBeOnTheScreen();
+});
+
+test("the queued copy belongs to the chosen region's release", async () => {
+  const { listCopies } = await renderAddForm();
+
+  fireEvent.press(screen.getByRole("radio", { name: "JAP" }));
+  pressButton("Ajouter à ma collection");
+
+  await waitFor(() => expect(listCopies()).toMatchObject([{ gameId: "game-jap" }]));
+});
+
+test("a region with no release says whose price is shown", async () => {
+  await renderAddForm();
+
+  fireEvent.press(screen.getByRole("radio", { name: "NTSC" }));
+
+  expect(await screen.findByText(/celle de la version PAL/)).toBeOnTheScreen();
+});
+
+test("offline, the edit form warns before anything is typed", async () => {
+  const profile = storeCollection([buildCopy({ id: "copy-1" })]);
+
+  await renderScreen(CopyFormScreen, { profile, params: { copyId: "copy-1" }, isOnline: false });
+
+  expect(screen.getByText(/Il faudra du réseau/)).toBeOnTheScreen();
 });
 
 test("a price that is not an amount is explained and nothing is queued", async () => {

@@ -4,25 +4,26 @@ import { useTranslation } from "react-i18next";
 import { CopyForm } from "./form/CopyForm";
 import { buildEditValues, buildFormValues } from "./form/copyFormSchema";
 import { MissingCopyScreen } from "./MissingCopyScreen";
+import { CopyFormSkeleton } from "./Skeletons";
 
 import { hasErrorCode } from "@/api/errors";
-import { OwnedTag } from "@/components/OwnedTag";
 import { Notice, QueryView, Screen } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
-import type { AddCopyParams } from "@/constants/routes/collection";
+import type { AddCopyParams, EditCopyParams } from "@/constants/routes/collection";
 import { useGame } from "@/hooks/catalog/useGame";
 import { useCachedCatalog } from "@/hooks/collection/useCachedCatalog";
 import { useAddCopies, useEditCopy } from "@/hooks/collection/useCopyMutations";
-import { useOwnedCopy, useOwnership } from "@/hooks/collection/useOwnedCopies";
+import { useOwnedCopy } from "@/hooks/collection/useOwnedCopies";
 import { useRemoveLookup } from "@/hooks/collection/useSavedLookups";
 import { requestConfirmation } from "@/stores/confirmation";
+import { useIsOnline } from "@/stores/connection";
 import type { CopyEdit } from "@/sync/collectionSync";
 import { buildDefaultFields } from "@/sync/ownedCopies";
 import { formatBarcode, normalizeBarcode } from "@/utils/barcodes";
 
 export function CopyFormScreen({ route: { params } }: ScreenProps<"CopyForm">) {
   return "copyId" in params ? (
-    <EditCopyForm key={params.copyId} copyId={params.copyId} />
+    <EditCopyForm key={params.copyId} {...params} />
   ) : (
     <AddCopyForm key={params.gameId} {...params} />
   );
@@ -33,7 +34,6 @@ function AddCopyForm({ gameId, barcode, condition, lookupId }: AddCopyParams) {
   const gameQuery = useGame(gameId);
   const cachedCatalog = useCachedCatalog();
   const game = gameQuery.data ?? cachedCatalog.findGame(gameId);
-  const { ownedCount } = useOwnership(game);
   const addition = useAddCopies();
   const removeLookup = useRemoveLookup();
   const gtin = normalizeBarcode(barcode ?? "");
@@ -47,14 +47,15 @@ function AddCopyForm({ gameId, barcode, condition, lookupId }: AddCopyParams) {
   if (!game) {
     return (
       <Screen title={t("collection.form.addTitle")}>
-        <QueryView query={gameQuery}>{() => null}</QueryView>
+        <QueryView query={gameQuery} skeleton={<CopyFormSkeleton />}>
+          {() => null}
+        </QueryView>
       </Screen>
     );
   }
   return (
     <CopyForm
       initialValues={buildFormValues(game, buildDefaultFields(game, condition), [])}
-      gameTags={ownedCount > 0 && <OwnedTag count={ownedCount} />}
       notice={
         gtin &&
         !game.barcodes.includes(gtin) && (
@@ -70,10 +71,11 @@ function AddCopyForm({ gameId, barcode, condition, lookupId }: AddCopyParams) {
   );
 }
 
-function EditCopyForm({ copyId }: { copyId: string }) {
+function EditCopyForm({ copyId, focusedField }: EditCopyParams) {
   const { t } = useTranslation();
   const copy = useOwnedCopy(copyId);
   const editing = useEditCopy();
+  const isOnline = useIsOnline();
 
   /** The server decides whether the changes affect the copy's listing. */
   async function saveCopy(edit: CopyEdit): Promise<boolean> {
@@ -93,6 +95,22 @@ function EditCopyForm({ copyId }: { copyId: string }) {
     return isConfirmed;
   }
 
-  if (!copy) return <MissingCopyScreen title={t("collection.form.editTitle")} />;
-  return <CopyForm copy={copy} initialValues={buildEditValues(copy)} onSave={saveCopy} />;
+  if (!copy)
+    return (
+      <MissingCopyScreen title={t("collection.form.editTitle")} skeleton={<CopyFormSkeleton />} />
+    );
+  return (
+    <CopyForm
+      copy={copy}
+      initialValues={buildEditValues(copy)}
+      focusedField={focusedField}
+      notice={
+        !isOnline &&
+        !copy.queuedAdd && (
+          <Notice icon="cloud-offline-outline" message={t("collection.form.offline")} />
+        )
+      }
+      onSave={saveCopy}
+    />
+  );
 }

@@ -1,7 +1,7 @@
 // A copy in a list, and the tags that describe its state.
 import { useTranslation } from "react-i18next";
 
-import { getChangeRatio } from "./list/copyFilters";
+import { getChangeRatio } from "./copyValues";
 
 import { ConditionTag } from "@/components/ConditionTag";
 import { DuplicateTag } from "@/components/DuplicateTag";

@@ -28,6 +28,16 @@ test("a downloaded console is listed as on the phone, with its stored size", asy
   expect(await screen.findByText("Sur ce téléphone · 1 ko")).toBeOnTheScreen();
 });
 
+test("a search finds a console that is already downloaded", async () => {
+  const page = { items: [buildGame()], nextCursor: null };
+  fireEvent.press(await renderConsoles({ "GET /consoles/{id}/games": page }));
+  await screen.findByText(/^Sur ce téléphone/);
+
+  fireEvent.changeText(screen.getByLabelText("Chercher une console"), "super");
+
+  expect(screen.getByRole("button", { name: "Gérer Super Nintendo" })).toBeOnTheScreen();
+});
+
 test("a download that fails says why and can be started again", async () => {
   fireEvent.press(await renderConsoles({ "GET /consoles/{id}/games": failWithNetworkError }));
 

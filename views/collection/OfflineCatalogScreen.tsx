@@ -2,11 +2,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConsoleRow, useSizeLabel } from "./offline/ConsoleRow";
+import { type ConsoleEntry, ConsoleRow, useSizeLabel } from "./offline/ConsoleRow";
 
 import {
   Card,
-  IconCircle,
+  Icon,
   ItemList,
   QueryView,
   RowGroup,
@@ -15,7 +15,6 @@ import {
   SectionHeader,
   Text,
   XStack,
-  YStack,
 } from "@/components/ui";
 import {
   useConsoleDownloads,
@@ -31,22 +30,30 @@ export function OfflineCatalogScreen() {
 
   const downloadedIds = new Set(downloads.map((download) => download.consoleId));
   const foldedText = foldText(searchText.trim());
-  const availableConsoles = (consolesQuery.data?.items ?? []).filter(
-    ({ consoleId, name }) =>
-      !downloadedIds.has(consoleId) && foldText(`${name} ${consoleId}`).includes(foldedText),
-  );
+  const availableConsoles = (consolesQuery.data?.items ?? [])
+    .filter(({ consoleId }) => !downloadedIds.has(consoleId))
+    .map((entry) => ({ ...entry, byteCount: entry.estimatedBytes }));
+  // A search hides the section of downloaded consoles, so its results include them.
+  const listedConsoles: ConsoleEntry[] =
+    searchText === ""
+      ? availableConsoles
+      : [...downloads, ...availableConsoles].filter(({ consoleId, name }) =>
+          foldText(`${name} ${consoleId}`).includes(foldedText),
+        );
 
   return (
     <Screen title={t("collection.offlineCatalog.title")} isScrollable={false}>
       <ItemList
-        items={availableConsoles}
+        items={listedConsoles}
         getKey={(entry) => entry.consoleId}
-        renderItem={(entry) => <ConsoleRow entry={{ ...entry, byteCount: entry.estimatedBytes }} />}
+        renderItem={(entry) => <ConsoleRow entry={entry} />}
         header={
           <>
             {searchText === "" && <IntroCard />}
             {searchText === "" && downloads.length > 0 && <DownloadedConsoles />}
-            <SectionHeader title={t("collection.offlineCatalog.available")} />
+            {searchText === "" && (
+              <SectionHeader title={t("collection.offlineCatalog.available")} />
+            )}
             {consolesQuery.data && (
               <SearchField
                 placeholder={t("collection.offlineCatalog.search")}
@@ -73,14 +80,14 @@ export function OfflineCatalogScreen() {
 function IntroCard() {
   const { t } = useTranslation();
   return (
-    <Card backgroundColor="$cream">
-      <XStack gap={12}>
-        <IconCircle icon="cloud-offline-outline" size={44} />
-        <YStack flex={1} gap={2}>
-          <Text bold>{t("collection.offlineCatalog.introTitle")}</Text>
-          <Text variant="secondary">{t("collection.offlineCatalog.intro")}</Text>
-        </YStack>
+    <Card gap={6} backgroundColor="$cream">
+      <XStack alignItems="center" gap={8}>
+        <Icon name="cloud-offline-outline" color="link" />
+        <Text variant="heading" flexShrink={1}>
+          {t("collection.offlineCatalog.introTitle")}
+        </Text>
       </XStack>
+      <Text variant="secondary">{t("collection.offlineCatalog.intro")}</Text>
     </Card>
   );
 }

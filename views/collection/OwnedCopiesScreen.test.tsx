@@ -8,7 +8,7 @@ import { storeCollection } from "@/test/builders/collection";
 import { buildCopy } from "@/test/builders/copy";
 import { buildGame } from "@/test/builders/game";
 import { buildSyncReplies } from "@/test/builders/syncReplies";
-import { fakeApi, type Replies, replyWithError } from "@/test/fakeApi";
+import { fakeApi, neverReply, type Replies, replyWithError } from "@/test/fakeApi";
 import { createFakeDevice } from "@/test/fakeDevice";
 import { renderScreen } from "@/test/render";
 
@@ -68,6 +68,24 @@ test("a change that comes from additions alone is not presented as a market gain
   await renderScreen(OwnedCopiesScreen, { api: buildSyncReplies([buildCopy()], summary) });
 
   expect(await screen.findByText("Sans variation de cote")).toBeOnTheScreen();
+});
+
+test("a first sync that is still incomplete shows the total of the whole collection", async () => {
+  const firstPage = { items: [buildCopy()], removedIds: [], cursor: "page-2", hasMore: true };
+  const api: Replies = {
+    ...buildSyncReplies([], { totalValue: 99_000, copyCount: 600 }),
+    "GET /copies/changes": ({ query }) => (query.cursor ? neverReply() : firstPage),
+  };
+  await renderScreen(OwnedCopiesScreen, { profile: { id: "first-sync" }, api });
+
+  expect(await screen.findByText("990,00 €")).toBeOnTheScreen();
+});
+
+test("an add that is being sent does not insert the sync line", async () => {
+  const api = { ...buildSyncReplies([]), "POST /copies": neverReply };
+  await renderWithQueuedAdd({ api });
+
+  expect(screen.queryByText(/en attente de synchronisation/)).toBeNull();
 });
 
 test("a search with no match continues in the catalog", async () => {

@@ -7,8 +7,9 @@ import { CopyList } from "./list/CopyList";
 import { FirstCopyPrompt } from "./list/EmptyStates";
 import { SavedLookupList } from "./list/SavedLookupList";
 import { EmptyValueCard } from "./list/ValueCard";
+import { CollectionSkeleton } from "./Skeletons";
 
-import { Card, IconButton, QueryView, Screen, Skeleton, SkeletonRows } from "@/components/ui";
+import { IconButton, QueryView, Screen } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useSyncQuery } from "@/hooks/collection/useOfflineData";
 import { useIsCollectionLoaded, useOwnedCopies } from "@/hooks/collection/useOwnedCopies";
@@ -62,18 +63,5 @@ export function OwnedCopiesScreen({ navigation }: ScreenProps<"CollectionTab">) 
         </QueryView>
       )}
     </Screen>
-  );
-}
-
-function CollectionSkeleton() {
-  return (
-    <>
-      <Card gap={12}>
-        <Skeleton width="45%" />
-        <Skeleton width="60%" height={34} />
-        <Skeleton height={130} borderRadius="$control" />
-      </Card>
-      <SkeletonRows count={5} />
-    </>
   );
 }

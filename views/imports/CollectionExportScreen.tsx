@@ -1,24 +1,14 @@
 // Exports the collection as a CSV file, through the share sheet.
 import { useTranslation } from "react-i18next";
 
+import { FactList } from "./FactList";
+import { TransferButton } from "./TransferButton";
+
 import { ShelfIllustration } from "@/components/ShelfIllustration";
-import {
-  Button,
-  Card,
-  EmptyState,
-  ErrorNotice,
-  IconCircle,
-  Notice,
-  Row,
-  RowGroup,
-  Screen,
-  SectionHeader,
-  Text,
-} from "@/components/ui";
+import { Card, EmptyState, IconCircle, Notice, Screen, Text } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useIsCollectionLoaded, useOwnedCopies } from "@/hooks/collection/useOwnedCopies";
 import { getExportFileName, useExportCollection } from "@/hooks/imports/useExportCollection";
-import { useIsOnline } from "@/stores/connection";
 
 const CONTENTS = [
   { key: "games", icon: "game-controller-outline", tone: "blue" },
@@ -28,7 +18,6 @@ const CONTENTS = [
 
 export function CollectionExportScreen({ navigation }: ScreenProps<"CollectionExport">) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const isLoaded = useIsCollectionLoaded();
   const copies = useOwnedCopies();
   const exportCollection = useExportCollection();
@@ -51,17 +40,14 @@ export function CollectionExportScreen({ navigation }: ScreenProps<"CollectionEx
   }
 
   const footer = (
-    <>
-      <ErrorNotice error={exportCollection.error} />
-      {!isOnline && <Notice icon="cloud-offline-outline" message={t("imports.export.offline")} />}
-      <Button
-        label={t("imports.export.submit")}
-        icon="share-outline"
-        disabled={!isOnline}
-        isLoading={exportCollection.isPending}
-        onPress={() => exportCollection.mutate()}
-      />
-    </>
+    <TransferButton
+      label={t("imports.export.submit")}
+      icon="share-outline"
+      isLoading={exportCollection.isPending}
+      error={exportCollection.error}
+      offlineMessage={t("imports.export.offline")}
+      onPress={() => exportCollection.mutate()}
+    />
   );
 
   return (
@@ -70,7 +56,7 @@ export function CollectionExportScreen({ navigation }: ScreenProps<"CollectionEx
         <IconCircle icon="document-text-outline" tone="green" size={72} />
         <Text variant="subtitle" textAlign="center" marginTop={8}>
           {isLoaded
-            ? t("imports.gameCount", { count: copies.length - unsentCount })
+            ? t("collection.gameCount", { count: copies.length - unsentCount })
             : t("imports.export.collection")}
         </Text>
         <Text variant="secondary">{getExportFileName()}</Text>
@@ -79,17 +65,14 @@ export function CollectionExportScreen({ navigation }: ScreenProps<"CollectionEx
         </Text>
       </Card>
       {unsentCount > 0 && <Notice message={t("imports.export.unsent", { count: unsentCount })} />}
-      <SectionHeader title={t("imports.export.contentsTitle")} />
-      <RowGroup>
-        {CONTENTS.map(({ key, icon, tone }) => (
-          <Row
-            key={key}
-            leading={<IconCircle icon={icon} tone={tone} />}
-            title={t(`imports.export.contents.${key}.title`)}
-            subtitle={t(`imports.export.contents.${key}.hint`)}
-          />
-        ))}
-      </RowGroup>
+      <FactList
+        title={t("imports.export.contentsTitle")}
+        facts={CONTENTS.map(({ key, ...iconProps }) => ({
+          ...iconProps,
+          title: t(`imports.export.contents.${key}.title`),
+          hint: t(`imports.export.contents.${key}.hint`),
+        }))}
+      />
       <Text variant="secondary">{t("imports.export.noPhotos")}</Text>
     </Screen>
   );

@@ -1,25 +1,16 @@
 // The start of an import: pick a file, or return to a recent import.
 import { useTranslation } from "react-i18next";
 
+import { FactList } from "./FactList";
 import { RecentImports } from "./RecentImports";
+import { TransferButton } from "./TransferButton";
 
 import { hasErrorCode } from "@/api/errors";
 import { ShelfIllustration } from "@/components/ShelfIllustration";
-import {
-  Button,
-  EmptyState,
-  ErrorNotice,
-  IconCircle,
-  Notice,
-  Row,
-  RowGroup,
-  Screen,
-  SectionHeader,
-} from "@/components/ui";
+import { EmptyState, Notice, Screen } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import type { LocalFile } from "@/device/types";
 import { useCreateImport, usePickImportFile } from "@/hooks/imports/useImportFile";
-import { useIsOnline } from "@/stores/connection";
 
 const SOURCES = [
   { key: "apps", icon: "phone-portrait-outline", tone: "blue" },
@@ -41,7 +32,6 @@ function needsInspection(error: unknown): boolean {
 
 export function CollectionImportScreen({ navigation }: ScreenProps<"CollectionImport">) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const pickFile = usePickImportFile();
   const createImport = useCreateImport();
 
@@ -72,15 +62,12 @@ export function CollectionImportScreen({ navigation }: ScreenProps<"CollectionIm
           message={t("imports.start.reading", { name: createImport.variables.file.name })}
         />
       )}
-      {!needsInspection(createImport.error) && (
-        <ErrorNotice error={pickFile.error ?? createImport.error} />
-      )}
-      {!isOnline && <Notice icon="cloud-offline-outline" message={t("imports.start.offline")} />}
-      <Button
+      <TransferButton
         label={t("imports.start.choose")}
         icon="folder-open-outline"
-        disabled={!isOnline}
         isLoading={pickFile.isPending || createImport.isPending}
+        error={needsInspection(createImport.error) ? null : (pickFile.error ?? createImport.error)}
+        offlineMessage={t("imports.start.offline")}
         onPress={chooseFile}
       />
     </>
@@ -94,17 +81,14 @@ export function CollectionImportScreen({ navigation }: ScreenProps<"CollectionIm
         message={t("imports.start.message")}
       />
       <RecentImports />
-      <SectionHeader title={t("imports.start.sourcesTitle")} />
-      <RowGroup>
-        {SOURCES.map(({ key, icon, tone }) => (
-          <Row
-            key={key}
-            leading={<IconCircle icon={icon} tone={tone} />}
-            title={t(`imports.start.sources.${key}.title`)}
-            subtitle={t(`imports.start.sources.${key}.hint`)}
-          />
-        ))}
-      </RowGroup>
+      <FactList
+        title={t("imports.start.sourcesTitle")}
+        facts={SOURCES.map(({ key, ...iconProps }) => ({
+          ...iconProps,
+          title: t(`imports.start.sources.${key}.title`),
+          hint: t(`imports.start.sources.${key}.hint`),
+        }))}
+      />
     </Screen>
   );
 }

@@ -2,6 +2,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { useAddedLabel } from "./useAddedLabel";
+
 import { IconCircle, Notice, Row, RowGroup, SectionHeader } from "@/components/ui";
 import { useRecentImports } from "@/hooks/imports/useImports";
 import { useFormat } from "@/locales/useFormat";
@@ -17,6 +19,7 @@ export function RecentImports() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay } = useFormat();
+  const getAddedLabel = useAddedLabel();
   const { data, isError, refetch } = useRecentImports();
 
   if (!data && isError) {
@@ -28,18 +31,18 @@ export function RecentImports() {
     <>
       <SectionHeader title={t("imports.recent.title")} />
       <RowGroup>
-        {data.items.map(({ id, fileName, status, copyCount, createdAt }) => (
+        {data.items.map((item) => (
           <Row
-            key={id}
-            leading={<IconCircle {...STATUS_ICONS[status]} />}
-            title={fileName}
+            key={item.id}
+            leading={<IconCircle {...STATUS_ICONS[item.status]} />}
+            title={item.fileName}
             subtitle={joinDetails(
-              formatDay(createdAt),
-              status === "confirmed"
-                ? t("imports.result.added", { count: copyCount })
-                : t(`imports.recent.${status}`),
+              formatDay(item.createdAt),
+              item.status === "confirmed"
+                ? getAddedLabel(item)
+                : t(`imports.recent.${item.status}`),
             )}
-            onPress={() => navigation.navigate("ImportDetail", { importId: id })}
+            onPress={() => navigation.navigate("ImportDetail", { importId: item.id })}
           />
         ))}
       </RowGroup>

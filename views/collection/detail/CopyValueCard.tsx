@@ -1,7 +1,7 @@
 // A copy's value, where it comes from, and its history.
 import { useTranslation } from "react-i18next";
 
-import { getChangeRatio } from "../list/copyFilters";
+import { getChangeRatio } from "../copyValues";
 
 import { ValueChart } from "@/components/chart/ValueChart";
 import {
@@ -21,10 +21,10 @@ import { formatIsoDate } from "@/utils/dates";
 
 interface CopyValueCardProps {
   copy: OwnedCopy;
-  onEdit: () => void;
+  onAddEstimate: () => void;
 }
 
-export function CopyValueCard({ copy, onEdit }: CopyValueCardProps) {
+export function CopyValueCard({ copy, onAddEstimate }: CopyValueCardProps) {
   const { t } = useTranslation();
   const { formatMoney, formatPercentChange } = useFormat();
   const { value, usesOwnEstimate, isLowConfidence, game } = copy;
@@ -32,11 +32,13 @@ export function CopyValueCard({ copy, onEdit }: CopyValueCardProps) {
   if (value === null) {
     return (
       <Card gap={6} alignItems="flex-start">
-        <Text variant="heading">{t("common.noPrice")}</Text>
+        <Text variant="heading">
+          {t(copy.hasMedia ? "common.noPrice" : "collection.detail.noMedia")}
+        </Text>
         <Text variant="secondary">
           {t(copy.hasMedia ? "collection.detail.noPriceNote" : "collection.detail.noMediaNote")}
         </Text>
-        <TextLink label={t("collection.detail.addEstimate")} onPress={onEdit} />
+        <TextLink label={t("collection.detail.addEstimate")} onPress={onAddEstimate} />
       </Card>
     );
   }
@@ -45,7 +47,7 @@ export function CopyValueCard({ copy, onEdit }: CopyValueCardProps) {
   return (
     <Card gap={8}>
       <YStack>
-        <XStack justifyContent="space-between" gap={8}>
+        <XStack flexWrap="wrap" justifyContent="space-between" columnGap={8}>
           <Text variant="secondary">
             {t(usesOwnEstimate ? "collection.form.ownEstimate" : "collection.detail.value")}
           </Text>

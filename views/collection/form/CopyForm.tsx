@@ -16,6 +16,7 @@ import {
 
 import { GamePickerSheet } from "@/components/GamePickerSheet";
 import { GameRow } from "@/components/GameRow";
+import { OwnedTag } from "@/components/OwnedTag";
 import {
   Button,
   DetailLine,
@@ -25,7 +26,10 @@ import {
   TextLink,
   YStack,
 } from "@/components/ui";
+import type { EditCopyParams } from "@/constants/routes/collection";
 import { useDevice } from "@/device/context";
+import { useOwnership } from "@/hooks/collection/useOwnedCopies";
+import { useRelease } from "@/hooks/collection/useRelease";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useGamePicker } from "@/hooks/useGamePicker";
 import { useOpenTab } from "@/hooks/useOpenTab";
@@ -33,25 +37,27 @@ import { useFormat } from "@/locales/useFormat";
 import { showToast } from "@/stores/toast";
 import type { CopyEdit } from "@/sync/collectionSync";
 import { previewValue } from "@/sync/ownedCopies";
-import type { OwnedCopy } from "@/sync/types";
+import type { Game, OwnedCopy } from "@/sync/types";
 
 interface CopyFormProps {
   initialValues: CopyFormValues;
   /** The copy being edited; absent for an add. */
   copy?: OwnedCopy;
-  gameTags?: ReactNode;
+  focusedField?: EditCopyParams["focusedField"];
   notice?: ReactNode;
   /** Resolves to false when the user backed out of saving. */
   onSave: (edit: CopyEdit) => Promise<boolean>;
 }
 
-export function CopyForm({ initialValues, copy, gameTags, notice, onSave }: CopyFormProps) {
+export function CopyForm({ initialValues, copy, focusedField, notice, onSave }: CopyFormProps) {
   const { t } = useTranslation();
   const { playHaptic } = useDevice();
   const openTab = useOpenTab();
   const { deleteCopy, isDeleting } = useCopyActions();
   const form = useForm({ resolver: zodResolver(copyFormSchema), defaultValues: initialValues });
-  const game = useWatch({ control: form.control, name: "game" });
+  const [chosenGame, region] = useWatch({ control: form.control, name: ["game", "region"] });
+  const game = useRelease(chosenGame, region);
+  const { ownedCount } = useOwnership(game);
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const { openPicker, sheetProps } = useGamePicker();
 
@@ -61,7 +67,7 @@ export function CopyForm({ initialValues, copy, gameTags, notice, onSave }: Copy
   }
 
   const saving = useMutation({
-    mutationFn: (values: CopyFormValues) => onSave(toCopyEdit(values)),
+    mutationFn: (values: CopyFormValues) => onSave(toCopyEdit({ ...values, game })),
     onSuccess(isSaved) {
       if (!isSaved) return;
       playHaptic("success");
@@ -76,7 +82,7 @@ export function CopyForm({ initialValues, copy, gameTags, notice, onSave }: Copy
       footer={
         <YStack gap={8}>
           <ErrorNotice error={saving.error} />
-          <ValuePreview control={form.control} />
+          <ValuePreview control={form.control} game={game} />
           <Button
             label={t(copy ? "common.save" : "collection.form.add")}
             // The screen stays visible while it closes, and a second press would add twice.
@@ -89,7 +95,7 @@ export function CopyForm({ initialValues, copy, gameTags, notice, onSave }: Copy
       <RowGroup>
         <GameRow
           game={game}
-          tags={gameTags}
+          tags={!copy && ownedCount > 0 && <OwnedTag count={ownedCount} />}
           trailing={
             copy && (
               <TextLink
@@ -101,9 +107,9 @@ export function CopyForm({ initialValues, copy, gameTags, notice, onSave }: Copy
         />
       </RowGroup>
       {notice}
-      <ConditionSection form={form} />
-      <VersionSection form={form} />
-      <PurchaseSection form={form} />
+      <ConditionSection form={form} game={game} />
+      <VersionSection form={form} game={game} />
+      <PurchaseSection form={form} isEstimateFocused={focusedField === "ownEstimate"} />
       <PhotosAndNoteSection form={form} />
       {copy && (
         <Button
@@ -126,13 +132,15 @@ export function CopyForm({ initialValues, copy, gameTags, notice, onSave }: Copy
   );
 }
 
-function ValuePreview({ control }: { control: Control<CopyFormValues> }) {
+function ValuePreview({ control, game }: { control: Control<CopyFormValues>; game: Game }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const value = useWatch({
+  const [condition, hasBox, hasManual, hasMedia, edition, ownEstimate] = useWatch({
     control,
-    compute: (values) => previewValue(values.game, values).value,
+    name: ["condition", "hasBox", "hasManual", "hasMedia", "edition", "ownEstimate"],
   });
+  const parts = { condition, hasBox, hasManual, hasMedia };
+  const { value } = previewValue(game, { ...parts, edition, ownEstimate });
   // An estimate is NaN while its text is not an amount.
   const isKnown = value !== null && !Number.isNaN(value);
   return (

@@ -26,6 +26,7 @@ import {
 import type { Condition } from "@/constants/conditions";
 import { REGIONS } from "@/constants/regions";
 import { buildDefaultParts, getPhotoUri } from "@/sync/ownedCopies";
+import type { Game } from "@/sync/types";
 
 const PART_FIELDS = [
   { name: "hasMedia", part: "media" },
@@ -37,9 +38,13 @@ interface SectionProps {
   form: UseFormReturn<CopyFormValues>;
 }
 
-export function ConditionSection({ form: { control, setValue } }: SectionProps) {
+interface GameSectionProps extends SectionProps {
+  game: Game;
+}
+
+export function ConditionSection({ form: { control, setValue }, game }: GameSectionProps) {
   const { t } = useTranslation();
-  const [game, condition] = useWatch({ control, name: ["game", "condition"] });
+  const condition = useWatch({ control, name: "condition" });
 
   function selectCondition(selectedCondition: Condition) {
     if (selectedCondition === condition) return;
@@ -70,17 +75,21 @@ export function ConditionSection({ form: { control, setValue } }: SectionProps) 
   );
 }
 
-export function VersionSection({ form: { control } }: SectionProps) {
+export function VersionSection({ form: { control }, game }: GameSectionProps) {
   const { t } = useTranslation();
-  const [game, region] = useWatch({ control, name: ["game", "region"] });
-  const isOtherRegion = game.region !== null && game.region !== region;
+  const region = useWatch({ control, name: "region" });
+  const pricedRegion = game.region ?? region;
   return (
     <Card gap={14}>
       <SegmentedField
         control={control}
         name="region"
         label={t("collection.form.region")}
-        hint={isOtherRegion ? t("collection.form.otherRegion", { region }) : undefined}
+        hint={
+          pricedRegion === region
+            ? undefined
+            : t("collection.form.otherRegion", { region: pricedRegion })
+        }
         options={REGIONS.map((value) => ({ value, label: value }))}
       />
       <SelectField
@@ -105,7 +114,11 @@ export function VersionSection({ form: { control } }: SectionProps) {
   );
 }
 
-export function PurchaseSection({ form: { control } }: SectionProps) {
+interface PurchaseSectionProps extends SectionProps {
+  isEstimateFocused: boolean;
+}
+
+export function PurchaseSection({ form: { control }, isEstimateFocused }: PurchaseSectionProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -129,6 +142,7 @@ export function PurchaseSection({ form: { control } }: SectionProps) {
           name="ownEstimate"
           label={t("collection.form.ownEstimate")}
           hint={t("collection.form.ownEstimateHint")}
+          autoFocus={isEstimateFocused}
           isOptional
         />
       </Card>

@@ -3,13 +3,13 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useGameCountLabel } from "../useGameCountLabel";
-import { hasActiveFilter, NO_FILTERS, sumValues } from "./copyFilters";
+import { sumValues } from "../copyValues";
+import { hasActiveFilter, NO_FILTERS } from "./copyFilters";
 import { CopyMenu } from "./CopyMenu";
 import { NoMatchState } from "./EmptyStates";
 import { FilterBar } from "./FilterBar";
 import { SavedLookupList } from "./SavedLookupList";
-import { SHELF_COLUMN_COUNT, ShelfTile } from "./ShelfTile";
+import { ShelfTile, useShelfColumnCount } from "./ShelfTile";
 import { SwipeableCopyRow } from "./SwipeableCopyRow";
 import { SyncStatus } from "./SyncStatus";
 import { useCopyList, useListPreferences } from "./useCopyList";
@@ -34,6 +34,7 @@ interface CopyListProps {
 
 export function CopyList({ copies, onRefresh }: CopyListProps) {
   const isShelf = useListPreferences((preferences) => preferences.isShelf);
+  const shelfColumnCount = useShelfColumnCount();
   const { filters, setFilters, visibleCopies, countDuplicates } = useCopyList(copies);
   const [menu, setMenu] = useState<MenuState | null>(null);
   const clearFilters = () => setFilters(NO_FILTERS);
@@ -44,7 +45,7 @@ export function CopyList({ copies, onRefresh }: CopyListProps) {
         items={visibleCopies}
         getKey={(copy) => copy.id}
         layout={isShelf ? "cards" : "rows"}
-        columnCount={isShelf ? SHELF_COLUMN_COUNT : 1}
+        columnCount={isShelf ? shelfColumnCount : 1}
         renderItem={(copy) => (
           <CopyCell
             copy={copy}
@@ -104,12 +105,14 @@ const CopyCell = memo(function CopyCell({ isShelf, onMenuChange, ...itemProps }:
 function MatchSummary({ copies, onClear }: { copies: OwnedCopy[]; onClear: () => void }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const getGameCountLabel = useGameCountLabel();
   const totalValue = sumValues(copies);
   return (
-    <XStack alignItems="center" justifyContent="space-between" gap={12} paddingHorizontal={2}>
+    <XStack flexWrap="wrap" justifyContent="space-between" columnGap={12} paddingHorizontal={2}>
       <Text variant="secondary" flexShrink={1}>
-        {joinDetails(getGameCountLabel(copies.length), totalValue > 0 && formatMoney(totalValue))}
+        {joinDetails(
+          t("collection.gameCount", { count: copies.length }),
+          totalValue > 0 && formatMoney(totalValue),
+        )}
       </Text>
       <TextLink label={t("collection.filters.clear")} onPress={onClear} />
     </XStack>

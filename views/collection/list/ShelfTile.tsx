@@ -6,17 +6,19 @@ import { type CopyItemProps, StatusTag } from "../CopyRow";
 
 import { DuplicateTag } from "@/components/DuplicateTag";
 import { GameCover } from "@/components/GameCover";
-import { Text, Touchable, XStack, YStack } from "@/components/ui";
+import { Text, Touchable, useIsTextLarge, XStack, YStack } from "@/components/ui";
 import { useFormat } from "@/locales/useFormat";
 import { CARD_GAP, PAGE_MARGIN } from "@/tamagui.config";
 
-export const SHELF_COLUMN_COUNT = 3;
+export function useShelfColumnCount(): number {
+  return useIsTextLarge() ? 2 : 3;
+}
 
 export function ShelfTile({ copy, duplicateCount, ...pressProps }: CopyItemProps) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const rowWidth = useWindowDimensions().width - 2 * PAGE_MARGIN + CARD_GAP;
-  const coverSize = Math.floor(rowWidth / SHELF_COLUMN_COUNT - CARD_GAP);
+  const coverSize = Math.floor(rowWidth / useShelfColumnCount() - CARD_GAP);
   return (
     <Touchable alignItems="center" {...pressProps}>
       <GameCover url={copy.game.thumbnailUrl} width={coverSize} align="bottom" />

@@ -38,9 +38,11 @@ function SyncLine({ pendingCount }: { pendingCount: number }) {
   const isOnline = useIsOnline();
   const isLoaded = useIsCollectionLoaded();
   const { isError, refetch } = useSyncQuery();
+  const isStalled = !isOnline || isError;
 
   function getMessage(): string | null {
-    if (pendingCount > 0) return t("collection.sync.pending", { count: pendingCount });
+    // An add that is being sent has its own tag. A line would move the list down and back up.
+    if (pendingCount > 0 && isStalled) return t("collection.sync.pending", { count: pendingCount });
     if (!isOnline) return t("collection.sync.offline");
     if (isError) return t("collection.sync.failed");
     return isLoaded ? null : t("collection.sync.loading");
@@ -51,7 +53,7 @@ function SyncLine({ pendingCount }: { pendingCount: number }) {
   return (
     <XStack role="status" alignItems="center" justifyContent="center" gap={6}>
       <Icon
-        name={isOnline && !isError ? "sync-outline" : "cloud-offline-outline"}
+        name={isStalled ? "cloud-offline-outline" : "sync-outline"}
         size={15}
         color="textSecondary"
       />

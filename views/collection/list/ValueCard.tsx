@@ -3,11 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useGameCountLabel } from "../useGameCountLabel";
-import { sumValues } from "./copyFilters";
+import { sumValues } from "../copyValues";
 
 import { ValueChart } from "@/components/chart/ValueChart";
 import { Card, Icon, Text, Touchable, XStack } from "@/components/ui";
+import { useIsCollectionLoaded } from "@/hooks/collection/useOwnedCopies";
 import { useValuation } from "@/hooks/collection/useValuation";
 import { useFormat } from "@/locales/useFormat";
 import type { ValueSummary, OwnedCopy } from "@/sync/types";
@@ -29,10 +29,14 @@ export const ValueCard = memo(function ValueCard({ ownedCopies }: { ownedCopies:
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
-  const getGameCountLabel = useGameCountLabel();
+  const isLoaded = useIsCollectionLoaded();
   const valuation = useValuation();
   const copies = ownedCopies.filter((copy) => !copy.queuedAdd?.failure);
-  const totalValue = sumValues(copies);
+  // Until the last page of the first sync, only the server has the whole collection.
+  const { totalValue, copyCount } =
+    valuation && !isLoaded
+      ? valuation.summary
+      : { totalValue: sumValues(copies), copyCount: copies.length };
   const points = valuation?.snapshots.map(({ date, totalValue: value }) => ({
     date,
     value: date === valuation.summary.date ? totalValue : value,
@@ -43,7 +47,10 @@ export const ValueCard = memo(function ValueCard({ ownedCopies }: { ownedCopies:
       <Touchable onPress={() => navigation.navigate("Portfolio")}>
         <XStack alignItems="center" justifyContent="space-between" gap={8}>
           <Text variant="secondary" flexShrink={1}>
-            {joinDetails(t("collection.value.title"), getGameCountLabel(copies.length))}
+            {joinDetails(
+              t("collection.value.title"),
+              t("collection.gameCount", { count: copyCount }),
+            )}
           </Text>
           <Icon name="chevron-forward" size={16} color="textSecondary" />
         </XStack>

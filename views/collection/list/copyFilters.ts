@@ -1,4 +1,4 @@
-// The filters and totals of the collection list.
+// The filters of the collection list.
 import type { CountDuplicates } from "@/sync/duplicates";
 import { createGameMatcher } from "@/sync/gameSearch";
 import type { OwnedCopy } from "@/sync/types";
@@ -54,14 +54,4 @@ export function filterCopies(
       (!isDuplicatesOnly || countDuplicates(copy) > 1) &&
       matchesText(copy),
   );
-}
-
-/** The 30-day movement of the copy's price, or null when it did not move. */
-export function getChangeRatio({ value, marketChange }: OwnedCopy): number | null {
-  const startValue = (value ?? 0) - marketChange;
-  return marketChange !== 0 && startValue > 0 ? marketChange / startValue : null;
-}
-
-export function sumValues(copies: OwnedCopy[]): number {
-  return copies.reduce((total, copy) => total + (copy.value ?? 0), 0);
 }

@@ -1,5 +1,5 @@
 // The sort orders of the collection list.
-import { getChangeRatio } from "./copyFilters";
+import { getChangeRatio } from "../copyValues";
 
 import type { Game, OwnedCopy } from "@/sync/types";
 import { foldText } from "@/utils/text";

@@ -2,8 +2,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useGameCountLabel } from "../useGameCountLabel";
-
 import { ActionMenu, IconButton, ProgressBar, Row, Spinner, Text, YStack } from "@/components/ui";
 import { useConsoleDownloads } from "@/hooks/collection/useConsoleDownloads";
 import { useFormat } from "@/locales/useFormat";
@@ -25,14 +23,16 @@ export function useSizeLabel(): (byteCount: number) => string {
 export function ConsoleRow({ entry }: { entry: ConsoleEntry }) {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormat();
-  const getGameCountLabel = useGameCountLabel();
   const getSizeLabel = useSizeLabel();
   const receivedCount = useConsoleDownloads().receivedCounts[entry.consoleId];
   const { name, gameCount, byteCount, downloadedAt } = entry;
   return (
     <Row
       title={name}
-      subtitle={joinDetails(getGameCountLabel(gameCount), getSizeLabel(byteCount))}
+      subtitle={joinDetails(
+        t("collection.gameCount", { count: gameCount }),
+        getSizeLabel(byteCount),
+      )}
       trailing={receivedCount === undefined ? <ConsoleControl entry={entry} /> : <Spinner />}
     >
       {downloadedAt && (

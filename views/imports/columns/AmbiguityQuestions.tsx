@@ -57,7 +57,7 @@ interface QuestionProps<Value> {
 
 function Question<Value extends string>({ cause, ...control }: QuestionProps<Value>) {
   return (
-    <Card gap={8}>
+    <Card gap={10}>
       <Text variant="heading">{control.label}</Text>
       {cause && <Text color="$textSecondary">{cause}</Text>}
       <SegmentedControl {...control} size="large" />

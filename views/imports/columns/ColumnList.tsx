@@ -14,7 +14,7 @@ import {
   Tag,
   Text,
   ToggleRow,
-  YStack,
+  XStack,
 } from "@/components/ui";
 import { useConsoleOptions } from "@/hooks/catalog/useConsoles";
 import type { ReadingHints } from "@/hooks/imports/useImportFile";
@@ -69,15 +69,13 @@ export function ColumnList({ columns, hints, onChange }: ColumnListProps) {
             title={getName(index)}
             subtitle={joinDetails(...samples) || t("imports.columns.noValues")}
             trailing={
-              <>
-                <YStack maxWidth="45%">
-                  <Tag
-                    label={getLabel(fields[index] ?? null)}
-                    tone={fields[index] ? "green" : "neutral"}
-                  />
-                </YStack>
+              <XStack alignItems="center" gap={8} maxWidth="100%">
+                <Tag
+                  label={getLabel(fields[index] ?? null)}
+                  tone={fields[index] ? "green" : "neutral"}
+                />
                 <Icon name="chevron-down" size={16} color="textSecondary" />
-              </>
+              </XStack>
             }
             onPress={() => editColumn(index)}
           />

@@ -2,12 +2,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FooterHint } from "../FooterHint";
 import { AmbiguityQuestions } from "./AmbiguityQuestions";
 import { ColumnList } from "./ColumnList";
 
 import { hasErrorCode } from "@/api/errors";
 import type { Schemas } from "@/api/types";
-import { Button, EmptyState, ErrorNotice, QueryView, Screen, Text } from "@/components/ui";
+import { Button, EmptyState, ErrorNotice, QueryView, Screen } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import {
   useCreateImport,
@@ -15,7 +16,7 @@ import {
   type ReadingHints,
 } from "@/hooks/imports/useImportFile";
 import { useDeleteImport } from "@/hooks/imports/useImports";
-import { getErrorCodeMessage } from "@/locales/errorMessages";
+import { getErrorCodeMessage, getErrorMessage } from "@/locales/errorMessages";
 
 function isAmbiguity(error: unknown): boolean {
   return (
@@ -62,12 +63,12 @@ export function ImportColumnsScreen({ navigation, route }: ScreenProps<"ImportCo
   const hasTitle = hints.fields?.includes("title") ?? false;
   const footer = Boolean(inspection.data?.columns.length) && (
     <>
-      <ErrorNotice error={createImport.error} />
-      {!hasTitle && (
-        <Text variant="secondary" textAlign="center">
-          {t("imports.columns.titleRequired")}
-        </Text>
+      {isAmbiguity(createImport.error) ? (
+        <FooterHint message={getErrorMessage(createImport.error)} />
+      ) : (
+        <ErrorNotice error={createImport.error} />
       )}
+      {!hasTitle && <FooterHint message={t("imports.columns.titleRequired")} />}
       <Button
         label={t("common.continue")}
         disabled={!hasTitle}
@@ -78,7 +79,12 @@ export function ImportColumnsScreen({ navigation, route }: ScreenProps<"ImportCo
   );
 
   return (
-    <Screen title={t("imports.columns.title")} footer={footer}>
+    // The key scrolls back to the top, where a new question appears.
+    <Screen
+      key={inspection.data?.problem?.value}
+      title={t("imports.columns.title")}
+      footer={footer}
+    >
       <QueryView query={inspection}>
         {({ columns, problem }) =>
           problem && columns.length === 0 ? (

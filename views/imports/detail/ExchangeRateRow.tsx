@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { Button, Row, Sheet, Text, TextField } from "@/components/ui";
+import type { ImportOptions } from "@/hooks/imports/useImports";
 import { useFormat } from "@/locales/useFormat";
 
 const MAX_RATE = 1000;
@@ -25,21 +26,22 @@ function buildRateSchema(errorMessage: string) {
 interface ExchangeRateRowProps {
   /** Null when the file does not say. */
   currency: string | null;
-  rate: number | null;
-  onChange: (rate: number | null) => void;
+  options: ImportOptions;
+  onChange: (changes: Partial<ImportOptions>) => void;
 }
 
-export function ExchangeRateRow({ currency, rate, onChange }: ExchangeRateRowProps) {
+export function ExchangeRateRow({ currency, options, onChange }: ExchangeRateRowProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
+  const rate = options.exchangeRate ?? null;
   const rateText = rate === null ? "" : formatNumber(rate, String(rate).split(".")[1]?.length);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(buildRateSchema(t("imports.rate.invalid"))),
     defaultValues: { rate: rateText },
   });
   const submit = handleSubmit((values) => {
-    onChange(values.rate);
+    onChange({ exchangeRate: values.rate });
     setIsOpen(false);
   });
   const hint = currency ? t("imports.rate.known", { currency }) : t("imports.rate.unknown");
@@ -62,8 +64,8 @@ export function ExchangeRateRow({ currency, rate, onChange }: ExchangeRateRowPro
         <TextField
           control={control}
           name="rate"
-          label={t("imports.rate.label", { unit: currency ?? t("imports.rate.unit") })}
-          placeholder={formatNumber(0.92, 2)}
+          label={currency ? t("imports.rate.label", { currency }) : t("imports.rate.unknownLabel")}
+          placeholder={t("imports.rate.placeholder")}
           keyboardType="decimal-pad"
           onSubmitEditing={submit}
         />

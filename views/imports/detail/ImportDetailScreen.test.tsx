@@ -22,7 +22,7 @@ async function pressButton(name: string | RegExp) {
 
 async function enterRate(text: string) {
   await pressButton(/Taux de change/);
-  fireEvent.changeText(await screen.findByLabelText("Valeur en euros de 1 USD"), text);
+  fireEvent.changeText(await screen.findByLabelText(/euros pour 1\sUSD/), text);
   await pressButton("Valider");
 }
 
@@ -32,6 +32,12 @@ test("confirming shows the result", async () => {
   await pressButton("Importer 1 jeu");
 
   expect(await screen.findByText("1 jeu ajouté")).toBeOnTheScreen();
+});
+
+test("an import of wishes alone does not announce zero games", async () => {
+  await renderImport({ status: "confirmed", copyCount: 0, wishCount: 3 });
+
+  expect(await screen.findByText("3 envies ajoutées")).toBeOnTheScreen();
 });
 
 test("a failed confirmation keeps the preview", async () => {

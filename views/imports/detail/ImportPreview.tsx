@@ -2,7 +2,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { FooterHint } from "../FooterHint";
 import { needsReview } from "../rowGroups";
+import { ExchangeRateRow } from "./ExchangeRateRow";
 import { OptionRows } from "./OptionRows";
 import { RowGroupLinks } from "./RowGroupLinks";
 import { SummaryCard } from "./SummaryCard";
@@ -16,7 +18,6 @@ import {
   RowGroup,
   Screen,
   SectionHeader,
-  Text,
 } from "@/components/ui";
 import { useDevice } from "@/device/context";
 import type { LocalFile } from "@/device/types";
@@ -80,9 +81,7 @@ export function ImportPreview({ preview, file, isStale }: ImportPreviewProps) {
     <>
       <ErrorNotice error={confirmImport.error} />
       {preview.needsExchangeRate && (
-        <Text variant="secondary" textAlign="center">
-          {t("imports.errors.import_exchange_rate_required")}
-        </Text>
+        <FooterHint message={t("imports.errors.import_exchange_rate_required")} />
       )}
       {reviewCount > 0 && (
         <Button
@@ -123,6 +122,12 @@ export function ImportPreview({ preview, file, isStale }: ImportPreviewProps) {
       footer={footer}
     >
       <SummaryCard preview={preview} />
+      {/* The rate of a foreign currency is required, so it comes before the options. */}
+      {preview.hasAmounts && preview.currency !== null && preview.currency !== "EUR" && (
+        <RowGroup>
+          <ExchangeRateRow currency={preview.currency} options={options} onChange={changeOptions} />
+        </RowGroup>
+      )}
       {preview.doubtfulRegionCount > 0 && !options.replacesDoubtfulRegions && (
         <Notice
           icon="globe-outline"

@@ -1,6 +1,8 @@
 // What a confirmed import added, with its undo; or what an undo left.
 import { useTranslation } from "react-i18next";
 
+import { useAddedLabel } from "../useAddedLabel";
+
 import { ShelfIllustration } from "@/components/ShelfIllustration";
 import {
   Button,
@@ -20,6 +22,7 @@ import { requestConfirmation } from "@/stores/confirmation";
 export function ImportResult({ result }: { result: CollectionImport }) {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormat();
+  const getAddedLabel = useAddedLabel();
   const openTab = useOpenTab();
   const undoImport = useUndoImport(result.id);
   const { copyCount, wishCount, keptCopyCount } = result;
@@ -67,8 +70,8 @@ export function ImportResult({ result }: { result: CollectionImport }) {
         <>
           <EmptyState
             illustration={<ShelfIllustration />}
-            title={t("imports.result.added", { count: copyCount })}
-            message={t("imports.result.message")}
+            title={getAddedLabel(result)}
+            message={copyCount > 0 ? t("imports.result.message") : undefined}
           />
           <Card gap={8}>
             <Text bold numberOfLines={1}>

@@ -23,12 +23,8 @@ export function OptionRows({ preview, options, onChange }: OptionRowsProps) {
 
   return (
     <RowGroup>
-      {preview.hasAmounts && preview.currency !== "EUR" && (
-        <ExchangeRateRow
-          currency={preview.currency}
-          rate={options.exchangeRate ?? null}
-          onChange={(exchangeRate) => onChange({ exchangeRate })}
-        />
+      {preview.hasAmounts && preview.currency === null && (
+        <ExchangeRateRow currency={null} options={options} onChange={onChange} />
       )}
       {doubtfulRegionCount > 0 && (
         <ToggleRow

@@ -11,11 +11,19 @@ const COVER_WIDTH = 52;
 export function SummaryCard({ preview }: { preview: CollectionImport }) {
   const { t } = useTranslation();
   const { copyCount, wishCount } = preview;
+  const hasOnlyWishes = copyCount === 0 && wishCount > 0;
   const coverUrls = new Set(
     preview.rows.flatMap(({ status, game }) =>
       status === "matched" && game ? game.thumbnailUrl : [],
     ),
   );
+
+  function getCaption(): string {
+    if (hasOnlyWishes) return t("imports.preview.toAddToWishlist");
+    if (wishCount > 0) return t("imports.preview.toAddWithWishes", { count: wishCount });
+    return t(copyCount > 0 ? "imports.preview.toAdd" : "imports.preview.nothingToAdd");
+  }
+
   return (
     <Card gap={2}>
       <XStack alignItems="center" gap={8}>
@@ -25,15 +33,9 @@ export function SummaryCard({ preview }: { preview: CollectionImport }) {
         <Tag tone="blue" label={t(`imports.formats.${preview.format}`)} />
       </XStack>
       <Text variant="total" numeric>
-        {t("imports.gameCount", { count: copyCount })}
+        {t("collection.gameCount", { count: hasOnlyWishes ? wishCount : copyCount })}
       </Text>
-      <Text color="$textSecondary">
-        {copyCount + wishCount === 0
-          ? t("imports.preview.nothingToAdd")
-          : wishCount > 0
-            ? t("imports.preview.toAddWithWishes", { count: wishCount })
-            : t("imports.preview.toAdd")}
-      </Text>
+      <Text color="$textSecondary">{getCaption()}</Text>
       {coverUrls.size > 0 && (
         <XStack gap={8} marginTop={12} padding={10} borderRadius="$control" backgroundColor="$tile">
           {[...coverUrls].slice(0, COVER_COUNT).map((url) => (

@@ -47,7 +47,7 @@ test("a failed decision stays on its row", async () => {
 test("the last decision returns to the preview", async () => {
   const { navigations } = await renderReview([buildAmbiguousRow(0, "DK")]);
 
-  fireEvent.press(await screen.findByRole("button", { name: "Ne pas importer cette ligne" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Ignorer cette ligne" }));
 
   await waitFor(() => expect(navigations).toEqual([{ name: "back" }]));
 });
