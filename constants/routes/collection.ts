@@ -21,4 +21,4 @@ export type CollectionRoutes = {
   OfflineCatalog: undefined;
 };
 
-export type CollectionTabParams = undefined;
+export type CollectionTabParams = { showsDuplicates?: true } | undefined;

@@ -98,6 +98,32 @@ test("a search with no match continues in the catalog", async () => {
   expect(navigations).toEqual([{ name: "CatalogSearch", params: { query: "ico" } }]);
 });
 
+describe("a link to the duplicates", () => {
+  function renderDuplicates() {
+    const profile = storeCollection([
+      buildCopy(),
+      buildCopy(),
+      buildCopy({ game: ico, gameId: ico.id }),
+    ]);
+    const params = { showsDuplicates: true } as const;
+    return renderScreen(OwnedCopiesScreen, { profile, params, isOnline: false });
+  }
+
+  test("hides the other copies", async () => {
+    await renderDuplicates();
+
+    expect(screen.queryByText("Ico")).toBeNull();
+  });
+
+  test("can be cleared like any filter", async () => {
+    await renderDuplicates();
+
+    fireEvent.press(screen.getByText("Effacer les filtres"));
+
+    expect(await screen.findByText("Ico")).toBeOnTheScreen();
+  });
+});
+
 test("a long press offers to sell the copy", async () => {
   const profile = storeCollection([buildCopy({ id: "copy-1" })]);
   const { navigations } = await renderScreen(OwnedCopiesScreen, { profile, isOnline: false });

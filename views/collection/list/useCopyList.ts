@@ -1,10 +1,11 @@
 // The copies to show for the current filters, and the list's remembered layout and order.
-import { useDeferredValue, useMemo, useState } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-import { filterCopies, NO_FILTERS } from "./copyFilters";
+import { filterCopies } from "./copyFilters";
 import { type CopySort, createCopySorter } from "./copySorts";
+import { useCopyFilters } from "./useCopyFilters";
 
 import { deviceStorage, toStringStorage } from "@/stores/storage";
 import { createDuplicateCounter } from "@/sync/duplicates";
@@ -23,7 +24,7 @@ export const useListPreferences = create<ListPreferences>()(
 );
 
 export function useCopyList(copies: OwnedCopy[]) {
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const { filters, setFilters } = useCopyFilters();
   // The search field stays responsive while a long list catches up.
   const appliedFilters = useDeferredValue(filters);
   const chosenSort = useListPreferences((preferences) => preferences.sort);
