@@ -7,3 +7,7 @@ def write_dat_file(directory, list_name, *records):
     path = directory / "metadat" / f"{list_name}.dat"
     path.parent.mkdir(parents=True, exist_ok=True)
     path.write_text(f'clrmamepro (\n\tname "{list_name}"\n)\n{"".join(records)}', encoding="utf-8")
+
+
+def read_releases(source, path):
+    return [release for batch in source.list_batches(path) for release in batch.read_releases()]

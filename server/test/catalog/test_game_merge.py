@@ -1,4 +1,7 @@
+from datetime import date
+
 import pytest
+from sqlalchemy import select
 
 from test.builders.catalog import create_barcode, create_game, create_private_game
 from test.builders.collection import create_copy
@@ -7,6 +10,7 @@ from test.builders.valuation import create_estimate
 from test.fakes.clock import START_TIME
 from vitrine.core.errors import ConflictError, InvalidInputError
 from vitrine.flows.game_merge import merge_games
+from vitrine.models.valuation import PricePoint
 
 
 @pytest.fixture
@@ -71,6 +75,17 @@ async def test_price_is_not_borrowed_from_another_release(client, session, dupli
     await commit_merge(session, duplicate, target)
 
     assert (await client.get(f"/games/{target.id}")).json()["prices"]["loose"] is None
+
+
+async def test_priced_target_keeps_only_its_own_history(session, target):
+    duplicate = await create_game(session, "Resident Evil 1", "ps1")
+    for day, game in enumerate((target, duplicate), start=1):
+        await create_estimate(session, game)
+        session.add(PricePoint(game_id=game.id, date=date(2020, 1, day), loose=1000))
+
+    await commit_merge(session, duplicate, target)
+
+    assert (await session.scalars(select(PricePoint.date))).all() == [date(2020, 1, 1)]
 
 
 async def test_duplicates_title_finds_the_target(client, session, duplicate, target):

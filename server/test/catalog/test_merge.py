@@ -65,7 +65,8 @@ def test_regional_releases_are_games_of_one_work():
 
 def test_work_key_links_different_titles():
     game, translation = merge_releases(
-        build_release("Rugrats", work_key="NRG"), build_release("Les Razmoket", work_key="NRG")
+        build_release("Rugrats", work_keys=("NRG",)),
+        build_release("Les Razmoket", work_keys=("NRG",)),
     )
 
     assert translation.work_id == game.work_id
@@ -73,8 +74,8 @@ def test_work_key_links_different_titles():
 
 def test_two_american_games_never_become_one_work():
     game, other_game = merge_releases(
-        build_release("ActRaiser", Region.NTSC, work_key="wrong"),
-        build_release("SimCity", Region.NTSC, work_key="wrong"),
+        build_release("ActRaiser", Region.NTSC, work_keys=("wrong",)),
+        build_release("SimCity", Region.NTSC, work_keys=("wrong",)),
     )
 
     assert other_game.work_id != game.work_id
@@ -82,8 +83,8 @@ def test_two_american_games_never_become_one_work():
 
 def test_american_title_finds_the_japanese_release():
     _, japanese_game = merge_releases(
-        build_release("Ape Escape", Region.NTSC, work_key="ape"),
-        build_release("Saru! Get You!", Region.JAP, work_key="ape"),
+        build_release("Ape Escape", Region.NTSC, work_keys=("ape",)),
+        build_release("Saru! Get You!", Region.JAP, work_keys=("ape",)),
     )
 
     assert "escape" in japanese_game.search_keys
@@ -131,7 +132,7 @@ release_lists = st.lists(
         st.sampled_from([Region.PAL, Region.JAP, None]),
         release_year=st.sampled_from([None, 2001, 2002]),
         serials=st.sampled_from([(), ("SCES-1",), ("SCES-2",)]),
-        work_key=st.sampled_from([None, "a"]),
+        work_keys=st.sampled_from([(), ("a",)]),
         list_name=st.sampled_from([None, "redump"]),
     ),
     max_size=12,

@@ -40,9 +40,10 @@ class ConsoleMerge:
             game = self.games[game_id]
             game.source_row_count = max(game.source_row_count, row_count)
         work_keys = [
-            (release.work_key, game_id)
+            (work_key, game_id)
             for release, game_id in zip(releases, game_ids, strict=True)
-            if release.work_key and game_id
+            if game_id
+            for work_key in release.work_keys
         ]
         link_works(self.games, work_keys)
         return game_ids

@@ -25,8 +25,8 @@ class Release:
     series_name: str | None = None
     # The No-Intro or Redump name with its tags; cover files are named after it.
     release_name: str | None = None
-    # Releases of one console with equal keys are variants of one work.
-    work_key: str | None = None
+    # Releases of one console that share a key are variants of one work.
+    work_keys: tuple[str, ...] = ()
     # Within one named list, different titles are different games even if they share a serial.
     list_name: str | None = None
     # Phonetic romanization of a Japanese title, the last resort for matching.

@@ -54,8 +54,13 @@ async def merge_games(
     )
     owner_ids = await session.scalars(select(Copy.owner_id).filter_by(game_id=duplicate_id))
     await session.execute(delete(SetMember).filter_by(game_id=duplicate_id))
-    if (duplicate.console_id, duplicate.region) != (target.console_id, target.region):
-        # A price is never borrowed from another release.
+    is_other_release = (duplicate.console_id, duplicate.region) != (
+        target.console_id,
+        target.region,
+    )
+    target_estimate = await session.get(PriceEstimate, target_id)
+    # A price is never borrowed from another release, and two histories are never interleaved.
+    if is_other_release or target_estimate:
         await session.execute(delete(PriceEstimate).filter_by(game_id=duplicate_id))
         await session.execute(delete(PricePoint).filter_by(game_id=duplicate_id))
     for column in _list_game_columns():

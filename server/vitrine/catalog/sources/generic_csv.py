@@ -1,8 +1,8 @@
 """Reads an operator's own feed, in the CSV format that docs/catalog.md describes."""
 
-import csv
-from collections.abc import Iterator
 from pathlib import Path
+
+import structlog
 
 from vitrine.catalog.consoles import find_console_slug
 from vitrine.catalog.gtin import normalize_barcode
@@ -14,34 +14,38 @@ from vitrine.catalog.release import (
     group_into_batches,
     parse_release_year,
 )
-from vitrine.catalog.text import build_title_key
+from vitrine.catalog.text import build_title_key, clean_title
+from vitrine.core.csv_file import CsvFileError, parse_csv_file
 from vitrine.models.catalog import Region
 
+logger = structlog.get_logger()
+
 _REQUIRED_COLUMNS = {"title", "console"}
+_KNOWN_COLUMNS = {
+    *_REQUIRED_COLUMNS,
+    *("region", "year", "barcodes", "serials", "aliases", "series", "work", "download_only"),
+}
 _BOOLEAN_BY_CELL = {"": False, "false": False, "true": True}
 
 
 def list_batches(path: Path) -> list[ReleaseBatch]:
     """Read the whole file first, so that an invalid row stops the import before any write."""
     try:
-        return group_into_batches(_read_releases(path))
-    except (OSError, UnicodeDecodeError, csv.Error) as error:
-        raise CatalogSourceError(f"{path} is not a readable UTF-8 CSV file: {error}") from error
+        releases = parse_csv_file(path, _check_columns, lambda _, row: _build_release(row))
+    except CsvFileError as error:
+        raise CatalogSourceError(str(error)) from error
+    if not releases:
+        raise CatalogSourceError(f"{path} has no row under its header")
+    return group_into_batches(releases)
 
 
-def _read_releases(path: Path) -> Iterator[Release]:
-    with path.open(encoding="utf-8-sig", newline="") as file:
-        rows = csv.reader(file, strict=True)
-        columns = [column.strip().lower() for column in next(rows, [])]
-        if missing_columns := _REQUIRED_COLUMNS.difference(columns):
-            raise CatalogSourceError(f"{path} lacks the columns {sorted(missing_columns)}")
-        for cells in filter(any, rows):
-            try:
-                if len(cells) != len(columns):
-                    raise ValueError(f"expected {len(columns)} cells, found {len(cells)}")
-                yield _build_release(dict(zip(columns, map(str.strip, cells), strict=True)))
-            except ValueError as error:
-                raise CatalogSourceError(f"{path}, line {rows.line_num}: {error}") from error
+def _check_columns(columns: list[str]) -> None:
+    if missing_columns := _REQUIRED_COLUMNS.difference(columns):
+        raise ValueError(f"the header lacks the columns {sorted(missing_columns)}")
+    if repeated_columns := sorted(name for name in _KNOWN_COLUMNS if columns.count(name) > 1):
+        raise ValueError(f"the header repeats the columns {repeated_columns}")
+    if unknown_columns := sorted(set(filter(None, columns)) - _KNOWN_COLUMNS):
+        logger.warning("catalog_columns_ignored", columns=unknown_columns)
 
 
 def _split_cell(cell: str) -> tuple[str, ...]:
@@ -74,8 +78,8 @@ def _build_release(row: dict[str, str]) -> Release:
         barcodes=barcodes,
         serials=_split_cell(row.get("serials", "")),
         aliases=_split_cell(row.get("aliases", "")),
-        series_name=row.get("series") or None,
-        work_key=row.get("work") or None,
+        series_name=clean_title(row.get("series", "")) or None,
+        work_keys=(row["work"],) if row.get("work") else (),
         is_download_only=is_download_only,
         is_sold_in_france=region_name == Region.PAL,
     )

@@ -21,12 +21,15 @@ from vitrine.models.catalog import ConsoleKind, Region
 _DUMP_LIST_DIRECTORIES = ("metadat/redump", "metadat/no-intro")
 _OTHER_DIRECTORIES = ("metadat/gametdb", "dat", "metadat/tosec", "metadat")
 _FIELDS_JOINED_BY_CRC = ("releaseyear", "serial")
+# PSX Data Center gives every translation of a game the same English description.
+_DESCRIPTION_LISTS = {"metadat/Sony - PlayStation", "metadat/Sony - PlayStation 2"}
 
 _DOWNLOAD_LIST = re.compile(r"\((Digital|PSN)\)$|DSi$|no-intro/Microsoft - Xbox 360$")
 # These lists are mostly add-ons; only the rows with one of these tags are games.
 _XBOX_DOWNLOAD_LIST = re.compile(r"Xbox 360 \(Digital\)$|no-intro/Microsoft - Xbox 360$")
 _XBOX_GAME_TAG = re.compile(r"\((XBLA|XBLIG)\)")
-_PLAYSTATION_DEMO_SERIAL = re.compile(r"^(S[CL]ED|PAPX|PCPX|[BU][CL]ED)")
+# PlayStation demos, Lightspan's discs for schools, and the cover discs of Xbox magazines.
+_NON_RETAIL_SERIAL = re.compile(r"^(S[CL]ED|PAPX|PCPX|[BU][CL]ED|LSP-|IM-\d)")
 _PLAYSTATION_DOWNLOAD_SERIAL = re.compile(r"^NP[A-Z]{2}-?\d{5}")
 _WII_U_DOWNLOAD_SUFFIX = ".wua"
 
@@ -68,12 +71,15 @@ def _read_console(
         for game_list in game_lists
     )
     releases: list[Release] = []
+    description_by_serial: dict[str, str] = {}
     for game_list in game_lists:
         is_supplement = has_dump_list and not game_list.is_dump_list
         for record in read_records(game_list.path):
             joined_record = fields_by_crc.get(record.get("crc", ""), {}) | record
             releases.extend(_build_releases(console, game_list, joined_record, is_supplement))
-    return link_translations(releases)
+            if game_list.name in _DESCRIPTION_LISTS and record.get("description"):
+                description_by_serial[record.get("serial", "")] = record["description"]
+    return link_translations(releases, description_by_serial)
 
 
 def _read_fields_by_crc(directory: Path, console: ConsoleDefinition) -> dict[str, dict[str, str]]:
@@ -94,7 +100,7 @@ def _is_retail_game(game_list: _GameList, name: str, record: dict[str, str]) -> 
     return (
         is_retail_name(name)
         and is_retail_name(record.get("rom_name", ""))
-        and not _PLAYSTATION_DEMO_SERIAL.match(record.get("serial", ""))
+        and not _NON_RETAIL_SERIAL.match(record.get("serial", ""))
     )
 
 
@@ -130,7 +136,7 @@ def _build_releases(
             serials=(*serials, *product_codes),
             aliases=parsed.aliases,
             release_name=name if game_list.is_dump_list else None,
-            work_key=product_codes[0][:-1] if product_codes else None,
+            work_keys=(product_codes[0][:-1],) if product_codes else (),
             list_name=None if is_supplement else game_list.name,
             is_download_only=is_download_only,
             is_sold_in_france=parsed.is_sold_in_france and region is Region.PAL,

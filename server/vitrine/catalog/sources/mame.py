@@ -19,7 +19,10 @@ def list_batches(directory: Path) -> list[ReleaseBatch]:
     path_by_list_name = {path.stem: path for path in sorted(directory.rglob("*.xml"))}
     batches = []
     for console in CONSOLES.values():
-        if paths := [path_by_list_name[n] for n in console.mame_lists if n in path_by_list_name]:
+        paths = [
+            path_by_list_name[name] for name in console.mame_lists if name in path_by_list_name
+        ]
+        if paths:
             batches.append(ReleaseBatch(console.slug, partial(_read_console, console, paths)))
     if not batches:
         raise CatalogSourceError(f"{directory} has no software list such as hash/snes.xml")
@@ -54,7 +57,7 @@ def _build_releases(
     is_supplement = console.kind != ConsoleKind.COMPUTER and bool(console.libretro_lists)
     parent_name = software.get("cloneof") or software.get("name")
     # Computer lists also use `cloneof` to group unrelated disks, such as a magazine's issues.
-    work_key = None if console.kind == ConsoleKind.COMPUTER else f"{list_name}:{parent_name}"
+    work_keys = () if console.kind == ConsoleKind.COMPUTER else (f"{list_name}:{parent_name}",)
     for region in parsed.regions:
         yield Release(
             title=parsed.title,
@@ -64,7 +67,7 @@ def _build_releases(
             barcodes=extract_barcodes(info.get("barcode") or info.get("gtin", "")),
             serials=(*serials, *list_product_codes(console.slug, serials)),
             aliases=(*parsed.aliases, alternative_title),
-            work_key=work_key,
+            work_keys=work_keys,
             list_name=None if is_supplement else list_name,
             is_sold_in_france=parsed.is_sold_in_france and region is Region.PAL,
             is_supplement=is_supplement or parsed.is_reissue,

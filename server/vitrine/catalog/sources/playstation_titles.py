@@ -13,8 +13,10 @@ _CONSOLE_BY_FILE_NAME = {"PS4_Titles.tsv": "ps4", "PS5_Titles.tsv": "ps5"}
 _REGION_BY_PREFIX = {"E": Region.PAL, "U": Region.NTSC, "J": Region.JAP}
 _REQUIRED_COLUMNS = {"titleId", "conceptId", "name", "region"}
 # The lists have no category column, so non-games are recognized by their name.
+# The lookarounds spare "Avatar: Frontiers of Pandora", "Theme Park" and "Urban Trial".
 _NON_GAME_NAME = re.compile(
-    r"\b(demo|beta|themes?|avatars?|ost|art ?book|playtest|trial|dlc|season pass|companion app"
+    r"\b(demo|beta|themes?(?! park)|ost|art ?book|playtest|dlc|season pass|companion app"
+    r"|avatars|(?<=.)avatar|(?<!urban )trial(?! of )"
     r"|(network|technical|stress|server|online|closed|open) (test|alpha))\b"
     r"|体験版|テーマ|サウンドトラック|テスト|ベータ|β",
     re.IGNORECASE,
@@ -43,7 +45,7 @@ def _read_console(console_id: str, path: Path) -> list[Release]:
                 console_id=console_id,
                 region=region,
                 serials=(row["titleId"].partition("_")[0],),
-                work_key=row["conceptId"] or None,
+                work_keys=(row["conceptId"],) if row["conceptId"] else (),
                 is_sold_in_france=region is Region.PAL,
             )
             for row in rows

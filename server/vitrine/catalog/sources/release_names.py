@@ -37,6 +37,7 @@ _NON_RETAIL_TAG = re.compile(
 # "Demo" alone is also a Japanese particle, as in "Doko Demo Issyo".
 _NON_RETAIL_TITLE = re.compile(
     r"\bdemos? ?(dis[ck]|cd|dvd|version|vol|one|pack|\d|$)|^(zzz|wide-boy|demo\b)"
+    r"|^(dreamon|dreamkey|sega flash vol)\b"
     r"|\b(sampler|taikenban|kiosk|soundtrack|magazine?|action replay|gameshark|demonstration"
     r"|(preview|bonus|update|test|service|cover|dev|boot|system|install(ation)?|experience|transfer"
     r"|erase|promotion|prototype|playable|movie|kensa(-you)?)[ -](dis[ck]|cd|dvd|tape|cart(ridge)?)"
