@@ -21,6 +21,12 @@ def test_twenty_games_get_twenty_different_covers():
     assert len({paint_thumbnail(UUID(int=index)).tobytes() for index in range(20)}) == 20
 
 
+def test_french_ligature_and_apostrophe_are_written_in_ascii():
+    cover = paint_thumbnail(UUID(int=1), "Cœur d’Encre")
+
+    assert cover.tobytes() == paint_thumbnail(UUID(int=1), "Coeur d'Encre").tobytes()
+
+
 @settings(max_examples=60)
 @given(game_id=st.uuids(), title=st.text(max_size=200))
 def test_any_title_gives_a_cover_in_the_shape_of_the_box(game_id, title):

@@ -1,3 +1,5 @@
+from pathlib import Path
+
 import pytest
 
 from test.builders.scans import index_cover
@@ -46,3 +48,14 @@ async def test_previous_version_serves_when_the_new_one_cannot_be_read(storage, 
 async def test_unreadable_first_version_is_reported_as_unavailable(storage, tmp_path):
     with pytest.raises(UnavailableError):
         await IndexCache(storage, tmp_path).get_index("recognition/missing.faiss")
+
+
+async def test_damaged_cached_file_is_downloaded_again(storage, version, tmp_path):
+    (tmp_path / Path(version.storage_key).name).write_bytes(b"")
+    cache = IndexCache(storage, tmp_path)
+    with pytest.raises(UnavailableError):
+        await cache.get_index(version.storage_key)
+
+    index = await cache.get_index(version.storage_key)
+
+    assert index.faiss_index.ntotal > 0

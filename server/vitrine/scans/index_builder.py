@@ -15,6 +15,7 @@ from vitrine.gateways.storage import StorageGateway
 from vitrine.models.scans import IndexVersion, ReferenceImage
 from vitrine.scans.recognition.features import deserialize_reference
 from vitrine.scans.recognition.index import TRAINING_REFERENCE_COUNT, FeatureIndex, get_cell_bits
+from vitrine.scans.recognition.threads import use_one_core
 
 BATCH_SIZE = 200
 # A server may still be downloading the previous version.
@@ -75,13 +76,14 @@ async def update_index(
 async def _train_index(
     session: AsyncSession, reference_ids: Sequence[int], cell_bits: int
 ) -> FeatureIndex:
+    def train_on_rows(rows: Sequence[Row[int, bytes]]) -> FeatureIndex:
+        use_one_core()
+        samples = [deserialize_reference(row.features) for row in rows]
+        return FeatureIndex.train_cells(samples, cell_bits)
+
     step = max(1, len(reference_ids) // TRAINING_REFERENCE_COUNT)
     rows = await _read_features(session, reference_ids[::step])
-    return await asyncio.to_thread(
-        lambda: FeatureIndex.train_cells(
-            [deserialize_reference(row.features) for row in rows], cell_bits
-        )
-    )
+    return await asyncio.to_thread(train_on_rows, rows)
 
 
 async def _add_references(
@@ -91,6 +93,7 @@ async def _add_references(
     on_progress: ProgressCallback,
 ) -> None:
     def add_rows(rows: Sequence[Row[int, bytes]]) -> None:
+        use_one_core()
         for reference_id, features in rows:
             index.add_reference(reference_id, deserialize_reference(features))
 

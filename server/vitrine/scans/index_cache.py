@@ -41,7 +41,7 @@ class IndexCache:
         try:
             self._index = await asyncio.to_thread(self._map_version, storage_key)
             self._storage_key = storage_key
-        except (OSError, UnavailableError):
+        except (OSError, RuntimeError, UnavailableError):
             logger.exception("index_load_failed", storage_key=storage_key)
 
     def _map_version(self, storage_key: str) -> FeatureIndex:
@@ -56,4 +56,9 @@ class IndexCache:
                 for old_path in self._directory.glob("*.faiss"):
                     old_path.unlink()
                 partial_path.replace(path)
-            return FeatureIndex.map_file(path)
+            try:
+                return FeatureIndex.map_file(path)
+            except RuntimeError:
+                # faiss refuses a damaged file. Without it, the next scan downloads it again.
+                path.unlink()
+                raise

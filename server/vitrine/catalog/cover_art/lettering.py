@@ -17,6 +17,9 @@ TITLE_HEIGHT = 0.25
 TITLE_TRACKING = 0.04
 BAND_TRACKING = 0.16
 
+# Characters that Unicode does not decompose into ASCII.
+_ASCII_SPELLINGS = str.maketrans({"Œ": "OE", "Æ": "AE", "Ø": "O", "’": "'"})
+
 _font = ImageFont.load_default(GLYPH_SIZE)
 
 
@@ -51,7 +54,8 @@ def write_title(canvas: Canvas, title: str) -> None:
 
 def _convert_to_capitals(text: str) -> str:
     """Keep the characters that the typeface has: ASCII, so accents are dropped."""
-    return unicodedata.normalize("NFKD", text.upper()).encode("ascii", "ignore").decode().strip()
+    capitals = text.upper().translate(_ASCII_SPELLINGS)
+    return unicodedata.normalize("NFKD", capitals).encode("ascii", "ignore").decode().strip()
 
 
 @lru_cache(maxsize=256)

@@ -1,4 +1,4 @@
-"""Keeps the native libraries from spreading one query over every core."""
+"""Keeps the native libraries on one core. On a busy machine, their threads spin on each other."""
 
 import cv2
 import faiss
