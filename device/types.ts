@@ -29,17 +29,21 @@ export interface CameraHandle {
 
 export interface CameraPreviewProps {
   ref?: Ref<CameraHandle>;
-  mode: "barcode" | "photo";
   isTorchOn?: boolean;
-  /** Called for every frame that shows a barcode. Omit it to pause decoding. */
+  /** Called for every frame that shows a barcode. Omit it while framing a photo. */
   onBarcodeScanned?: (barcode: string) => void;
+  /** Called when the camera cannot start, as when another app holds it. */
+  onError: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 export interface Camera {
   getPermission(): Promise<CameraPermission>;
   requestPermission(): Promise<CameraPermission>;
-  /** Holds the camera while mounted: unmount it when its screen loses focus. */
+  /**
+   * Holds the camera while mounted: unmount it when its screen loses focus.
+   * In the background, both platforms release the camera and the torch by themselves.
+   */
   Preview: ComponentType<CameraPreviewProps>;
 }
 

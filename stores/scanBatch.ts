@@ -18,6 +18,12 @@ export interface BatchEntry {
   isIncluded?: boolean;
 }
 
+export type IdentifiedEntry = BatchEntry & { game: Game };
+
+export function isIdentified(entry: BatchEntry): entry is IdentifiedEntry {
+  return entry.game !== null;
+}
+
 interface ScanBatch {
   /** The latest scan comes first. */
   entries: BatchEntry[];

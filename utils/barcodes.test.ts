@@ -8,6 +8,6 @@ test.each(["", "1234567", "123456789012345", "12345678a"])("%j is not a barcode"
   expect(normalizeBarcode(text)).toBeNull();
 });
 
-test("a stored code is shown as printed", () => {
-  expect(formatBarcode("05030930013257")).toBe("5030930013257");
+test.each(["5030930013257", "045496830151", "49123456"])("%s is shown as printed", (printed) => {
+  expect(formatBarcode(printed.padStart(14, "0"))).toBe(printed);
 });

@@ -7,7 +7,7 @@ export function normalizeBarcode(text: string): string | null {
   return /^\d{8,14}$/.test(digits) ? digits.padStart(GTIN_LENGTH, "0") : null;
 }
 
-/** Removes the padding: gives the 12 digits of a UPC-A, or the 13 of an EAN-13. */
+/** Removes the padding: gives the 8 digits of an EAN-8, the 12 of a UPC-A or the 13 of an EAN-13. */
 export function formatBarcode(barcode: string): string {
-  return (normalizeBarcode(barcode) ?? barcode).replace(/^0{1,2}/, "");
+  return (normalizeBarcode(barcode) ?? barcode).replace(/^(0{6}|0{1,2})/, "");
 }

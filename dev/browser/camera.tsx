@@ -12,7 +12,7 @@ const PERMISSION_KEY = "dev.cameraPermission";
 
 interface CameraScene {
   /** The mode of the mounted preview, or null when there is none. */
-  mode: CameraPreviewProps["mode"] | null;
+  mode: "barcode" | "photo" | null;
   photoUri: string | null;
 }
 
@@ -46,7 +46,8 @@ export async function promptForPermission(): Promise<void> {
   setCameraPermission(isAllowed ? "granted" : "blocked");
 }
 
-function CameraPreview({ ref, mode, onBarcodeScanned, style }: CameraPreviewProps) {
+function CameraPreview({ ref, onBarcodeScanned, onError, style }: CameraPreviewProps) {
+  const mode = onBarcodeScanned ? "barcode" : "photo";
   const photoUri = useCameraScene((scene) => scene.photoUri);
 
   useImperativeHandle(ref, () => ({
@@ -59,15 +60,20 @@ function CameraPreview({ ref, mode, onBarcodeScanned, style }: CameraPreviewProp
   }, [mode]);
 
   useEffect(() => {
-    if (mode !== "barcode" || !onBarcodeScanned) return;
+    if (!onBarcodeScanned) return;
     const reportBarcode = (event: Event) => onBarcodeScanned((event as CustomEvent<string>).detail);
     addEventListener("dev-barcode", reportBarcode);
     return () => removeEventListener("dev-barcode", reportBarcode);
-  }, [mode, onBarcodeScanned]);
+  }, [onBarcodeScanned]);
 
-  const isDecoding = mode === "barcode" && onBarcodeScanned !== undefined;
+  // Browser tests make the camera fail with this event.
+  useEffect(() => {
+    addEventListener("dev-camera-error", onError);
+    return () => removeEventListener("dev-camera-error", onError);
+  }, [onError]);
+
   return (
-    <View style={[styles.table, style]} testID={isDecoding ? "camera-decoding" : "camera"}>
+    <View style={[styles.table, style]} testID={mode === "barcode" ? "camera-decoding" : "camera"}>
       {mode === "photo" && photoUri && (
         <Image source={photoUri} accessibilityLabel="" contentFit="cover" style={styles.photo} />
       )}

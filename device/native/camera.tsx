@@ -10,7 +10,8 @@ import { useImperativeHandle, useRef } from "react";
 import type { Camera, CameraPermission, CameraPreviewProps } from "../types";
 import { convertToJpeg } from "./photos";
 
-const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ["ean13", "ean8", "upc_a", "upc_e"] };
+// No UPC-E: no game box has one, and both platforms report it unexpanded, like an EAN-8.
+const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ["ean13", "ean8", "upc_a"] };
 
 function toCameraPermission({
   granted,
@@ -22,18 +23,21 @@ function toCameraPermission({
   return canAskAgain ? "denied" : "blocked";
 }
 
-function CameraPreview({ ref, mode, isTorchOn, onBarcodeScanned, style }: CameraPreviewProps) {
+function CameraPreview({ ref, isTorchOn, onBarcodeScanned, onError, style }: CameraPreviewProps) {
   const cameraView = useRef<CameraView>(null);
+  const isReady = useRef(false);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
-      const picture = await cameraView.current?.takePictureAsync({ shutterSound: false });
-      if (!picture) throw new Error("takePhoto requires a mounted camera preview");
+      // Before the camera is ready, Android's `takePictureAsync` never settles.
+      if (!isReady.current || !cameraView.current) {
+        throw new Error("takePhoto requires a running camera preview");
+      }
+      const picture = await cameraView.current.takePictureAsync({ shutterSound: false });
       return convertToJpeg(picture.uri);
     },
   }));
 
-  const isDecoding = mode === "barcode" && onBarcodeScanned !== undefined;
   return (
     <CameraView
       ref={cameraView}
@@ -41,7 +45,10 @@ function CameraPreview({ ref, mode, isTorchOn, onBarcodeScanned, style }: Camera
       facing="back"
       enableTorch={isTorchOn}
       barcodeScannerSettings={BARCODE_SETTINGS}
-      onBarcodeScanned={isDecoding ? ({ data }) => onBarcodeScanned(data) : undefined}
+      // Always set: Android restarts the preview and the torch when decoding starts or stops.
+      onBarcodeScanned={({ data }) => onBarcodeScanned?.(data)}
+      onCameraReady={() => (isReady.current = true)}
+      onMountError={onError}
     />
   );
 }

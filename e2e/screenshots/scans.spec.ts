@@ -53,6 +53,11 @@ const ACTS: Record<string, Act> = {
   "barcode-shared": ({ app }) => scanSample(app, "Code partagé"),
   "barcode-entry": ({ page, text }) =>
     page.getByRole("button", { name: text.scans.camera.type }).click(),
+  async "barcode-unknown"({ app, page, text }) {
+    await scanSample(app, "Code inconnu");
+    await page.getByRole("button", { name: text.common.back }).click();
+    await scanSample(app, "Code inconnu");
+  },
   async "barcode-offline"({ app }) {
     await app.goOffline();
     await scanSample(app, "Code inconnu");
@@ -61,6 +66,17 @@ const ACTS: Record<string, Act> = {
   async "box-offline"(context) {
     await selectBoxMode(context);
     await context.app.goOffline();
+  },
+  async "box-pending"(context) {
+    // A request that the page never sends does not keep the capture waiting.
+    await context.page.evaluate(() => {
+      const { fetch } = window;
+      window.fetch = (input, options) =>
+        input instanceof Request && input.url.endsWith("/scans")
+          ? new Promise(() => {})
+          : fetch(input, options);
+    });
+    await photographSample(context, "Super Metroid");
   },
   "box-result": (context) => photographSample(context, "Super Metroid"),
   async "box-releases"(context) {
@@ -86,10 +102,24 @@ const ACTS: Record<string, Act> = {
     await photographSample(context, "Boîte inconnue");
     await context.page.getByRole("button", { name: context.text.scans.offer.open }).click();
   },
+  async "photo-offer-game"(context) {
+    const { page, text } = context;
+    await photographSample(context, "Boîte inconnue");
+    await page.getByRole("button", { name: text.scans.offer.open }).click();
+    await page.getByRole("button", { name: text.scans.offer.chooseGame }).click();
+    await page.getByRole("searchbox").fill("castlevania nes");
+    await page.getByRole("button", { name: /Castlevania III/ }).click();
+  },
+  "batch-start": ({ page, text }) =>
+    page.getByRole("switch", { name: text.scans.camera.batch }).click(),
   "batch-camera": fillBatch,
   async "batch-review"(context) {
     await fillBatch(context);
     await context.page.getByRole("button", { name: /· 5/ }).click();
+  },
+  async "camera-failed"({ page }) {
+    await page.getByTestId("camera-decoding").waitFor({ state: "attached" });
+    await page.evaluate(() => dispatchEvent(new Event("dev-camera-error")));
   },
 };
 
@@ -106,6 +136,12 @@ defineScreenshots("scans", [
     path: "scan",
     states: ["data"],
     arrange: (app) => app.setCameraPermission("blocked"),
+  },
+  {
+    name: "permission-denied",
+    path: "scan",
+    states: ["data"],
+    arrange: (app) => app.setCameraPermission("denied"),
   },
   { name: "batch", path: "scan/batch", states: ["empty"] },
 ]);

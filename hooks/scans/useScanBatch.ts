@@ -39,7 +39,8 @@ export function useBatchBarcodeLookup(): void {
   }
 
   useQuery({
-    queryKey: ["scanBatchLookup"],
+    // Keyed as its route, so that creating a game or attaching a barcode repeats the lookup.
+    queryKey: ["get", "/games/barcode/{code}", "scanBatch"],
     async queryFn() {
       for (const entry of store.getState().entries) {
         const barcode = getUnknownBarcode(entry);

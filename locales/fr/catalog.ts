@@ -21,7 +21,7 @@ export const catalog = {
       "Essayez un seul mot du titre, ou son titre anglais. S’il manque au catalogue, créez sa fiche.",
     emptyFilteredMessage: "Il existe peut-être sur une autre console ou dans une autre région.",
     clearFilters: "Effacer les filtres",
-    create: "Créer un jeu",
+    create: "Créer une fiche",
     createEntry: "Créer sa fiche",
     offlineNotice: "Hors ligne : la recherche se limite à vos jeux et aux consoles téléchargées.",
     offlineEmptyTitle: "Rien trouvé hors ligne",
@@ -39,7 +39,7 @@ export const catalog = {
     ownedCopies_one: "Votre exemplaire",
     ownedCopies_other: "Vos {{count}} exemplaires",
     addedOn: "Ajouté le {{date}}",
-    partlyLoaded: "Les annonces ou les séries de ce jeu n’ont pas pu être chargées.",
+    partlyLoaded: "Les annonces ou les sets de ce jeu n’ont pas pu être chargées.",
     otherReleases: "Autres versions",
     offlineNotice: "Hors ligne : voici la dernière cote enregistrée.",
     status: {
@@ -57,7 +57,7 @@ export const catalog = {
     detach: "Annuler l’association",
   },
   create: {
-    title: "Créer un jeu",
+    title: "Créer une fiche",
     intro:
       "Ajoutez-le tout de suite à votre collection. Sa fiche reste privée jusqu’à sa validation par un modérateur.",
     titleHint: "Tel qu’il est écrit sur la boîte.",
@@ -68,6 +68,7 @@ export const catalog = {
     offline: "Une connexion est nécessaire pour créer une fiche.",
     invalidYear: "Saisissez une année entre {{min}} et {{max}}.",
     invalidBarcode: "Un code-barres compte de 8 à 14 chiffres.",
+    invalidConsole: "Choisissez sa console.",
     invalidTitle: "Saisissez le titre du jeu.",
   },
   errors: {

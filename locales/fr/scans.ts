@@ -16,8 +16,7 @@ export const scans = {
     type: "Saisir",
     batch: "En lot",
     scannedPhoto: "Votre photo",
-    offlinePhoto:
-      "La reconnaissance des boîtes demande une connexion. Le code-barres fonctionne hors ligne.",
+    offlinePhoto: "La photo demande une connexion. Scannez plutôt le code-barres.",
     offlineBarcode: "Hors ligne : recherche parmi les jeux enregistrés sur ce téléphone",
     captureFailed: "La photo n’a pas pu être prise. Réessayez.",
   },
@@ -25,9 +24,13 @@ export const scans = {
     title: "Autorisez l’appareil photo",
     message:
       "Vitrine s’en sert pour lire un code-barres ou reconnaître une boîte, et vous donner sa cote aussitôt.",
-    allow: "Autoriser",
+    allow: "Autoriser l’accès",
     alternatives: "Sans appareil photo",
     pickPhoto: "Choisir une photo de la boîte",
+  },
+  failure: {
+    title: "L’appareil photo ne répond pas",
+    message: "Une autre application l’utilise peut-être. Fermez-la, puis réessayez.",
   },
   entry: {
     title: "Saisir un code-barres",
@@ -58,7 +61,7 @@ export const scans = {
   },
   batch: {
     title: "Mon lot",
-    start: "Enchaînez les jeux, puis ajoutez-les d’un coup.",
+    start: "Scannez vos jeux l’un après l’autre",
     review_one: "Voir le lot · {{count}} jeu",
     review_other: "Voir le lot · {{count}} jeux",
     repeated: "Déjà dans le lot",
@@ -73,7 +76,7 @@ export const scans = {
     value: "Cote du lot",
     unvalued_one: "{{count}} jeu sans cote",
     unvalued_other: "{{count}} jeux sans cote",
-    ownedNotice_one: "Vous possédez déjà {{count}} de ces jeux. Cochez-le si c’est un doublon.",
+    ownedNotice_one: "Vous possédez déjà l’un de ces jeux. Cochez-le si c’est un doublon.",
     ownedNotice_other:
       "Vous possédez déjà {{count}} de ces jeux. Cochez ceux qui sont des doublons.",
     addNone: "Aucun jeu coché",
@@ -93,7 +96,7 @@ export const scans = {
   offer: {
     open: "Proposer cette photo",
     title: "Proposer ma photo",
-    heading: "Aidez Vitrine à reconnaître cette boîte",
+    heading: "Aidez-nous à la reconnaître",
     message:
       "Une fois validée par un modérateur, votre photo sert, sans votre nom, à reconnaître ce jeu, et devient sa jaquette s’il n’en a pas. Vérifiez qu’on n’y voit que la boîte.",
     chooseGame: "Choisir le jeu",

@@ -5,7 +5,7 @@ import { useWindowDimensions } from "react-native";
 import { GameTags } from "./GameTags";
 
 import { GameRow } from "@/components/GameRow";
-import { Text, YStack } from "@/components/ui";
+import { Text, useIsTextLarge, YStack } from "@/components/ui";
 import { useOwnership } from "@/hooks/collection/useOwnedCopies";
 import { useFormat } from "@/locales/useFormat";
 import type { Game } from "@/sync/types";
@@ -16,18 +16,22 @@ import { joinDetails } from "@/utils/text";
 const MAX_CONSOLE_NAME_LENGTH = 15;
 const MIN_SCREEN_WIDTH = 375;
 
+const STACKED_LAYOUT = { alignItems: "flex-end" } as const;
+const INLINE_LAYOUT = { flexDirection: "row", alignItems: "center", gap: 8 } as const;
+
 export function CatalogGameRow({ game, onPress }: { game: Game; onPress: () => void }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
+  const isTextLarge = useIsTextLarge();
   const ownership = useOwnership(game);
   const condition = findMainCondition(game.prices);
   const price = condition ? game.prices[condition] : null;
   const isNarrow = useWindowDimensions().width < MIN_SCREEN_WIDTH;
-  const isNameTooLong = isNarrow || game.console.length > MAX_CONSOLE_NAME_LENGTH;
+  const isNameTooLong = isNarrow || isTextLarge || game.console.length > MAX_CONSOLE_NAME_LENGTH;
   const consoleName = isNameTooLong ? game.consoleShortName : game.console;
   const priceLabel =
     !condition || price === null ? undefined : (
-      <YStack alignItems="flex-end">
+      <YStack {...(isTextLarge ? INLINE_LAYOUT : STACKED_LAYOUT)}>
         <Text bold numeric>
           {formatPrice(price)}
         </Text>

@@ -56,10 +56,13 @@ test("a game owned in another region says so", async () => {
   expect(await screen.findByText("Possédé en JAP")).toBeOnTheScreen();
 });
 
-test("corrected results are announced as approximate", async () => {
+test.each([
+  ["alone", undefined],
+  ["under a scanned barcode", BARCODE],
+])("corrected results are announced as approximate, %s", async (_, barcode) => {
   const api = { "GET /games": { ...buildSearchPage([buildGame()]), isApproximate: true } };
 
-  await renderScreen(CatalogSearchScreen, { api, params: { query: "metriod" } });
+  await renderScreen(CatalogSearchScreen, { api, params: { query: "metriod", barcode } });
 
   expect(await screen.findByText(/Aucun titre exact/)).toBeOnTheScreen();
 });

@@ -111,7 +111,14 @@ export function CatalogSearchScreen({ route, navigation }: ScreenProps<"CatalogS
           query={results}
           getKey={(game) => game.id}
           renderItem={renderGame}
-          header={barcodeNotice ?? resultsHeading}
+          header={
+            (barcodeNotice || resultsHeading) && (
+              <>
+                {barcodeNotice}
+                {resultsHeading}
+              </>
+            )
+          }
           empty={
             <EmptyState
               tone="plain"

@@ -14,6 +14,7 @@ import { useGame } from "@/hooks/catalog/useGame";
 import { useCachedCatalog, useRememberGame } from "@/hooks/collection/useCachedCatalog";
 import { useOwnership } from "@/hooks/collection/useOwnedCopies";
 import { useWish } from "@/hooks/progress/useWishlist";
+import { useIsOnline } from "@/stores/connection";
 import { invalidateRoutes } from "@/stores/queryClient";
 import type { Game } from "@/sync/types";
 import { joinDetails } from "@/utils/text";
@@ -65,11 +66,13 @@ export function GameDetailScreen({ route, navigation }: ScreenProps<"GameDetail"
 
 function GameHeading({ game }: { game: Game }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const ownership = useOwnership(game);
   return (
     <YStack alignItems="center" gap={2}>
       <GameCover
-        url={game.coverUrl}
+        // Offline, the thumbnail is the image that lists have already cached.
+        url={isOnline ? game.coverUrl : game.thumbnailUrl}
         width={COVER_WIDTH}
         height={COVER_HEIGHT}
         label={t("catalog.game.cover", { title: game.title })}

@@ -1,6 +1,7 @@
 // What a collector must know about a game at a glance, above all that they already own it.
 import { useTranslation } from "react-i18next";
 
+import { OwnedElsewhereTag } from "@/components/OwnedElsewhereTag";
 import { OwnedTag } from "@/components/OwnedTag";
 import { Tag } from "@/components/ui";
 import type { Ownership } from "@/sync/ownedCopies";
@@ -12,12 +13,7 @@ export function GameTags({ game, ownership }: { game: Game; ownership: Ownership
   return (
     <>
       <OwnedTag count={ownedCount} />
-      {ownedCount === 0 && otherRegions.length > 0 && (
-        <Tag
-          tone="blue"
-          label={t("catalog.game.ownedElsewhere", { regions: otherRegions.join(", ") })}
-        />
-      )}
+      {ownedCount === 0 && <OwnedElsewhereTag regions={otherRegions} />}
       {game.status !== "approved" && <Tag icon="lock-closed" label={t("catalog.tags.private")} />}
       {game.isDownloadOnly && <Tag label={t("catalog.tags.downloadOnly")} />}
     </>

@@ -20,7 +20,7 @@ export const gameFormSchema = z.object({
     .trim()
     .max(MAX_TITLE_LENGTH)
     .regex(/[\p{L}\p{N}]/u, { error: () => i18n.t("catalog.create.invalidTitle") }),
-  consoleId: z.string().min(1),
+  consoleId: z.string().min(1, { error: () => i18n.t("catalog.create.invalidConsole") }),
   region: z.enum(REGIONS),
   releaseYear: z
     .string()

@@ -1,20 +1,30 @@
 // Over the camera in batch mode: what the last scan gave, and the way to the review.
 import { useNavigation } from "@react-navigation/native";
+import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 
 import { BatchEntryRow } from "./BatchEntryRow";
+import { PriceLine } from "./PriceLine";
 
-import { Button, Row, Spinner, Tag, TextLink, YStack } from "@/components/ui";
-import { useScanBatch, type useBatchScanner } from "@/hooks/scans/useScanBatch";
+import { Button, Row, Spinner, Tag, TextLink, useAnnouncement, YStack } from "@/components/ui";
+import { useScanBatch, type BatchFeedback, type useBatchScanner } from "@/hooks/scans/useScanBatch";
 
 type BatchScanner = ReturnType<typeof useBatchScanner>;
+
+function describeFeedback(feedback: BatchFeedback, t: TFunction): string {
+  if (feedback.outcome === "unrecognized") return t("scans.result.unrecognizedTitle");
+  if (feedback.outcome === "repeated") return t("scans.batch.repeated");
+  return feedback.entry.game?.title ?? t("scans.batch.unidentified");
+}
 
 function LastScan({ scanner }: { scanner: BatchScanner }) {
   const { t } = useTranslation();
   const { feedback } = scanner;
   const spinner = scanner.isPending && <Spinner />;
-  if (!feedback)
+  useAnnouncement(feedback && describeFeedback(feedback, t));
+  if (!feedback) {
     return <Row icon="layers-outline" title={t("scans.batch.start")} trailing={spinner} />;
+  }
   if (feedback.outcome === "unrecognized") {
     return (
       <Row
@@ -35,6 +45,7 @@ function LastScan({ scanner }: { scanner: BatchScanner }) {
           />
         </>
       )}
+      {feedback.entry.game && <PriceLine prices={feedback.entry.game.prices} />}
     </BatchEntryRow>
   );
 }
@@ -58,7 +69,7 @@ export function BatchBar({
   return (
     <YStack gap={8}>
       {isBatchMode && (
-        <YStack aria-live="polite" borderRadius="$card" backgroundColor="$surface">
+        <YStack borderRadius="$card" backgroundColor="$surface">
           <LastScan scanner={scanner} />
         </YStack>
       )}

@@ -2,7 +2,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { OwnershipTags } from "./ReleaseRow";
+import { OwnershipTags } from "./OwnershipTags";
 
 import { GameRow } from "@/components/GameRow";
 import type { BatchEntry } from "@/stores/scanBatch";

@@ -6,7 +6,7 @@ import { ScanPhoto } from "./ScanPhoto";
 
 import { GamePickerSheet } from "@/components/GamePickerSheet";
 import { GameRow } from "@/components/GameRow";
-import { Button, Card, ErrorNotice, Row, RowGroup, Screen, Text, YStack } from "@/components/ui";
+import { Button, Card, ErrorNotice, RowGroup, Screen, Text, YStack } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useBoxPhotoOffer } from "@/hooks/scans/useBoxPhotoOffer";
 import { useGamePicker } from "@/hooks/useGamePicker";
@@ -36,31 +36,32 @@ export function BoxPhotoOfferScreen({ route, navigation }: ScreenProps<"BoxPhoto
     <Screen
       title={t("scans.offer.title")}
       footer={
-        <Button
-          label={t("scans.offer.submit")}
-          disabled={!game}
-          isLoading={offer.isPending}
-          onPress={() => game && sendOffer(game.id)}
-        />
+        game ? (
+          <Button
+            label={t("scans.offer.submit")}
+            isLoading={offer.isPending}
+            onPress={() => sendOffer(game.id)}
+          />
+        ) : (
+          <Button icon="search" label={t("scans.offer.chooseGame")} onPress={openPicker} />
+        )
       }
     >
       <ErrorNotice error={offer.error} />
+      {game && (
+        <RowGroup>
+          <GameRow game={game} onPress={openPicker} />
+        </RowGroup>
+      )}
       <Card gap={6}>
         <YStack aspectRatio={1.15} marginBottom={10}>
-          <ScanPhoto uri={photoUri} borderRadius={12} />
+          <ScanPhoto uri={photoUri} />
         </YStack>
         <Text variant="heading" role="heading">
           {t("scans.offer.heading")}
         </Text>
         <Text color="$textSecondary">{t("scans.offer.message")}</Text>
       </Card>
-      <RowGroup>
-        {game ? (
-          <GameRow game={game} onPress={openPicker} />
-        ) : (
-          <Row icon="search" title={t("scans.offer.chooseGame")} onPress={openPicker} />
-        )}
-      </RowGroup>
       <GamePickerSheet {...sheetProps} title={t("scans.picker.title")} onPick={setGame} />
     </Screen>
   );

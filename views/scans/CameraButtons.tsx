@@ -1,7 +1,7 @@
 // The round controls drawn over the camera. They are the same in light and dark mode.
 import { useTranslation } from "react-i18next";
 
-import { Icon, Text, Touchable, YStack, type IconName } from "@/components/ui";
+import { Icon, Spinner, Text, Touchable, YStack, type IconName } from "@/components/ui";
 
 const DISABLED_OPACITY = 0.4;
 
@@ -49,19 +49,30 @@ export function CameraButton({ icon, label, hasCaption, isActive, ...props }: Ca
   );
 }
 
-export function ShutterButton(props: ButtonProps) {
+export function ShutterButton({ isBusy, disabled, onPress }: ButtonProps & { isBusy: boolean }) {
   const { t } = useTranslation();
   return (
     <Touchable
-      {...props}
       aria-label={t("scans.camera.shutter")}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      onPress={onPress}
       padding={4}
       borderWidth={4}
       borderColor="$white"
       borderRadius="$round"
-      opacity={props.disabled ? DISABLED_OPACITY : 1}
+      opacity={disabled ? DISABLED_OPACITY : 1}
     >
-      <YStack width={56} height={56} borderRadius="$round" backgroundColor="$white" />
+      <YStack
+        width={56}
+        height={56}
+        alignItems="center"
+        justifyContent="center"
+        borderRadius="$round"
+        backgroundColor="$white"
+      >
+        {isBusy && <Spinner color="black" />}
+      </YStack>
     </Touchable>
   );
 }

@@ -1,10 +1,20 @@
 // The identified game at the top of the result panel, and the cards of the other candidates.
 import { useTranslation } from "react-i18next";
 
-import { OwnershipTags } from "./ReleaseRow";
+import { OwnershipTags } from "./OwnershipTags";
 
 import { GameCover } from "@/components/GameCover";
-import { Tag, Text, TextLink, Touchable, XStack, YStack } from "@/components/ui";
+import {
+  Tag,
+  Text,
+  TextLink,
+  Touchable,
+  useAnnouncement,
+  useIsTextLarge,
+  XStack,
+  YStack,
+} from "@/components/ui";
+import { useReleaseOwnership } from "@/hooks/scans/useReleaseOwnership";
 import type { ScannedRelease } from "@/hooks/scans/useScan";
 import { joinDetails } from "@/utils/text";
 
@@ -20,6 +30,10 @@ interface ReleaseSummaryProps {
 export function ReleaseSummary({ release, confidence, gainedXp, ...props }: ReleaseSummaryProps) {
   const { t } = useTranslation();
   const { game } = release;
+  const { ownedCount } = useReleaseOwnership(release);
+  useAnnouncement(
+    joinDetails(game.title, ownedCount > 0 ? t("market.owned", { count: ownedCount }) : null),
+  );
   return (
     <XStack alignItems="center" gap={12}>
       <Touchable aria-label={t("catalog.game.cover", { title: game.title })} onPress={props.onOpen}>
@@ -27,13 +41,13 @@ export function ReleaseSummary({ release, confidence, gainedXp, ...props }: Rele
       </Touchable>
       <YStack flex={1}>
         <Touchable role="link" onPress={props.onOpen}>
-          <Text variant="heading" lineHeight={24} numberOfLines={2}>
+          <Text variant="heading" lineHeight={24} numberOfLines={3}>
             {game.title}
           </Text>
         </Touchable>
-        <XStack flexWrap="wrap" columnGap={4}>
+        <XStack flexWrap="wrap" columnGap={8}>
           <Text variant="secondary">
-            {joinDetails(game.console, game.region, props.onChange ? " " : game.releaseYear).trim()}
+            {joinDetails(game.console, game.region, props.onChange ? null : game.releaseYear)}
           </Text>
           {props.onChange && <TextLink label={t("scans.change")} onPress={props.onChange} />}
         </XStack>
@@ -56,13 +70,14 @@ interface CandidateCardProps {
 }
 
 export function CandidateCard({ game, detail, onPress }: CandidateCardProps) {
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       onPress={onPress}
       flexDirection="row"
       alignItems="center"
       flexGrow={1}
-      flexBasis="45%"
+      flexBasis={isTextLarge ? "100%" : "45%"}
       gap={8}
       padding={6}
       borderWidth={1}
@@ -71,7 +86,7 @@ export function CandidateCard({ game, detail, onPress }: CandidateCardProps) {
     >
       <GameCover url={game.thumbnailUrl} width={40} />
       <YStack flex={1}>
-        <Text variant="secondary" bold color="$text" numberOfLines={1}>
+        <Text variant="secondary" bold color="$text" lineHeight={16} numberOfLines={2}>
           {game.title}
         </Text>
         <Text variant="secondary" numberOfLines={1}>

@@ -4,10 +4,20 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CandidateCard, ReleaseSummary } from "./CandidateParts";
-import { ReleaseRow, ReleaseRows } from "./ReleaseRow";
+import { ReleaseRow } from "./ReleaseRow";
+import { ResultBody } from "./ResultPanel";
 
 import { PriceTiles } from "@/components/PriceTiles";
-import { Button, Sheet, Tag, Text, XStack, YStack } from "@/components/ui";
+import {
+  Button,
+  Sheet,
+  SheetRows,
+  Tag,
+  Text,
+  useAnnouncement,
+  XStack,
+  YStack,
+} from "@/components/ui";
 import { useRememberGame } from "@/hooks/collection/useCachedCatalog";
 import type { ScanCandidate, ScanMode, ScannedRelease, ScanResult } from "@/hooks/scans/useScan";
 import { useFormat } from "@/locales/useFormat";
@@ -33,17 +43,32 @@ function listReleases(candidate: ScanCandidate): ScannedRelease[] {
 function CandidateChoice({ kind, result, formatConfidence, onPick, ...props }: ChoiceProps) {
   const { t } = useTranslation();
   const isPhoto = kind === "photo";
-  return (
+  const title = t(isPhoto ? "scans.result.unsureTitle" : "scans.result.sharedTitle");
+  useAnnouncement(title);
+  const actions = (
     <>
+      <Button
+        variant={isPhoto ? "primary" : "secondary"}
+        icon="search"
+        label={t("scans.searchManually")}
+        onPress={props.onSearch}
+      />
+      {isPhoto && (
+        <Button variant="plain" label={t("scans.offer.open")} onPress={props.onOfferPhoto} />
+      )}
+    </>
+  );
+  return (
+    <ResultBody actions={actions}>
       <YStack>
         <Text variant="heading" role="heading">
-          {t(isPhoto ? "scans.result.unsureTitle" : "scans.result.sharedTitle")}
+          {title}
         </Text>
         <Text variant="secondary">
           {t(isPhoto ? "scans.result.unsureMessage" : "scans.result.sharedMessage")}
         </Text>
       </YStack>
-      <ReleaseRows>
+      <SheetRows>
         {result.candidates.map((candidate) => (
           <ReleaseRow
             key={candidate.gameId}
@@ -52,19 +77,8 @@ function CandidateChoice({ kind, result, formatConfidence, onPick, ...props }: C
             onPress={() => onPick(candidate.gameId)}
           />
         ))}
-      </ReleaseRows>
-      <YStack gap={4}>
-        <Button
-          variant={isPhoto ? "primary" : "secondary"}
-          icon="search"
-          label={t("scans.searchManually")}
-          onPress={props.onSearch}
-        />
-        {isPhoto && (
-          <Button variant="plain" label={t("scans.offer.open")} onPress={props.onOfferPhoto} />
-        )}
-      </YStack>
-    </>
+      </SheetRows>
+    </ResultBody>
   );
 }
 
@@ -93,8 +107,14 @@ function CandidateDetail({ kind, result, candidate, release, onPick, ...props }:
     onPick(gameId);
   }
 
-  return (
+  const actions = (
     <>
+      <Button icon="add" label={t("catalog.game.add")} onPress={addCopy} />
+      <Button variant="plain" label={t("scans.searchManually")} onPress={props.onSearch} />
+    </>
+  );
+  return (
+    <ResultBody actions={actions}>
       <ReleaseSummary
         release={release}
         confidence={isPhoto && isAsserted ? props.formatConfidence(candidate) : undefined}
@@ -119,16 +139,12 @@ function CandidateDetail({ kind, result, candidate, release, onPick, ...props }:
           </XStack>
         </YStack>
       )}
-      <YStack gap={4}>
-        <Button icon="add" label={t("catalog.game.add")} onPress={addCopy} />
-        <Button variant="plain" label={t("scans.searchManually")} onPress={props.onSearch} />
-      </YStack>
       <Sheet
         isOpen={isChoosingRelease}
         onClose={() => setIsChoosingRelease(false)}
         title={t("scans.result.chooseRelease")}
       >
-        <ReleaseRows>
+        <SheetRows>
           {listReleases(candidate).map((option) => (
             <ReleaseRow
               key={option.game.id}
@@ -137,9 +153,9 @@ function CandidateDetail({ kind, result, candidate, release, onPick, ...props }:
               onPress={() => pickRelease(option.game.id)}
             />
           ))}
-        </ReleaseRows>
+        </SheetRows>
       </Sheet>
-    </>
+    </ResultBody>
   );
 }
 

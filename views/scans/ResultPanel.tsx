@@ -16,10 +16,11 @@ const TOP_BAR_HEIGHT = 68;
 
 interface ResultPanelProps {
   onDismiss: () => void;
+  onHeightChange: (height: number) => void;
   children: ReactNode;
 }
 
-export function ResultPanel({ onDismiss, children }: ResultPanelProps) {
+export function ResultPanel({ onDismiss, onHeightChange, children }: ResultPanelProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { offset, panHandlers } = useDragToDismiss(onDismiss);
@@ -49,7 +50,7 @@ export function ResultPanel({ onDismiss, children }: ResultPanelProps) {
         <YStack
           role="region"
           aria-label={t("scans.result.label")}
-          aria-live="polite"
+          onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
           flexShrink={1}
           paddingBottom={Math.max(insets.bottom - 6, CARD_GAP)}
           borderTopLeftRadius="$sheet"
@@ -60,12 +61,24 @@ export function ResultPanel({ onDismiss, children }: ResultPanelProps) {
           <View {...panHandlers} hitSlop={12}>
             <SheetHandle />
           </View>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {children}
         </YStack>
       </Animated.View>
     </Reanimated.View>
+  );
+}
+
+/** The content of the panel. It scrolls above its `actions`, which stay in reach. */
+export function ResultBody({ actions, children }: { actions: ReactNode; children: ReactNode }) {
+  return (
+    <>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      <YStack paddingHorizontal="$gutter" paddingTop="$card" gap={4}>
+        {actions}
+      </YStack>
+    </>
   );
 }
 

@@ -1,7 +1,9 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { ScanBatchScreen } from "./ScanBatchScreen";
 
+import { fr } from "@/locales/fr";
+import { invalidateRoutes, queryClient } from "@/stores/queryClient";
 import { getScanBatchStore, type BatchEntry } from "@/stores/scanBatch";
 import { getOfflineData } from "@/sync/runtime";
 import type { Copy, Game } from "@/sync/types";
@@ -9,6 +11,7 @@ import { storeCollection } from "@/test/builders/collection";
 import { buildCopy } from "@/test/builders/copy";
 import { buildGame } from "@/test/builders/game";
 import { buildBatchEntry } from "@/test/builders/scan";
+import { fakeApi } from "@/test/fakeApi";
 import { renderScreen } from "@/test/render";
 
 const MANA = buildGame({ id: "game-2", workId: "work-2", title: "Secret of Mana" });
@@ -22,10 +25,10 @@ async function renderBatch(entries: BatchEntry[], copies: Copy[] = [], barcodeGa
     "GET /games": { items: [MANA], page: 1, hasMore: false },
     "GET /games/barcode/{code}": { items: barcodeGames },
   };
-  const { device } = await renderScreen(ScanBatchScreen, { profile, api });
+  const { device, navigations } = await renderScreen(ScanBatchScreen, { profile, api });
   const { store } = getOfflineData(profile.id, device.files).collection;
   const listQueuedAdds = () => store.getState().ownedCopies.flatMap((copy) => copy.queuedAdd ?? []);
-  return { batchStore, listQueuedAdds };
+  return { batchStore, listQueuedAdds, navigations };
 }
 
 async function addGames(label: string) {
@@ -45,6 +48,14 @@ test("every game is added in the chosen condition", async () => {
   expect(listQueuedAdds().map((add) => add.fields.condition)).toEqual(["loose", "loose"]);
 });
 
+test("a row shows the price in the chosen condition", async () => {
+  await renderBatch([buildBatchEntry()], [buildCopy()]);
+
+  await userEvent.press(screen.getByRole("radio", { name: "Neuf" }));
+
+  expect(screen.getByText("90 €")).toBeOnTheScreen();
+});
+
 test("a game that is already owned is flagged and left unticked", async () => {
   await renderBatch([buildBatchEntry()], [buildCopy()]);
 
@@ -61,6 +72,27 @@ test("an unknown barcode is attached to the game that the user picks", async () 
   await addGames("Ajouter 1 jeu");
 
   expect(listQueuedAdds()).toMatchObject([{ game: MANA, barcode: UNKNOWN_ENTRY.barcode }]);
+});
+
+test("a game that the catalog lacks can be created with its barcode", async () => {
+  const { navigations } = await renderBatch([UNKNOWN_ENTRY]);
+
+  await userEvent.press(screen.getByRole("button", { name: "Identifier" }));
+  await userEvent.type(screen.getByLabelText("Titre du jeu"), "Zorglub");
+  await userEvent.press(await screen.findByRole("button", { name: fr.common.gamePicker.create }));
+
+  const params = { title: "Zorglub", barcode: UNKNOWN_ENTRY.barcode };
+  await waitFor(() => expect(navigations).toEqual([{ name: "GameCreate", params }]));
+});
+
+test("an unknown barcode is looked up again after a change to the catalog", async () => {
+  await renderBatch([UNKNOWN_ENTRY]);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  fakeApi.reply({ "GET /games/barcode/{code}": { items: [MANA] } });
+
+  await act(() => invalidateRoutes("/games"));
+
+  expect(await screen.findByRole("checkbox", { name: "Ajouter Secret of Mana" })).toBeChecked();
 });
 
 test("a barcode that was scanned offline is looked up once there is a connection", async () => {

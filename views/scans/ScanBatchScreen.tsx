@@ -2,24 +2,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BatchEntryRow } from "./BatchEntryRow";
+import { IdentifiedEntryRow, UnidentifiedEntryRow } from "./BatchReviewRows";
 import { BatchSummary } from "./BatchSummary";
 import { ReleaseRow } from "./ReleaseRow";
 
 import { GamePickerSheet } from "@/components/GamePickerSheet";
 import { ShelfIllustration } from "@/components/ShelfIllustration";
-import {
-  Button,
-  EmptyState,
-  Icon,
-  IconButton,
-  ItemList,
-  Notice,
-  Screen,
-  TextLink,
-  Touchable,
-} from "@/components/ui";
+import { Button, EmptyState, IconButton, ItemList, Notice, Screen } from "@/components/ui";
 import type { Condition } from "@/constants/conditions";
+import type { ScreenProps } from "@/constants/routes";
 import { useDevice } from "@/device/context";
 import { useAddCopies } from "@/hooks/collection/useCopyMutations";
 import { useOwnershipLookup } from "@/hooks/collection/useOwnedCopies";
@@ -27,17 +18,10 @@ import { getUnknownBarcode, useBatchBarcodeLookup, useScanBatch } from "@/hooks/
 import { useGamePicker } from "@/hooks/useGamePicker";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { requestConfirmation } from "@/stores/confirmation";
-import type { BatchEntry } from "@/stores/scanBatch";
+import { isIdentified, type BatchEntry, type IdentifiedEntry } from "@/stores/scanBatch";
 import { showErrorToast, showToast } from "@/stores/toast";
-import type { Game } from "@/sync/types";
 
-type IdentifiedEntry = BatchEntry & { game: Game };
-
-function isIdentified(entry: BatchEntry): entry is IdentifiedEntry {
-  return entry.game !== null;
-}
-
-export function ScanBatchScreen() {
+export function ScanBatchScreen({ navigation }: ScreenProps<"ScanBatch">) {
   const { t } = useTranslation();
   const { playHaptic } = useDevice();
   const openTab = useOpenTab();
@@ -90,40 +74,17 @@ export function ScanBatchScreen() {
       openPicker({ suggestions: entry.suggestions });
     }
     if (!isIdentified(entry)) {
-      const identifyButton = (
-        <Button
-          size="small"
-          variant="secondary"
-          label={t("scans.batch.identify")}
-          onPress={editEntry}
-        />
-      );
-      return (
-        <BatchEntryRow entry={entry} trailing={identifyButton}>
-          <TextLink label={t("scans.batch.remove")} onPress={() => removeEntries([entry.id])} />
-        </BatchEntryRow>
-      );
+      const removeEntry = () => removeEntries([entry.id]);
+      return <UnidentifiedEntryRow entry={entry} onIdentify={editEntry} onRemove={removeEntry} />;
     }
-    const isChecked = isIncluded(entry);
-    const checkbox = (
-      <Touchable
-        role="checkbox"
-        aria-label={t("scans.batch.include", { title: entry.game.title })}
-        aria-checked={isChecked}
-        padding={8}
-        onPress={() => updateEntry(entry.id, { isIncluded: !isChecked })}
-      >
-        <Icon
-          name={isChecked ? "checkmark-circle" : "ellipse-outline"}
-          size={28}
-          color={isChecked ? "gain" : "textSecondary"}
-        />
-      </Touchable>
-    );
     return (
-      <BatchEntryRow entry={entry} trailing={checkbox}>
-        <TextLink label={t("scans.change")} onPress={editEntry} />
-      </BatchEntryRow>
+      <IdentifiedEntryRow
+        entry={entry}
+        condition={condition}
+        isChecked={isIncluded(entry)}
+        onToggle={() => updateEntry(entry.id, { isIncluded: !isIncluded(entry) })}
+        onChange={editEntry}
+      />
     );
   }
 
@@ -182,6 +143,9 @@ export function ScanBatchScreen() {
         renderGame={(game, onPress) => <ReleaseRow release={{ game }} onPress={onPress} />}
         onPick={(game) =>
           editedEntry && updateEntry(editedEntry.id, { game, isIncluded: undefined })
+        }
+        onCreate={(title) =>
+          navigation.navigate("GameCreate", { title, barcode: editedEntry?.barcode ?? undefined })
         }
       />
     </Screen>

@@ -3,17 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Candidates } from "./Candidates";
+import { ResultMessage, ResultPending } from "./ResultMessage";
 
-import {
-  Button,
-  IconCircle,
-  Skeleton,
-  Spinner,
-  Text,
-  XStack,
-  YStack,
-  type IconName,
-} from "@/components/ui";
 import { useSaveLookup } from "@/hooks/collection/useSavedLookups";
 import { useCachedBarcodeLookup, type ScanInput, type ScanResult } from "@/hooks/scans/useScan";
 import { getErrorMessage } from "@/locales/errorMessages";
@@ -28,34 +19,6 @@ interface ScanOutcomeProps {
   onRetry: () => void;
   onSearch: (barcode?: string) => void;
   onDismiss: () => void;
-}
-
-function Explanation({ icon, title, message }: { icon: IconName; title: string; message: string }) {
-  return (
-    <YStack alignItems="center" gap={6} paddingHorizontal={8} paddingBottom={6}>
-      <IconCircle icon={icon} size={52} />
-      <Text variant="heading" role="heading" textAlign="center">
-        {title}
-      </Text>
-      <Text color="$textSecondary" textAlign="center">
-        {message}
-      </Text>
-    </YStack>
-  );
-}
-
-function PendingScan({ label }: { label: string }) {
-  return (
-    <>
-      <XStack alignItems="center" gap={12} minHeight={64}>
-        <Spinner />
-        <Text variant="heading" flex={1}>
-          {label}
-        </Text>
-      </XStack>
-      <Skeleton height={60} borderRadius="$control" />
-    </>
-  );
 }
 
 export function ScanOutcome({
@@ -103,57 +66,55 @@ export function ScanOutcome({
   }
   if (error) {
     return (
-      <>
-        <Explanation
-          icon="alert-circle-outline"
-          title={t("scans.result.failedTitle")}
-          message={getErrorMessage(error)}
-        />
-        <YStack gap={4}>
-          <Button icon="search" {...searchButtonProps} />
-          <Button variant="plain" label={t("common.retry")} onPress={onRetry} />
-        </YStack>
-      </>
+      <ResultMessage
+        icon="alert-circle-outline"
+        title={t("scans.result.failedTitle")}
+        message={getErrorMessage(error)}
+        action={{ icon: "search", ...searchButtonProps }}
+        secondaryAction={{ label: t("common.retry"), onPress: onRetry }}
+      />
     );
   }
   if (!result) {
     return (
-      <>
-        <PendingScan label={t(`scans.result.pending.${input.kind}`)} />
-        <Button variant="plain" {...searchButtonProps} />
-      </>
+      <ResultPending label={t(`scans.result.pending.${input.kind}`)} action={searchButtonProps} />
     );
   }
-  if (input.kind === "barcode") {
+  if (input.kind === "photo") {
     return (
-      <>
-        <Explanation
-          icon="cloud-offline-outline"
-          title={t("scans.result.uncachedTitle")}
-          message={t("scans.result.uncachedMessage", { barcode: formatBarcode(input.barcode) })}
-        />
-        <YStack gap={4}>
-          <Button
-            icon="bookmark-outline"
-            label={t("catalog.search.saveForLater")}
-            onPress={() => saveBarcode(input.barcode)}
-          />
-          <Button variant="plain" {...searchButtonProps} onPress={() => onSearch(input.barcode)} />
-        </YStack>
-      </>
-    );
-  }
-  return (
-    <>
-      <Explanation
+      <ResultMessage
         icon="help"
         title={t("scans.result.unrecognizedTitle")}
         message={t("scans.result.unrecognizedMessage")}
+        action={{ icon: "search", ...searchButtonProps }}
+        secondaryAction={{ label: t("scans.offer.open"), onPress: offerPhoto }}
       />
-      <YStack gap={4}>
-        <Button icon="search" {...searchButtonProps} />
-        <Button variant="plain" label={t("scans.offer.open")} onPress={offerPhoto} />
-      </YStack>
-    </>
+    );
+  }
+
+  const barcode = formatBarcode(input.barcode);
+  const searchWithBarcode = { ...searchButtonProps, onPress: () => onSearch(input.barcode) };
+  if (scanId) {
+    return (
+      <ResultMessage
+        icon="barcode-outline"
+        title={t("catalog.search.barcodeTitle", { barcode })}
+        message={t("catalog.search.barcodeMessage")}
+        action={{ icon: "search", ...searchWithBarcode }}
+      />
+    );
+  }
+  return (
+    <ResultMessage
+      icon="cloud-offline-outline"
+      title={t("scans.result.uncachedTitle")}
+      message={t("scans.result.uncachedMessage", { barcode })}
+      action={{
+        icon: "bookmark-outline",
+        label: t("catalog.search.saveForLater"),
+        onPress: () => saveBarcode(input.barcode),
+      }}
+      secondaryAction={searchWithBarcode}
+    />
   );
 }

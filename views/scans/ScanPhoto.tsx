@@ -5,10 +5,10 @@ import { StyleSheet } from "react-native";
 
 import { YStack } from "@/components/ui";
 
-export function ScanPhoto({ uri, borderRadius }: { uri: string; borderRadius: number }) {
+export function ScanPhoto({ uri }: { uri: string }) {
   const { t } = useTranslation();
   return (
-    <YStack flex={1} borderRadius={borderRadius} overflow="hidden" backgroundColor="$black">
+    <YStack flex={1} borderRadius="$control" overflow="hidden" backgroundColor="$black">
       <Image source={uri} accessibilityLabel="" blurRadius={24} style={styles.backdrop} />
       <Image
         source={uri}

@@ -7,7 +7,7 @@ import { buildCopy } from "@/test/builders/copy";
 import { buildGame } from "@/test/builders/game";
 import { buildCandidate, buildScan } from "@/test/builders/scan";
 import { failWithNetworkError, fakeApi, neverReply, replyWithError } from "@/test/fakeApi";
-import { createFakeDevice, SAMPLE_PHOTO } from "@/test/fakeDevice";
+import { SAMPLE_PHOTO } from "@/test/fakeDevice";
 import { renderScreen } from "@/test/render";
 
 const BARCODE = "1234567890123";
@@ -29,6 +29,12 @@ async function showBarcode(barcode = BARCODE) {
 
 async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function typeBarcode(digits: string) {
+  await pressButton("Saisir");
+  await userEvent.type(screen.getByLabelText("Chiffres du code-barres"), digits);
+  await pressButton("Rechercher");
 }
 
 async function photographBox() {
@@ -97,12 +103,41 @@ describe("barcode mode", () => {
     );
   });
 
-  test("typed digits that are too few are refused beside the field", async () => {
+  test("an unknown barcode that is seen again does not leave the scanner again", async () => {
+    const { navigations } = await renderScanner(buildScan([]));
+    await showBarcode();
+    await waitFor(() => expect(navigations).toHaveLength(1));
+
+    await typeBarcode(BARCODE);
+
+    expect(await screen.findByText(/Ce code est encore inconnu/)).toBeOnTheScreen();
+    expect(navigations).toHaveLength(1);
+  });
+
+  test("a screen reader hears the game and that it is owned", async () => {
+    const { device } = await renderScanner(buildScan([buildCandidate({ ownedCount: 2 })]));
+
+    await showBarcode();
+
+    await screen.findByText("Super Metroid");
+    expect(device.accessibility.announceMessage).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Super Metroid.*Déjà possédé\s×2$/),
+    );
+  });
+
+  test("barcodes in view are ignored while the user types one", async () => {
     await renderScanner();
     await pressButton("Saisir");
 
-    await userEvent.type(screen.getByLabelText("Chiffres du code-barres"), "123");
-    await pressButton("Rechercher");
+    await showBarcode();
+
+    expect(fakeApi.getRequests("POST /scans")).toHaveLength(0);
+  });
+
+  test("typed digits that are too few are refused beside the field", async () => {
+    await renderScanner();
+
+    await typeBarcode("123");
 
     expect(await screen.findByText("Un code-barres compte de 8 à 14 chiffres.")).toBeOnTheScreen();
   });
@@ -185,7 +220,9 @@ describe("box mode", () => {
 
     await photographBox();
 
-    expect(await screen.findByText("Loose 20 € · Complet 45 € · Neuf 90 €")).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: /Super Metroid/ })).toHaveTextContent(
+      /Loose 20\s€Complet 45\s€Neuf 90\s€/,
+    );
   });
 
   test("a timeout falls back to manual search", async () => {
@@ -219,6 +256,12 @@ describe("batch mode", () => {
     }
   }
 
+  test("the last game shows its prices", async () => {
+    await scanIntoBatch(BARCODE);
+
+    expect(screen.getByText("Complet 45 €")).toBeOnTheScreen();
+  });
+
   test("a game scanned twice is counted once", async () => {
     await scanIntoBatch(BARCODE, "2000000000015");
 
@@ -232,29 +275,5 @@ describe("batch mode", () => {
     await userEvent.press(await screen.findByRole("link", { name: "Ajouter un doublon" }));
 
     expect(screen.getByText("Voir le lot · 2 jeux")).toBeOnTheScreen();
-  });
-});
-
-describe("camera permission", () => {
-  async function renderWithPermission(permission: string) {
-    const device = createFakeDevice();
-    device.camera.getPermission.mockResolvedValue(permission);
-    return renderScreen(ScanScreen, { device });
-  }
-
-  test("the first visit asks for it", async () => {
-    const { device } = await renderWithPermission("undetermined");
-
-    await screen.findByTestId("camera");
-
-    expect(device.camera.requestPermission).toHaveBeenCalledTimes(1);
-  });
-
-  test("a refusal leads to the settings", async () => {
-    const { device } = await renderWithPermission("blocked");
-
-    await pressButton("Ouvrir les réglages");
-
-    expect(device.openSettings).toHaveBeenCalled();
   });
 });

@@ -14,6 +14,7 @@ import type { CameraHandle } from "@/device/types";
 import type { ScanInput, ScanMode } from "@/hooks/scans/useScan";
 import { useIsOnline } from "@/stores/connection";
 import { showToast } from "@/stores/toast";
+import { CARD_GAP } from "@/tamagui.config";
 import { createBarcodeFilter } from "@/utils/barcodeFilter";
 import { normalizeBarcode } from "@/utils/barcodes";
 
@@ -23,6 +24,10 @@ interface ViewfinderProps {
   mode: ScanMode;
   /** The scan whose result panel is open. */
   shownInput: ScanInput | undefined;
+  isRecognizing: boolean;
+  /** The frame fits in the space that the open result panel leaves. */
+  panelHeight: number;
+  /** Ignores the barcodes in view, as while the user types one. */
   isPaused: boolean;
   isBatchMode: boolean;
   batchBar: ReactNode;
@@ -30,6 +35,7 @@ interface ViewfinderProps {
   onToggleBatchMode: () => void;
   onInput: (input: ScanInput) => void;
   onDismiss: () => void;
+  onCameraError: () => void;
   onTypeBarcode: () => void;
   onPickPhoto: () => void;
   onSearch: () => void;
@@ -50,7 +56,7 @@ export function Viewfinder({ mode, shownInput, isPaused, onInput, ...props }: Vi
     const barcode = normalizeBarcode(text);
     if (!barcode || !isNewlyShown(barcode, Date.now())) return;
     const isAlreadyShown = shownInput?.kind === "barcode" && shownInput.barcode === barcode;
-    if (!isAlreadyShown) onInput({ kind: "barcode", barcode });
+    if (!isAlreadyShown && !isPaused) onInput({ kind: "barcode", barcode });
   }
 
   async function capturePhoto() {
@@ -62,13 +68,18 @@ export function Viewfinder({ mode, shownInput, isPaused, onInput, ...props }: Vi
   }
 
   return (
-    <YStack flex={1} paddingTop={insets.top + 12} paddingBottom={16} gap="$card">
+    <YStack
+      flex={1}
+      paddingTop={insets.top + 12}
+      paddingBottom={CARD_GAP + (shownInput ? props.panelHeight : 0)}
+      gap="$card"
+    >
       <StatusBar style="light" />
       <Preview
         ref={camera}
-        mode={mode}
         isTorchOn={isTorchOn}
-        onBarcodeScanned={mode === "barcode" && !isPaused ? handleBarcode : undefined}
+        onBarcodeScanned={mode === "barcode" ? handleBarcode : undefined}
+        onError={props.onCameraError}
         style={StyleSheet.absoluteFill}
       />
       <XStack zIndex={1} alignItems="center" justifyContent="space-between" paddingHorizontal={12}>
@@ -93,10 +104,15 @@ export function Viewfinder({ mode, shownInput, isPaused, onInput, ...props }: Vi
         />
       </XStack>
 
-      <FramingGuide mode={mode} shownInput={shownInput} />
+      <FramingGuide
+        mode={mode}
+        shownInput={shownInput}
+        isRecognizing={props.isRecognizing}
+        hasHint={!props.isBatchMode}
+      />
 
       {!shownInput && (
-        <YStack gap={16} paddingHorizontal="$gutter">
+        <YStack gap="$card" paddingHorizontal="$gutter">
           {props.batchBar}
           <XStack alignItems="center" justifyContent="space-evenly" minHeight={72}>
             {mode === "photo" ? (
@@ -108,7 +124,7 @@ export function Viewfinder({ mode, shownInput, isPaused, onInput, ...props }: Vi
                   disabled={!isOnline}
                   onPress={props.onPickPhoto}
                 />
-                <ShutterButton disabled={!isOnline || isCapturing} onPress={capturePhoto} />
+                <ShutterButton disabled={!isOnline} isBusy={isCapturing} onPress={capturePhoto} />
               </>
             ) : (
               <CameraButton
