@@ -55,9 +55,9 @@ def test_french_spreadsheet_export_is_read(read_text):
 @pytest.mark.parametrize(
     ("text", "message"),
     [
-        ("", "line 1 needs the column barcode"),
-        ("barcode,price\n", "line 1 needs at least one"),
-        ("barcode,cib,cib\n", "line 1 repeats the columns cib"),
+        ("", "line 1: the header needs the column barcode"),
+        ("barcode,price\n", "line 1: the header needs at least one"),
+        ("barcode,cib,cib\n", "line 1: the header repeats the columns cib"),
         ("barcode,cib\n1234567890123,12,50\n", "line 2: expected 2 cells"),
         ("barcode,cib\n1.23457E+12,12\n", "line 2: barcode"),
         ("title,console,region,cib\nIco,PS2,Europe,12\n", "line 2: region 'Europe'"),

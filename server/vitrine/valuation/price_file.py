@@ -1,20 +1,18 @@
 """Reads a file of reference prices, in the CSV format that docs/valuation.md describes."""
 
-import csv
 import re
-from collections.abc import Iterator
 from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
+from functools import partial
 from pathlib import Path
-from typing import TextIO
 
 from vitrine.catalog.gtin import normalize_barcode
+from vitrine.core.csv_file import CsvFileError, parse_csv_file
 from vitrine.core.errors import InvalidInputError
 from vitrine.models.catalog import Region
 from vitrine.models.valuation import Condition
 
 MAX_PRICE_CENTS = 100_000_000
-DELIMITERS = ",;\t"
 TITLE_COLUMNS = {"title", "console", "region"}
 KNOWN_COLUMNS = {"barcode", *TITLE_COLUMNS, *Condition}
 
@@ -44,38 +42,20 @@ class PriceRow:
 def read_price_file(path: Path, exchange_rate: Decimal) -> list[PriceRow]:
     """Read the whole file, so that an invalid row stops the import before any write."""
     try:
-        with path.open(encoding="utf-8-sig", newline="") as file:
-            return list(_read_rows(file, exchange_rate))
-    except (OSError, UnicodeDecodeError, csv.Error) as error:
-        raise PriceFileError(f"{path} is not a readable UTF-8 CSV file: {error}") from error
-
-
-def _read_rows(file: TextIO, exchange_rate: Decimal) -> Iterator[PriceRow]:
-    delimiter = max(DELIMITERS, key=file.readline().count)
-    file.seek(0)
-    reader = csv.reader(file, delimiter=delimiter, skipinitialspace=True, strict=True)
-    columns = [column.strip().lower() for column in next(reader, [])]
-    _check_columns(columns)
-    for raw_cells in reader:
-        cells = [cell.strip() for cell in raw_cells]
-        if not any(cells):
-            continue
-        try:
-            if len(cells) < len(columns) or any(cells[len(columns) :]):
-                raise ValueError(f"expected {len(columns)} cells, found {len(cells)}")
-            row = dict(zip(columns, cells, strict=False))
-            yield _build_row(reader.line_num, row, exchange_rate)
-        except ValueError as error:
-            raise PriceFileError(f"line {reader.line_num}: {error}") from error
+        return parse_csv_file(
+            path, _check_columns, partial(_build_row, exchange_rate=exchange_rate)
+        )
+    except CsvFileError as error:
+        raise PriceFileError(str(error)) from error
 
 
 def _check_columns(columns: list[str]) -> None:
     if "barcode" not in columns and not TITLE_COLUMNS.issubset(columns):
-        raise PriceFileError("line 1 needs the column barcode, or title, console and region")
+        raise ValueError("the header needs the column barcode, or title, console and region")
     if set(Condition).isdisjoint(columns):
-        raise PriceFileError("line 1 needs at least one of the columns loose, cib and new")
+        raise ValueError("the header needs at least one of the columns loose, cib and new")
     if repeated_columns := sorted(name for name in KNOWN_COLUMNS if columns.count(name) > 1):
-        raise PriceFileError(f"line 1 repeats the columns {', '.join(repeated_columns)}")
+        raise ValueError(f"the header repeats the columns {', '.join(repeated_columns)}")
 
 
 def _build_row(line_number: int, cells: dict[str, str], exchange_rate: Decimal) -> PriceRow:
