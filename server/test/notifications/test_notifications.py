@@ -107,6 +107,17 @@ async def test_mail_is_sent_once_after_an_smtp_outage(user, context, inbox, noti
     assert len(inbox.messages) == 1
 
 
+async def test_mail_survives_a_fault_of_its_template(user, context, inbox, notify_user, clock):
+    await notify_user(user)
+    with patch("vitrine.notifications.mail_queue.render_template", side_effect=KeyError):
+        await send_queued_mail(context)
+    clock.advance_time(minutes=1)
+
+    await send_queued_mail(context)
+
+    assert len(inbox.messages) == 1
+
+
 async def test_mail_to_an_unknown_recipient_is_dropped(user, session, context, inbox, notify_user):
     await notify_user(user)
     refusal = SMTPRecipientsRefused({user.email: (550, b"no such user")})

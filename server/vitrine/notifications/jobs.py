@@ -1,6 +1,6 @@
 """Sends queued mail."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from smtplib import SMTPRecipientsRefused
 
 import structlog
@@ -15,6 +15,8 @@ logger = structlog.get_logger()
 RETRY_DELAY_STEP = timedelta(seconds=10)
 MAX_RETRY_DELAY = timedelta(minutes=15)
 PERMANENT_FAILURE_CODE = 500
+# About three days of retries.
+MAX_BUILD_ATTEMPTS = 300
 
 
 async def send_queued_mail(context: ServerContext) -> None:
@@ -40,16 +42,22 @@ async def _send_next_mail(context: ServerContext) -> bool:
         except OSError as error:
             logger.warning("mail_not_sent", mail_id=str(mail.id), error_type=type(error).__name__)
             if not _is_recipient_unknown(error):
-                mail.attempt_count += 1
-                delay = min(RETRY_DELAY_STEP * mail.attempt_count**2, MAX_RETRY_DELAY)
-                mail.next_attempt_at = now + delay
+                _postpone_mail(mail, now)
                 return False
         except Exception:
-            # The `email` package rejects some valid addresses. A retry would fail the same way,
-            # and this mail, being the oldest, would hold back every other.
-            logger.exception("mail_dropped", mail_id=str(mail.id))
+            # A fault of the server must not lose the mail, and a release can correct it. But the
+            # `email` package also rejects some valid addresses, so the attempts are limited.
+            logger.exception("mail_not_built", mail_id=str(mail.id))
+            if mail.attempt_count < MAX_BUILD_ATTEMPTS:
+                _postpone_mail(mail, now)
+                return True
         await session.delete(mail)
         return True
+
+
+def _postpone_mail(mail: QueuedMail, now: datetime) -> None:
+    mail.attempt_count += 1
+    mail.next_attempt_at = now + min(RETRY_DELAY_STEP * mail.attempt_count**2, MAX_RETRY_DELAY)
 
 
 def _is_recipient_unknown(error: OSError) -> bool:
