@@ -2,8 +2,6 @@
 import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
 
-import { useOpenMail } from "@/hooks/accounts/useOpenMail";
-
 import type { Schemas } from "@/api/types";
 import { ShelfIllustration } from "@/components/ShelfIllustration";
 import {
@@ -19,6 +17,7 @@ import {
 } from "@/components/ui";
 import { useDevice } from "@/device/context";
 import { useAbout } from "@/hooks/accounts/useAccountSettings";
+import { useOpenMail } from "@/hooks/accounts/useOpenMail";
 import { showErrorToast } from "@/stores/toast";
 
 export function AboutScreen() {

@@ -1,10 +1,9 @@
 // What needs the user's attention: a suspension, or an address that is not verified.
 import { useTranslation } from "react-i18next";
 
-import { useOpenMail } from "@/hooks/accounts/useOpenMail";
-
 import { Notice } from "@/components/ui";
 import { useAbout } from "@/hooks/accounts/useAccountSettings";
+import { useOpenMail } from "@/hooks/accounts/useOpenMail";
 import { useVerificationActions } from "@/hooks/accounts/useVerificationActions";
 import { useFormat } from "@/locales/useFormat";
 import { useProfile } from "@/stores/profile";
