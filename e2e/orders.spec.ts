@@ -138,6 +138,21 @@ test("a checkout resumes from the orders after the app was closed", async ({ app
   await expect(page.getByText("Total payé")).toBeVisible();
 });
 
+test("an app killed on the payment page restarts on the paid order", async ({ app, page }) => {
+  const { buyer, listingId } = await createListingAndBuyer();
+  await app.signIn(buyer);
+  await app.open(`checkout/${listingId}`);
+  await fillAddress(page);
+  const [popup] = await Promise.all([page.waitForEvent("popup"), pressButton(page, /^Payer 35/)]);
+  await page.goto("about:blank");
+  await popup.waitForURL(/payments/);
+  await submitPaymentPage(new URL(popup.url()).pathname, "pay");
+
+  await app.open("payment-return");
+
+  await expect(page.getByText("Total payé")).toBeVisible();
+});
+
 test("a payment made while the app was closed opens its order", async ({ app, page }) => {
   const { buyer, listingId } = await createListingAndBuyer();
   await submitPaymentPage((await reserveListing(buyer, listingId)).paymentUrl, "pay");
@@ -155,7 +170,7 @@ test("a dispute with a photo ends in a refund", async ({ app, page }) => {
 
   await pressButton(page, "Signaler un problème");
   await pressButton(page, /^Problème/);
-  await page.getByRole("radio", { name: "Jeu abîmé ou en panne" }).click();
+  await page.getByRole("radio", { name: "Jeu abîmé ou défectueux" }).click();
   await fillField(page, "Que s’est-il passé", "Le disque est fendu.");
   await pressButton(page, "Ajouter une photo");
   await app.chooseFile(PHOTO_PATH, () => page.getByText("Choisir dans la galerie").click());

@@ -5,6 +5,7 @@ import { CheckoutScreen } from "@/views/orders/checkout/CheckoutScreen";
 import { OrderDetailScreen } from "@/views/orders/detail/OrderDetailScreen";
 import { DisputeScreen } from "@/views/orders/DisputeScreen";
 import { OrderListScreen } from "@/views/orders/OrderListScreen";
+import { OrdersRuntime } from "@/views/orders/OrdersRuntime";
 import { PayoutSetupScreen } from "@/views/orders/payouts/PayoutSetupScreen";
 import { ShipmentScreen } from "@/views/orders/ShipmentScreen";
 
@@ -17,4 +18,5 @@ export const ordersArea: Area = {
     OrderDispute: { component: DisputeScreen },
     PayoutSetup: { component: PayoutSetupScreen, path: "payouts" },
   },
+  Runtime: OrdersRuntime,
 };

@@ -2,7 +2,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/api/types";
-import { Card, IconCircle, Text, TextLink, YStack } from "@/components/ui";
+import { Card, IconCircle, Text, TextLink, useIsTextLarge, YStack } from "@/components/ui";
 import { useDevice } from "@/device/context";
 import { getCountryName } from "@/locales/countries";
 import { useLanguage } from "@/locales/useFormat";
@@ -19,6 +19,7 @@ interface AddressCardProps {
 export function AddressCard({ address, onEdit }: AddressCardProps) {
   const { t } = useTranslation();
   const { sharing } = useDevice();
+  const isTextLarge = useIsTextLarge();
   const country = getCountryName(address.country, useLanguage());
   const lines = [
     address.line1,
@@ -34,17 +35,21 @@ export function AddressCard({ address, onEdit }: AddressCardProps) {
       .then(() => showToast(t("orders.address.copied")), showErrorToast);
   }
 
+  const link = (
+    <TextLink
+      label={t(onEdit ? "common.edit" : "orders.address.copy")}
+      onPress={onEdit ?? copyAddress}
+    />
+  );
   return (
     <Card flexDirection="row" alignItems="flex-start" gap={12} padding={14}>
       <IconCircle icon="location-outline" tone="blue" />
-      <YStack flex={1}>
+      <YStack flex={1} alignItems="flex-start">
         <Text bold>{address.name}</Text>
         <Text color="$textSecondary">{lines.join("\n")}</Text>
+        {isTextLarge && link}
       </YStack>
-      <TextLink
-        label={t(onEdit ? "common.edit" : "orders.address.copy")}
-        onPress={onEdit ?? copyAddress}
-      />
+      {!isTextLarge && link}
     </Card>
   );
 }

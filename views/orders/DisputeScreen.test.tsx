@@ -21,7 +21,7 @@ test("a dispute needs a reason and a description", async () => {
 
 test("a dispute sends its reason, description and photos", async () => {
   fireEvent.press(screen.getByRole("button", { name: /^Problème/ }));
-  fireEvent.press(await screen.findByRole("radio", { name: "Jeu abîmé ou en panne" }));
+  fireEvent.press(await screen.findByRole("radio", { name: "Jeu abîmé ou défectueux" }));
   fireEvent.changeText(screen.getByLabelText(/Que s’est-il passé/), "Boîte écrasée.");
   fireEvent.press(screen.getByRole("button", { name: "Ajouter une photo" }));
   fireEvent.press(await screen.findByText("Choisir dans la galerie"));

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import type { Address } from "../AddressCard";
 import type { AddressValues } from "./addressSchema";
 
-import { Card, SelectField, TextField, XStack, YStack } from "@/components/ui";
+import { Card, SelectField, TextField, useIsTextLarge, XStack, YStack } from "@/components/ui";
 import { listCountryOptions } from "@/locales/countries";
 import { useLanguage } from "@/locales/useFormat";
 
@@ -18,6 +18,7 @@ export function AddressFields({ form }: { form: UseFormReturn<AddressValues, unk
   const { t } = useTranslation();
   const language = useLanguage();
   const countryOptions = useMemo(() => listCountryOptions(language), [language]);
+  const isTextLarge = useIsTextLarge();
   const { control } = form;
   const country = useWatch({ control, name: "country" });
 
@@ -44,8 +45,8 @@ export function AddressFields({ form }: { form: UseFormReturn<AddressValues, unk
         autoComplete="address-line2"
         isOptional
       />
-      <XStack gap={10}>
-        <YStack flex={2}>
+      <XStack flexWrap="wrap" columnGap={10} rowGap={14}>
+        <YStack flexGrow={2} flexBasis={isTextLarge ? "100%" : 0}>
           <TextField
             {...bindField("postcode")}
             {...chainTo("city")}
@@ -54,7 +55,7 @@ export function AddressFields({ form }: { form: UseFormReturn<AddressValues, unk
             inputMode={COUNTRIES_WITH_NUMERIC_POSTCODES.includes(country) ? "numeric" : "text"}
           />
         </YStack>
-        <YStack flex={3}>
+        <YStack flexGrow={3} flexBasis={isTextLarge ? "100%" : 0}>
           <TextField
             {...bindField("city")}
             {...chainTo("phone")}

@@ -1,7 +1,6 @@
 // The address, the total and the button that opens the provider's page.
 import { zodResolver } from "@hookform/resolvers/zod";
-import { StackActions, useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -11,62 +10,23 @@ import { Receipt } from "../Receipt";
 import { AddressFields } from "./AddressFields";
 import { addressSchema, buildAddressValues } from "./addressSchema";
 import { PaymentOutcome } from "./PaymentOutcome";
+import { ReleaseButton } from "./ReleaseButton";
 import { ReservationTimer } from "./ReservationTimer";
+import { useOpenCapturedOrder } from "./useOpenCapturedOrder";
 
 import type { Schemas } from "@/api/types";
 import { OwnedTag } from "@/components/OwnedTag";
 import { Button, ErrorNotice, Notice, Screen, SectionHeader, Text } from "@/components/ui";
-import { useDevice } from "@/device/context";
 import { usePayListing } from "@/hooks/orders/useCheckout";
-import { useOrder, useUpdateOrder, type Order } from "@/hooks/orders/useOrders";
+import { useOrder } from "@/hooks/orders/useOrders";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormat } from "@/locales/useFormat";
 import { useProfile } from "@/stores/profile";
-import { showErrorToast, showToast } from "@/stores/toast";
 
 interface CheckoutFormProps {
   listing: Schemas["ListingDetailResponse"];
   checkout: Schemas["CheckoutResponse"];
   terms: Schemas["MarketplaceTermsResponse"];
-}
-
-/** Replaces checkout with the order once money was taken, whether it was kept or refunded. */
-function useOpenCapturedOrder(order: Order | undefined, allowLeaving: () => void) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { playHaptic } = useDevice();
-  const capturedOrderId =
-    order?.paidAt || (order?.closedAt && order.refundStatus) ? order.id : null;
-
-  const openOrder = useEffectEvent((orderId: string) => {
-    if (order?.status === "paid") {
-      playHaptic("success");
-      showToast(t("orders.checkout.paid"));
-    }
-    allowLeaving();
-    navigation.dispatch(StackActions.replace("OrderDetail", { orderId }));
-  });
-
-  useEffect(() => {
-    if (capturedOrderId) openOrder(capturedOrderId);
-  }, [capturedOrderId]);
-}
-
-function ReleaseButton({ orderId }: { orderId: string }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const updateOrder = useUpdateOrder(orderId);
-  // The button unmounts as the order changes, which would drop the callbacks of `mutate`.
-  const releaseListing = () =>
-    updateOrder.mutateAsync({ status: "cancelled" }).then(navigation.goBack, showErrorToast);
-  return (
-    <Button
-      variant="plain"
-      label={t("orders.checkout.release")}
-      isLoading={updateOrder.isPending}
-      onPress={releaseListing}
-    />
-  );
 }
 
 export function CheckoutForm({ listing, checkout, terms }: CheckoutFormProps) {

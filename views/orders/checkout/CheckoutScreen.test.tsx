@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { cleanup, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { OrdersRuntime } from "../OrdersRuntime";
 import { CheckoutScreen } from "./CheckoutScreen";
 
 import type { Order } from "@/hooks/orders/useOrders";
@@ -8,9 +9,12 @@ import { ADDRESS, buildOrder, buildUnpaidOrder, TERMS } from "@/test/builders/or
 import { API_URL, fakeApi, replyWithError, type Replies } from "@/test/fakeApi";
 import { renderScreen } from "@/test/render";
 
+const BUYER = { id: "buyer-1" };
+
 function renderCheckout(api: Replies = {}, isOnline = true) {
   return renderScreen(CheckoutScreen, {
     params: { listingId: "listing-1" },
+    profile: BUYER,
     isOnline,
     api: {
       "GET /marketplace/terms": TERMS,
@@ -73,6 +77,19 @@ test("a first purchase needs an address", async () => {
   expect(fakeApi.getRequests("POST /orders")).toEqual([]);
 });
 
+test("a French postcode needs five digits", async () => {
+  await renderCheckout({
+    "GET /listings/{id}/checkout": {
+      lastAddress: { ...ADDRESS, postcode: "6900" },
+      pendingOrderId: null,
+    },
+  });
+
+  await pressPay();
+
+  expect(await screen.findByText("Saisissez 5 chiffres.")).toBeOnTheScreen();
+});
+
 test("a game that the buyer already has is flagged", async () => {
   await renderCheckout({ "GET /listings/{id}": buildListing({ ownedCount: 1 }) });
 
@@ -104,12 +121,35 @@ test("a checkout left midway resumes with its time left", async () => {
   expect(await screen.findByText(/Réservé pour vous · il reste 10:\d\d/)).toBeOnTheScreen();
 });
 
+test("an app killed on the payment page restarts on the order", async () => {
+  const { device } = await renderCheckout(replyOnReturn(buildUnpaidOrder()));
+  device.browser.openSession.mockReturnValue(new Promise(() => {}));
+  await pressPay();
+  await waitFor(() => expect(device.browser.openSession).toHaveBeenCalled());
+  cleanup();
+
+  const { navigations } = await renderScreen(OrdersRuntime, { profile: BUYER });
+
+  expect(navigations).toEqual([{ name: "OrderDetail", params: { orderId: "order-1" } }]);
+});
+
+test("a dismissed payment page leaves nothing to reopen at the next start", async () => {
+  await renderCheckout(replyOnReturn(buildUnpaidOrder()));
+  await pressPay();
+  await screen.findByText("Paiement non terminé");
+  cleanup();
+
+  const { navigations } = await renderScreen(OrdersRuntime, { profile: BUYER });
+
+  expect(navigations).toEqual([]);
+});
+
 test("an expired reservation is explained", async () => {
   await renderCheckout(
     replyWithEarlierOrder(buildUnpaidOrder({ status: "cancelled", actions: [] })),
   );
 
-  expect(await screen.findByText("Réservation terminée")).toBeOnTheScreen();
+  expect(await screen.findByText("Réservation expirée")).toBeOnTheScreen();
 });
 
 test("a changed price is shown before anything is charged", async () => {

@@ -1,17 +1,44 @@
-// What the buyer reported, and the moderator's ruling.
+// What the buyer reported, then the moderator's ruling and how to contest it.
 import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/api/types";
 import { PhotoStrip } from "@/components/PhotoStrip";
 import { Card, IconCircle, Notice, Text, XStack } from "@/components/ui";
+import { useAbout } from "@/hooks/accounts/useAccountSettings";
+import { useOpenMail } from "@/hooks/accounts/useOpenMail";
+
+interface DisputeCardProps {
+  dispute: Schemas["DisputeResponse"];
+  role: Schemas["OrderRole"];
+}
 
 function getRulingKey({ outcome, isGameReturned }: Schemas["DisputeResponse"]) {
   if (outcome === "completed") return "completed";
   return isGameReturned ? "refundedAndReturned" : "refunded";
 }
 
-export function DisputeCard({ dispute }: { dispute: Schemas["DisputeResponse"] }) {
+function Ruling({ dispute, role }: DisputeCardProps) {
   const { t } = useTranslation();
+  const contactEmail = useAbout().data?.contactEmail;
+  const openMail = useOpenMail();
+  return (
+    <Notice
+      tone="blue"
+      icon="shield-checkmark-outline"
+      title={t(`orders.dispute.rulings.${getRulingKey(dispute)}`)}
+      message={dispute.explanation ?? t("orders.dispute.noExplanation")}
+      action={
+        contactEmail && role !== "moderator"
+          ? { label: t("accounts.suspension.contest"), onPress: () => openMail(contactEmail) }
+          : undefined
+      }
+    />
+  );
+}
+
+export function DisputeCard({ dispute, role }: DisputeCardProps) {
+  const { t } = useTranslation();
+  const isAnswerExpected = role === "seller" && dispute.reason !== "chargeback";
   return (
     <Card gap={10} padding={14}>
       <XStack alignItems="center" gap={12}>
@@ -23,14 +50,11 @@ export function DisputeCard({ dispute }: { dispute: Schemas["DisputeResponse"] }
       {dispute.description ? <Text>{dispute.description}</Text> : null}
       <PhotoStrip photoUrls={dispute.photoUrls} />
       {dispute.outcome ? (
-        <Notice
-          tone="blue"
-          icon="shield-checkmark-outline"
-          title={t(`orders.dispute.rulings.${getRulingKey(dispute)}`)}
-          message={dispute.explanation ?? t("orders.dispute.noExplanation")}
-        />
+        <Ruling dispute={dispute} role={role} />
       ) : (
-        <Text variant="secondary">{t("orders.dispute.pending")}</Text>
+        <Text variant="secondary">
+          {t(isAnswerExpected ? "orders.dispute.answerExpected" : "orders.dispute.pending")}
+        </Text>
       )}
     </Card>
   );

@@ -22,11 +22,35 @@ const COMPLETED: Partial<Order> = {
   completedAt: "2027-01-08T10:00:00Z",
 };
 
+const CHARGED_BACK: Partial<Order> = {
+  ...COMPLETED,
+  status: "refunded",
+  actions: [],
+  closedAt: "2027-02-09T10:00:00Z",
+  chargebackStatus: "lost",
+  dispute: {
+    id: "dispute-1",
+    reason: "chargeback",
+    description: "",
+    photoUrls: [],
+    createdAt: "2027-02-01T10:00:00Z",
+    outcome: "refunded",
+    isGameReturned: null,
+    explanation: "La banque a tranché.",
+    resolvedAt: "2027-02-09T10:00:00Z",
+  },
+};
+
 function renderOrder(overrides: Partial<Order>, api: Replies = {}) {
   const order = buildOrder(overrides);
   return renderScreen(OrderDetailScreen, {
     params: { orderId: order.id },
-    api: { "GET /orders/{id}": order, "POST /notifications/read": null, ...api },
+    api: {
+      "GET /orders/{id}": order,
+      "GET /about": { contactEmail: "aide@example.com" },
+      "POST /notifications/read": null,
+      ...api,
+    },
   });
 }
 
@@ -79,6 +103,12 @@ test("the seller sees the processing cost and what they receive", async () => {
   expect(screen.getByText(/^34,22.€$/)).toBeOnTheScreen();
 });
 
+test("the seller of a shipped order is not asked to confirm its receipt", async () => {
+  await renderOrder({ ...SHIPPED, role: "seller", actions: [] });
+
+  expect(await screen.findByText("En route vers Malik")).toBeOnTheScreen();
+});
+
 test("the seller can copy the address for the parcel", async () => {
   const { device } = await renderOrder({ role: "seller", actions: ["ship", "cancel"] });
 
@@ -100,6 +130,26 @@ test("a cancelled order shows its reason and its refund", async () => {
 
   expect(await screen.findByText(/jeu non expédié à temps/)).toBeOnTheScreen();
   expect(screen.getByText("Remboursement en cours")).toBeOnTheScreen();
+});
+
+test("a ruling can be contested by mail", async () => {
+  const { device } = await renderOrder(CHARGED_BACK);
+
+  fireEvent.press(await screen.findByRole("link", { name: "Contester cette décision" }));
+
+  expect(device.browser.openUrl).toHaveBeenCalledWith("mailto:aide@example.com");
+});
+
+test("a chargeback after completion shows its dispute and refund in order", async () => {
+  await renderOrder(CHARGED_BACK);
+
+  const steps = await screen.findAllByText(/^(Terminée|Litige clos|Remboursée par la banque)$/);
+
+  expect(steps.map((step) => step.props.children)).toEqual([
+    "Terminée",
+    "Litige clos",
+    "Remboursée par la banque",
+  ]);
 });
 
 test("the claimed copy can be opened from its confirmation", async () => {

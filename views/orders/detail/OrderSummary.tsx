@@ -21,11 +21,12 @@ function OrderReceipt({ order }: { order: Order }) {
   const { t } = useTranslation();
   const amounts = { price: order.amount, shippingCost: order.shippingCost };
   if (order.role === "seller" && !order.closedAt) {
+    const isPaidOut = order.payoutStatus === "succeeded";
     return (
       <Receipt
         {...amounts}
         processingCost={order.processingCost}
-        totalLabel={t("market.form.proceeds")}
+        totalLabel={t(isPaidOut ? "orders.receipt.totalPaidOut" : "market.form.proceeds")}
         total={order.sellerProceeds}
       />
     );
@@ -99,7 +100,7 @@ export function OrderSummary({ order }: { order: Order }) {
         onPress={() => navigation.navigate("GameDetail", { gameId: order.game.id })}
       />
       <OrderTimeline order={order} />
-      {order.dispute && <DisputeCard dispute={order.dispute} />}
+      {order.dispute && <DisputeCard dispute={order.dispute} role={order.role} />}
       <RatingsCard order={order} />
       {mustShip && addressSection}
       <OrderReceipt order={order} />

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useOtherPartyName } from "../otherParty";
 import { buildTimelineSteps, type TimelineStep } from "./timelineSteps";
 
-import { Card, Icon, Text, TextLink, XStack, YStack } from "@/components/ui";
+import { Card, Icon, Text, TextLink, useIsTextLarge, XStack, YStack } from "@/components/ui";
 import { useDevice } from "@/device/context";
 import type { Order } from "@/hooks/orders/useOrders";
 import { useFormat } from "@/locales/useFormat";
@@ -20,19 +20,21 @@ const MARKERS = {
 function StepMarker({ state }: Pick<TimelineStep, "state">) {
   const { t } = useTranslation();
   const { icon, style } = MARKERS[state];
+  // As high as the first line of the title beside it.
+  const size = useIsTextLarge() ? 30 : 22;
   return (
     <YStack
       accessible
       role="img"
       aria-label={t(`orders.timeline.states.${state}`)}
-      width={22}
-      height={22}
+      width={size}
+      height={size}
       alignItems="center"
       justifyContent="center"
       borderRadius="$round"
       {...style}
     >
-      {icon && <Icon name={icon} size={14} color="surface" />}
+      {icon && <Icon name={icon} size={size - 8} color="surface" />}
     </YStack>
   );
 }

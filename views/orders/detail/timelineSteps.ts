@@ -18,6 +18,7 @@ interface Wording {
   otherPartyName: string;
 }
 
+type Dispute = NonNullable<Order["dispute"]>;
 type StepBuilder = (order: Order, wording: Wording) => TimelineStep | null;
 
 const FINAL_PAYOUT_STATES: Record<string, TimelineStep["state"]> = {
@@ -27,6 +28,12 @@ const FINAL_PAYOUT_STATES: Record<string, TimelineStep["state"]> = {
 
 function isClosed(order: Order): boolean {
   return order.status === "cancelled" || order.status === "refunded";
+}
+
+/** A chargeback can open a dispute on an order that is already completed or cancelled. */
+function isDisputedAfterEnding({ dispute, completedAt, closedAt }: Order): boolean {
+  const endedAt = completedAt ?? closedAt;
+  return dispute !== null && endedAt !== null && new Date(dispute.createdAt) > new Date(endedAt);
 }
 
 function getSide(order: Order): "buyer" | "seller" {
@@ -72,32 +79,41 @@ const buildShippingStep: StepBuilder = (order, { t, format, otherPartyName: name
   };
 };
 
-const buildReceiptStep: StepBuilder = (order, { t, format }) => {
+const buildReceiptStep: StepBuilder = (order, { t, format, otherPartyName: name }) => {
+  const side = getSide(order);
   if (order.completedAt) {
     const detail = format.formatDay(order.completedAt);
     return { state: "done", title: t("orders.statuses.completed"), detail };
   }
   if (order.status === "shipped" && order.deadlineAt) {
-    const detail = t("orders.timeline.confirmBy", { date: format.formatDay(order.deadlineAt) });
-    return { state: "current", title: t("orders.timeline.awaitingReceipt"), detail };
+    return {
+      state: "current",
+      title: t(`orders.timeline.${side}.awaitingReceipt`, { name }),
+      detail: t(`orders.timeline.${side}.confirmBy`, { date: format.formatDay(order.deadlineAt) }),
+    };
   }
   if (isClosed(order) || order.status === "disputed") return null;
   return {
     state: "upcoming",
     title: t("orders.timeline.receipt"),
-    detail: t("orders.timeline.afterDelivery"),
+    detail: t(`orders.timeline.${side}.afterDelivery`, { name }),
   };
 };
 
-const buildDisputeStep: StepBuilder = ({ dispute }, { t, format }) => {
-  if (!dispute) return null;
+function describeDispute(dispute: Dispute, { t, format }: Wording): TimelineStep {
   if (dispute.resolvedAt) {
     const detail = format.formatDay(dispute.resolvedAt);
     return { state: "done", title: t("orders.timeline.disputeClosed"), detail };
   }
   const detail = t("orders.timeline.disputeSince", { date: format.formatDay(dispute.createdAt) });
   return { state: "current", title: t("orders.timeline.disputeOpen"), detail };
-};
+}
+
+const buildDisputeStep: StepBuilder = (order, wording) =>
+  order.dispute && !isDisputedAfterEnding(order) ? describeDispute(order.dispute, wording) : null;
+
+const buildLateDisputeStep: StepBuilder = (order, wording) =>
+  order.dispute && isDisputedAfterEnding(order) ? describeDispute(order.dispute, wording) : null;
 
 const buildCancellationStep: StepBuilder = (order, { t, format }) => {
   if (!order.cancellationReason || !order.closedAt) return null;
@@ -106,13 +122,18 @@ const buildCancellationStep: StepBuilder = (order, { t, format }) => {
   return { state: "stopped", title: t("orders.statuses.cancelled"), detail };
 };
 
-const buildRefundStep: StepBuilder = (order, { t }) => {
-  if (!isClosed(order) || !order.refundStatus) return null;
-  const isDone = order.refundStatus === "succeeded" || order.refundStatus === "charged_back";
+const buildRefundStep: StepBuilder = (order, { t, format, otherPartyName: name }) => {
+  // An order that was charged back after its completion has a payout and no refund of its own.
+  const status = order.refundStatus ?? (order.chargebackStatus === "lost" ? "charged_back" : null);
+  if (!isClosed(order) || !status) return null;
+  const isDone = status === "succeeded" || status === "charged_back";
   return {
     state: isDone ? "done" : "current",
-    title: t(`orders.refund.${order.refundStatus}.title`),
-    detail: t(`orders.refund.${order.refundStatus}.detail`),
+    title: t(`orders.refund.${status}.title`),
+    detail:
+      order.role === "seller"
+        ? t("orders.timeline.refundTo", { amount: format.formatMoney(order.total), name })
+        : t(`orders.refund.${status}.detail`),
   };
 };
 
@@ -150,6 +171,7 @@ const STEP_BUILDERS = [
   buildDisputeStep,
   buildReceiptStep,
   buildCancellationStep,
+  buildLateDisputeStep,
   buildRefundStep,
   buildPayoutStep,
   buildRatingStep,

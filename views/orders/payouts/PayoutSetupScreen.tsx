@@ -12,7 +12,16 @@ import { PayoutGuide } from "./PayoutGuide";
 import { hasErrorCode } from "@/api/errors";
 import type { Schemas } from "@/api/types";
 import { MarketClosedState } from "@/components/market/MarketClosedState";
-import { Button, Card, QueryView, Screen, SkeletonRows, Text, TextField } from "@/components/ui";
+import {
+  Button,
+  Card,
+  QueryView,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+  Text,
+  TextField,
+} from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useMarketplaceTerms } from "@/hooks/orders/useMarketplaceTerms";
 import { usePayoutAccount, useSavePayoutAccount } from "@/hooks/orders/usePayoutAccount";
@@ -27,6 +36,13 @@ const accountSchema = z.object({
   holderName: z.string().trim().min(1).max(MAX_LINE_LENGTH),
   iban: z.string().trim().min(1).max(MAX_IBAN_INPUT_LENGTH),
 });
+
+const SKELETON = (
+  <>
+    <Skeleton height={152} borderRadius="$card" />
+    <SkeletonRows count={3} />
+  </>
+);
 
 export function PayoutSetupScreen({ navigation }: ScreenProps<"PayoutSetup">) {
   const { t } = useTranslation();
@@ -107,7 +123,7 @@ export function PayoutSetupScreen({ navigation }: ScreenProps<"PayoutSetup">) {
   }
   return (
     <Screen title={t("orders.payouts.title")} footer={account && mainButton}>
-      <QueryView query={accountQuery} skeleton={<SkeletonRows count={4} />}>
+      <QueryView query={accountQuery} skeleton={SKELETON}>
         {(loadedAccount) => (
           <>
             {showsForm ? form : <BankAccountCard account={loadedAccount} />}
