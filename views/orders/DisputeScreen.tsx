@@ -4,6 +4,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { ItemSummary } from "./ItemSummary";
 import { MAX_DISPUTE_PHOTO_COUNT, MAX_PARAGRAPH_LENGTH } from "./limits";
 
 import { PhotoGridPicker } from "@/components/PhotoGridPicker";
@@ -19,7 +20,7 @@ import {
 } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { usePhotoUploads } from "@/hooks/media/usePhotoUploads";
-import { useUpdateOrder } from "@/hooks/orders/useOrders";
+import { useOrder, useUpdateOrder } from "@/hooks/orders/useOrders";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { showToast } from "@/stores/toast";
 
@@ -32,6 +33,7 @@ const disputeSchema = z.object({
 
 export function DisputeScreen({ route, navigation }: ScreenProps<"OrderDispute">) {
   const { t } = useTranslation();
+  const order = useOrder(route.params.orderId).data;
   const updateOrder = useUpdateOrder(route.params.orderId);
   const photos = usePhotoUploads();
   const { control, handleSubmit, formState } = useForm({
@@ -53,6 +55,15 @@ export function DisputeScreen({ route, navigation }: ScreenProps<"OrderDispute">
     ),
   );
 
+  const { listingId, buyerId } = order ?? {};
+  const messageAction =
+    listingId && buyerId
+      ? {
+          label: t("orders.detail.message"),
+          onPress: () => navigation.navigate("Thread", { listingId, buyerId }),
+        }
+      : undefined;
+
   return (
     <Screen
       title={t("orders.actions.open_dispute")}
@@ -68,7 +79,13 @@ export function DisputeScreen({ route, navigation }: ScreenProps<"OrderDispute">
         </>
       }
     >
-      <Notice tone="blue" icon="shield-checkmark-outline" message={t("orders.dispute.intro")} />
+      {order && <ItemSummary item={order} price={order.amount} />}
+      <Notice
+        tone="blue"
+        icon="shield-checkmark-outline"
+        message={t("orders.dispute.intro")}
+        action={messageAction}
+      />
       <Card gap={14}>
         <SelectField
           control={control}

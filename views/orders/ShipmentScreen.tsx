@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { AddressCard } from "./AddressCard";
+import { ItemSummary } from "./ItemSummary";
 
 import { Button, Card, ErrorNotice, Notice, Screen, SelectField, TextField } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
@@ -25,12 +26,12 @@ const shipmentSchema = z.object({
 
 export function ShipmentScreen({ route, navigation }: ScreenProps<"OrderShipment">) {
   const { t } = useTranslation();
-  const address = useOrder(route.params.orderId).data?.address;
+  const order = useOrder(route.params.orderId).data;
   const updateOrder = useUpdateOrder(route.params.orderId);
   const { control, handleSubmit, formState } = useForm<z.input<typeof shipmentSchema>>({
     resolver: zodResolver(shipmentSchema),
     defaultValues: {
-      carrier: address?.relayPoint ? "mondial_relay" : "colissimo",
+      carrier: order?.address?.relayPoint ? "mondial_relay" : "colissimo",
       trackingNumber: "",
     },
   });
@@ -60,7 +61,8 @@ export function ShipmentScreen({ route, navigation }: ScreenProps<"OrderShipment
         </>
       }
     >
-      {address && <AddressCard address={address} />}
+      {order && <ItemSummary item={order} price={order.amount} />}
+      {order?.address && <AddressCard address={order.address} />}
       <Card gap={14}>
         <SelectField
           control={control}
