@@ -62,6 +62,14 @@ async def test_a_held_payout_goes_where_the_moderator_rules(
     assert [(sent.kind, sent.amount) for sent in provider.transfers.values()] == [expected]
 
 
+async def test_a_suspended_user_is_not_offered_to_rate(trade, suspend_seller):
+    await trade.reach_completed()
+
+    await suspend_seller()
+
+    assert (await trade.get_seller_view())["actions"] == []
+
+
 async def test_an_order_is_unfinished_until_its_payout_has_left(trade, marketplace, session):
     seller_id = trade.listing.seller_id
     await trade.reach_completed()

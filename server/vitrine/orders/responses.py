@@ -31,6 +31,7 @@ from vitrine.orders.schemas import (
 class RelatedRows:
     games: dict[UUID, GameResponse]
     parties: dict[UUID | None, OrderPartyResponse]
+    suspended_user_ids: set[UUID]
     payments: dict[str | None, Payment]
     transfer_progress: dict[tuple[UUID, TransferKind], TransferProgress]
     latest_disputes: dict[UUID, DisputeResponse]
@@ -50,7 +51,11 @@ async def build_order_responses(
 async def _load_related_rows(session: AsyncSession, orders: Sequence[Order]) -> RelatedRows:
     order_ids = [order.id for order in orders]
     user_ids = {user_id for order in orders for user_id in (order.buyer_id, order.seller_id)}
-    users = await session.execute(select(User.id, User.display_name).where(User.id.in_(user_ids)))
+    users = (
+        await session.execute(
+            select(User.id, User.display_name, User.suspended_at).where(User.id.in_(user_ids))
+        )
+    ).all()
     payment_rows = (
         await session.execute(
             select(Payment, Transfer)
@@ -69,6 +74,7 @@ async def _load_related_rows(session: AsyncSession, orders: Sequence[Order]) -> 
     return RelatedRows(
         games=await get_games(session, {order.game_id for order in orders}),
         parties={user.id: OrderPartyResponse.model_validate(user) for user in users},
+        suspended_user_ids={user.id for user in users if user.suspended_at},
         payments={payment.ref: payment for payment, _ in payment_rows},
         transfer_progress={
             (transfer.order_id, transfer.kind): rules.get_transfer_progress(transfer, payment)
@@ -91,7 +97,8 @@ def _build_response(
     role = (viewer_id and rules.get_role(order, viewer_id)) or OrderRole.MODERATOR
     other_party_id = viewer_id and rules.get_other_party_id(order, viewer_id)
     given_rating = related.ratings_by_order_and_ratee.get((order.id, other_party_id))
-    actions = rules.list_actions(order, role, now, has_rated=given_rating is not None)
+    can_rate = given_rating is None and viewer_id not in related.suspended_user_ids
+    actions = rules.list_actions(order, role, now, can_rate=can_rate)
     payment = related.payments.get(order.payment_ref)
     shows_address = order.address and (role == OrderRole.BUYER or order.paid_at)
     payout_status = related.transfer_progress.get((order.id, TransferKind.PAYOUT))

@@ -55,15 +55,15 @@ def get_other_party_id(order: Order, user_id: UUID) -> UUID | None:
 
 
 def list_actions(
-    order: Order, role: OrderRole, now: datetime, *, has_rated: bool = False
+    order: Order, role: OrderRole, now: datetime, *, can_rate: bool = True
 ) -> list[OrderAction]:
-    is_spent = {
+    is_unavailable = {
         OrderAction.PAY: order.deadline_at is not None and order.deadline_at <= now,
         OrderAction.CLAIM_COPY: order.copy_claimed_at is not None,
-        OrderAction.RATE: has_rated or None in (order.buyer_id, order.seller_id),
+        OrderAction.RATE: not can_rate or None in (order.buyer_id, order.seller_id),
     }
     actions = ACTIONS_BY_ROLE_AND_STATUS.get((role, order.status), [])
-    return [action for action in actions if not is_spent.get(action)]
+    return [action for action in actions if not is_unavailable.get(action)]
 
 
 def require_action(order: Order, user_id: UUID, action: OrderAction, now: datetime) -> None:
