@@ -40,7 +40,8 @@ const config: ExpoConfig = {
   plugins: [
     ["expo-camera", { microphonePermission: false, recordAudioAndroid: false }],
     ["expo-image-picker", { microphonePermission: false }],
-    ["expo-localization", { supportedLocales: ["fr", "en"] }],
+    // Without `supportsRTL`, a phone set to Arabic or Hebrew mirrors the French and English screens.
+    ["expo-localization", { supportedLocales: ["fr", "en"], supportsRTL: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

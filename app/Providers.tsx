@@ -2,7 +2,7 @@
 import { TamaguiProvider } from "@tamagui/core";
 import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { StyleSheet, useColorScheme } from "react-native";
+import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
@@ -12,14 +12,16 @@ import { DeviceContext } from "@/device/context";
 import type { Device } from "@/device/types";
 import { installValidationMessages } from "@/locales/validation";
 import { queryClient } from "@/stores/queryClient";
-import { tamaguiConfig } from "@/tamagui.config";
+import { palettes, tamaguiConfig } from "@/tamagui.config";
 
 installValidationMessages();
 
 export function Providers({ device, children }: { device: Device; children: ReactNode }) {
   const themeName = useColorScheme() === "dark" ? "dark" : "light";
+  // The native root view is white, and shows between the splash screen and the first screen.
+  const rootStyle = { flex: 1, backgroundColor: palettes[themeName].page };
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView style={rootStyle}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
@@ -36,5 +38,3 @@ export function Providers({ device, children }: { device: Device; children: Reac
     </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

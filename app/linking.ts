@@ -2,6 +2,7 @@
 import { getStateFromPath, useLinkTo, type LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 import { useEffect } from "react";
+import { Linking } from "react-native";
 
 import { STACK_SCREENS, TAB_SCREENS, type NamedScreen } from "./areas";
 
@@ -16,19 +17,20 @@ function getPaths(screens: NamedScreen[]): Record<string, string> {
   return Object.fromEntries(screens.flatMap(({ name, path }) => (path ? [[name, path]] : [])));
 }
 
-function requiresAccount(routeName: string): boolean {
-  const { access = "signedIn" } = STACK_SCREENS.find(({ name }) => name === routeName) ?? {};
-  return access === "signedIn";
-}
-
 export function buildLinking(isSignedIn: boolean): LinkingOptions<StackRoutes> {
   return {
     prefixes: [createURL("/"), resolveApiUrl("/shared/")],
+    // The default gives up after 150 ms, which loses the link on a slow cold start.
+    getInitialURL: () => Linking.getInitialURL(),
     filter: (url) => !url.includes(OIDC_RETURN_PATH),
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
       const target = state?.routes.at(-1);
-      if (isSignedIn || !target || !requiresAccount(target.name)) return state;
+      if (!target) return undefined;
+      const { access = "signedIn", requiresQuery } =
+        STACK_SCREENS.find(({ name }) => name === target.name) ?? {};
+      if (requiresQuery && !target.params) return undefined;
+      if (isSignedIn || access !== "signedIn") return state;
       deferredPath = path;
       return undefined;
     },

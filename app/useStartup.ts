@@ -2,6 +2,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
+import { useLocales } from "expo-localization";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
@@ -30,9 +31,12 @@ export function useStartup(device: Device, apiUrl: string): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isSessionRestored = useSessionStore((session) => session.status !== "restoring");
 
+  // Android keeps the app running when the phone's language changes.
+  const locales = useLocales();
+  useEffect(() => restoreLanguage(locales), [locales]);
+
   useEffect(() => {
     setApiUrl(apiUrl);
-    restoreLanguage();
     focusManager.setEventListener(watchForeground);
     onlineManager.setEventListener((setOnline) =>
       device.watchConnection(resolveApiUrl("/health"), setOnline),

@@ -33,13 +33,13 @@ const COVERING = {
   backgroundColor: "$scrim",
 } as const;
 
-export interface GridPhoto {
+interface GridPhoto {
   /** A media path or a local file's URI. It identifies the photo. */
   uri: string;
   status: "ready" | "uploading" | "failed";
 }
 
-export interface PhotoGridPickerProps {
+interface PhotoGridPickerProps {
   photos: GridPhoto[];
   maxCount: number;
   onAdd: (files: LocalFile[]) => void;
@@ -96,6 +96,7 @@ function PhotoTile({ photo, position, onRemove, onRetry }: PhotoTileProps) {
       <YStack flex={1} overflow="hidden" borderRadius="$control" backgroundColor="$field">
         <Image
           source={resolveApiUrl(photo.uri)}
+          accessible
           accessibilityLabel={t("common.photos.photo", { position })}
           style={StyleSheet.absoluteFill}
         />

@@ -15,7 +15,7 @@ const TILE_LAYOUT = {
   flexGrow: 1,
   flexBasis: 0,
   minHeight: 60,
-  paddingHorizontal: 9,
+  paddingHorizontal: 7.5,
 } as const;
 
 // Large text does not fit three to a line, so each tile becomes a row.
@@ -81,7 +81,10 @@ export function PriceTiles({ prices, selected, onSelect }: PriceTilesProps) {
         const isSelected = condition === selected;
         const style = {
           ...(isStacked ? STACKED_TILE_LAYOUT : TILE_LAYOUT),
-          paddingVertical: 8,
+          paddingVertical: 6.5,
+          borderWidth: 1.5,
+          // The tint alone is too close to the other tiles to mark a choice.
+          borderColor: isSelected && onSelect ? "$accent" : "transparent",
           borderRadius: "$control",
           backgroundColor: isSelected ? "$orangeTint" : "$tile",
         } as const;

@@ -1,5 +1,5 @@
 // Settings that a browser test defines before the app loads.
-export interface DevOverrides {
+interface DevOverrides {
   apiUrl?: string;
   /** Hides the controls that exist only in development, for screenshots. */
   hidesDevControls?: boolean;

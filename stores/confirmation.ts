@@ -1,8 +1,7 @@
 // The question that the confirmation dialog is asking.
-import { Keyboard } from "react-native";
 import { create } from "zustand";
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -22,7 +21,6 @@ export const useConfirmationStore = create<ConfirmationState>(() => ({
 
 /** Resolves to the user's answer. iOS cannot show the dialog while a sheet is open. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
-  Keyboard.dismiss();
   useConfirmationStore.getState().resolve?.(false);
   return new Promise((resolve) => useConfirmationStore.setState({ confirmation, resolve }));
 }

@@ -1,5 +1,5 @@
 // The language that the user chose. Until they choose, the phone's language applies.
-import { getLocales } from "expo-localization";
+import type { Locale } from "expo-localization";
 
 import { deviceStorage } from "./storage";
 
@@ -8,10 +8,10 @@ import { isLanguage, type Language } from "@/utils/language";
 
 const LANGUAGE_KEY = "language";
 
-export function restoreLanguage(): void {
+export function restoreLanguage(deviceLocales: Locale[]): void {
   const preferredLanguages = [
     deviceStorage.getString(LANGUAGE_KEY),
-    ...getLocales().map((locale) => locale.languageCode),
+    ...deviceLocales.map((locale) => locale.languageCode),
   ];
   void i18n.changeLanguage(preferredLanguages.find(isLanguage) ?? "en");
 }

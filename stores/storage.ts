@@ -12,7 +12,7 @@ export function getAccountStorage(userId: string): MMKV {
   return storage;
 }
 
-export interface StringStorage {
+interface StringStorage {
   getItem(key: string): string | null;
   setItem(key: string, value: string): void;
   removeItem(key: string): void;

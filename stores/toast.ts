@@ -3,7 +3,7 @@ import { create } from "zustand";
 
 import { getErrorMessage } from "@/locales/errorMessages";
 
-export interface Toast {
+interface Toast {
   message: string;
   tone: "success" | "error" | "info";
   action?: { label: string; onPress: () => void };

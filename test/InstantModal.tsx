@@ -4,19 +4,28 @@ import { Modal, Platform } from "react-native";
 
 interface InstantModalProps {
   isVisible: boolean;
+  onModalWillShow?: () => void;
+  onModalShow?: () => void;
+  onModalWillHide?: () => void;
   onModalHide?: () => void;
   onDismiss?: () => void;
+  onBackButtonPress?: () => void;
   children: ReactNode;
 }
 
-export function InstantModal({ isVisible, onModalHide, onDismiss, children }: InstantModalProps) {
-  const wasVisible = useRef(isVisible);
+export function InstantModal({ isVisible, children, ...handlers }: InstantModalProps) {
+  const wasVisible = useRef(false);
   useEffect(() => {
-    if (wasVisible.current && !isVisible) {
-      onModalHide?.();
-      if (Platform.OS === "ios") onDismiss?.();
-    }
+    if (isVisible === wasVisible.current) return;
     wasVisible.current = isVisible;
-  }, [isVisible, onModalHide, onDismiss]);
-  return isVisible ? <Modal>{children}</Modal> : null;
+    if (isVisible) {
+      handlers.onModalWillShow?.();
+      handlers.onModalShow?.();
+    } else {
+      handlers.onModalWillHide?.();
+      handlers.onModalHide?.();
+      if (Platform.OS === "ios") handlers.onDismiss?.();
+    }
+  });
+  return isVisible ? <Modal onRequestClose={handlers.onBackButtonPress}>{children}</Modal> : null;
 }

@@ -18,9 +18,10 @@ jest.mock("react-native-modal", () => require("./InstantModal").InstantModal);
 jest.mock("react-native-nitro-modules", () => ({}));
 
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
-jest.mock("expo-localization", () => ({
-  getLocales: () => [{ languageCode: "fr", regionCode: "FR" }],
-}));
+jest.mock("expo-localization", () => {
+  const locales = [{ languageCode: "fr", regionCode: "FR" }];
+  return { getLocales: () => locales, useLocales: jest.fn(() => locales) };
+});
 jest.mock("expo-font", () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
 // FlashList renders nothing until it has measured its viewport and its cells.

@@ -1,7 +1,7 @@
 // Renders one screen inside the real providers, with a fake device and the fake API.
 import { NavigationContainer, type NavigationAction } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
-import { onlineManager } from "@tanstack/react-query";
+import { notifyManager, onlineManager } from "@tanstack/react-query";
 import { act, cleanup, configure, render } from "@testing-library/react-native";
 import type { ComponentType, ReactElement, ReactNode } from "react";
 
@@ -38,6 +38,9 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 
+// TanStack Query notifies components from a timer, which no `act` of a test encloses.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
 afterEach(async () => {
   cleanup();
   hideToast();
@@ -71,7 +74,7 @@ export async function renderScreen<Props>(
     <Providers device={device}>
       <NavigationContainer onUnhandledAction={recordNavigation}>
         <SessionProfile>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenOptions={{ headerShown: false, animation: "none" }}>
             <Stack.Screen
               name="Subject"
               component={component as ComponentType}

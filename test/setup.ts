@@ -1,4 +1,7 @@
 // Gives each test a French, online app whose requests reach the fake API.
+// The library's own cleanup lets timers fire outside `act` before it unmounts: ./render replaces it.
+import "@testing-library/react-native/dont-cleanup-after-each";
+
 import { onlineManager } from "@tanstack/react-query";
 
 import { API_URL, fakeApi } from "./fakeApi";

@@ -11,7 +11,7 @@ export const collectionArea: Area = {
   tabs: { CollectionTab: { component: OwnedCopiesScreen, path: "collection" } },
   screens: {
     CopyDetail: { component: CopyDetailScreen, path: "copies/:copyId" },
-    CopyForm: { component: CopyFormScreen, path: "copy-form" },
+    CopyForm: { component: CopyFormScreen, path: "copy-form", requiresQuery: true },
     OfflineCatalog: { component: OfflineCatalogScreen, path: "offline-catalog" },
   },
   Runtime: CollectionRuntime,

@@ -8,6 +8,8 @@ export interface ScreenDefinition<Name extends keyof AllRoutes> {
   component: ComponentType<ScreenProps<Name>>;
   /** The deep link, such as "games/:gameId". Other parameters come from the query string. */
   path?: string;
+  /** A link without a query string is ignored, as the screen cannot render without parameters. */
+  requiresQuery?: boolean;
   /** Who can open a stack screen. The default is `signedIn`. */
   access?: "signedIn" | "signedOut" | "everyone";
   options?: StackNavigationOptions;

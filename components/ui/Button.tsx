@@ -3,6 +3,7 @@ import { Icon, type IconName } from "./Icon";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
+import { useIsTextLarge } from "./useIsTextLarge";
 
 const VARIANTS = {
   primary: { background: "$primary", color: "text" },
@@ -33,6 +34,8 @@ export function Button({
 }: ButtonProps) {
   const { background, color } = VARIANTS[variant];
   const isSmall = size === "small";
+  // A large label needs the width that the icon would take.
+  const hasIcon = !useIsTextLarge() && !isLoading;
   return (
     <Touchable
       aria-label={label}
@@ -52,7 +55,7 @@ export function Button({
       {...touchableProps}
     >
       {isLoading && <Spinner color={color} />}
-      {icon && !isLoading && <Icon name={icon} size={isSmall ? 16 : 20} color={color} />}
+      {icon && hasIcon && <Icon name={icon} size={isSmall ? 16 : 20} color={color} />}
       <Text bold color={`$${color}`} fontSize={isSmall ? 14 : 16} textAlign="center" flexShrink={1}>
         {label}
       </Text>

@@ -1,6 +1,5 @@
 // A pill that shows the chosen option and opens the sheet of options.
 import { useState } from "react";
-import { Keyboard } from "react-native";
 
 import { OptionSheet, type Option } from "./OptionSheet";
 import { Pill } from "./Pill";
@@ -18,10 +17,6 @@ export function FilterPill<Value>({ label, options, value, onChange }: FilterPil
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption =
     value === null ? undefined : options.find((option) => option.value === value);
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
 
   return (
     <>
@@ -30,7 +25,7 @@ export function FilterPill<Value>({ label, options, value, onChange }: FilterPil
         isActive={selectedOption !== undefined}
         hasChevron
         hint={selectedOption && label}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       />
       <OptionSheet
         isOpen={isOpen}

@@ -1,8 +1,17 @@
 // A text input on the grey field background. Forms use the labelled fields of ./fields.
 import { XStack } from "@tamagui/stacks";
-import { useState, type ReactNode, type Ref } from "react";
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
+import { OverlayShownContext } from "./Overlay";
 import { useColors } from "./useColors";
 
 import { MAX_FONT_SCALE } from "@/constants/limits";
@@ -27,6 +36,8 @@ export interface InputProps extends Omit<TextInputProps, "style"> {
 }
 
 export function Input({
+  ref,
+  autoFocus,
   leading,
   trailing,
   isInvalid,
@@ -38,6 +49,15 @@ export function Input({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const focusColor = isFocused ? "$accent" : "transparent";
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+
+  // On Android, an input that takes the focus while its modal opens gets no keyboard.
+  const isOverlayShown = use(OverlayShownContext);
+  useEffect(() => {
+    if (autoFocus && isOverlayShown) input.current?.focus();
+  }, [autoFocus, isOverlayShown]);
+
   return (
     <XStack
       {...FIELD_LAYOUT}
@@ -46,6 +66,8 @@ export function Input({
     >
       {leading}
       <TextInput
+        ref={input}
+        autoFocus={autoFocus && isOverlayShown === null}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

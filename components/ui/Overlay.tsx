@@ -1,12 +1,15 @@
 // The dimmed modal under sheets and dialogs.
-import type { ReactNode } from "react";
-import { Platform, Pressable, StyleSheet } from "react-native";
+import { createContext, useState, type ReactNode } from "react";
+import { Keyboard, Platform, Pressable, StyleSheet } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { useColors } from "./useColors";
 
 import { TRANSITION_DURATION_MS } from "@/tamagui.config";
+
+/** Whether the overlay around a component has finished opening. Null outside an overlay. */
+export const OverlayShownContext = createContext<boolean | null>(null);
 
 interface OverlayProps {
   isOpen: boolean;
@@ -19,6 +22,7 @@ interface OverlayProps {
 export function Overlay({ isOpen, placement, onClose, onClosed, children }: OverlayProps) {
   const backgroundColor = useColors().scrim;
   const isMotionReduced = useReducedMotion();
+  const [isShown, setIsShown] = useState(false);
   const isSliding = placement === "bottom" && !isMotionReduced;
   // On iOS `onModalHide` precedes the view controller's dismissal, which would also dismiss a
   // picker presented from it. `onDismiss` follows the dismissal, and exists on iOS only.
@@ -32,7 +36,8 @@ export function Overlay({ isOpen, placement, onClose, onClosed, children }: Over
       animationInTiming={TRANSITION_DURATION_MS}
       animationOutTiming={TRANSITION_DURATION_MS}
       backdropTransitionInTiming={TRANSITION_DURATION_MS}
-      backdropTransitionOutTiming={TRANSITION_DURATION_MS}
+      // Any other value makes the backdrop flash on closing: react-native-modal's issue 268.
+      backdropTransitionOutTiming={0}
       backdropOpacity={1}
       customBackdrop={
         <Pressable
@@ -43,10 +48,14 @@ export function Overlay({ isOpen, placement, onClose, onClosed, children }: Over
         />
       }
       onBackButtonPress={onClose}
+      onAccessibilityEscape={onClose}
+      onModalWillShow={Keyboard.dismiss}
+      onModalShow={() => setIsShown(true)}
+      onModalWillHide={() => setIsShown(false)}
       {...closedHandler}
       statusBarTranslucent
     >
-      {children}
+      <OverlayShownContext value={isShown}>{children}</OverlayShownContext>
     </Modal>
   );
 }

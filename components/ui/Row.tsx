@@ -40,13 +40,10 @@ export interface RowProps {
 
 function RowBody({ title, subtitle, leading, value, trailing, isDestructive, children }: RowProps) {
   const isTextLarge = useIsTextLarge();
+  const largeTextWidth = value ? "auto" : MIN_LARGE_TEXT_WIDTH;
   return (
     <XStack flex={1} flexWrap="wrap" alignItems="center" columnGap={ROW_LAYOUT.gap} rowGap={6}>
-      <YStack
-        flexGrow={1}
-        flexShrink={1}
-        flexBasis={isTextLarge ? MIN_LARGE_TEXT_WIDTH : MIN_TEXT_WIDTH}
-      >
+      <YStack flexGrow={1} flexShrink={1} flexBasis={isTextLarge ? largeTextWidth : MIN_TEXT_WIDTH}>
         <Text
           bold={leading !== undefined}
           color={isDestructive ? "$loss" : "$text"}

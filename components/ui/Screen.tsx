@@ -11,6 +11,7 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { getFooterPadding } from "./footerPadding";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { useBottomInset } from "./useBottomInset";
 import { usePullToRefresh } from "./usePullToRefresh";
@@ -53,7 +54,7 @@ export function Screen({
   const trackScrollOffset: ScrollViewProps["onScroll"] = ({ nativeEvent }) =>
     setIsHeadingHidden(nativeEvent.contentOffset.y > SCROLLED_TITLE_OFFSET);
 
-  const footerPadding = Math.max(bottomInset - 6, CARD_GAP);
+  const footerPadding = getFooterPadding(bottomInset);
   // The keyboard covers the home indicator, so the footer drops that padding while it is open.
   const keyboardOverlap = footer ? footerPadding - CARD_GAP : 0;
   const footerBar = footer ? (

@@ -6,6 +6,7 @@ import { Animated, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { getFooterPadding } from "./footerPadding";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
 import { SheetHandle } from "./SheetHandle";
@@ -14,7 +15,7 @@ import { useDragToDismiss } from "./useDragToDismiss";
 
 import { CARD_GAP, PAGE_MARGIN } from "@/tamagui.config";
 
-export interface SheetProps {
+interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   /** Called after the closing animation: the moment when iOS can present another modal. */
@@ -41,6 +42,7 @@ export function Sheet({
 }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const bottomPadding = getFooterPadding(insets.bottom);
   const { offset, panHandlers } = useDragToDismiss(onClose);
 
   function handleClosed() {
@@ -52,6 +54,8 @@ export function Sheet({
     <Overlay isOpen={isOpen} placement="bottom" onClose={onClose} onClosed={handleClosed}>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home indicator, so it may cover that padding too.
+        keyboardVerticalOffset={CARD_GAP - bottomPadding}
         style={[styles.frame, { paddingTop: insets.top + 24 }]}
       >
         <Animated.View
@@ -61,7 +65,7 @@ export function Sheet({
             flexGrow={1}
             flexShrink={1}
             gap="$card"
-            paddingBottom={Math.max(insets.bottom, PAGE_MARGIN)}
+            paddingBottom={bottomPadding}
             borderTopLeftRadius="$sheet"
             borderTopRightRadius="$sheet"
             backgroundColor="$surface"

@@ -18,6 +18,7 @@ export { SelectField } from "./fields/SelectField";
 export { TextField } from "./fields/TextField";
 export { ToggleField } from "./fields/ToggleField";
 export { FilterPill } from "./FilterPill";
+export { getFooterPadding } from "./footerPadding";
 export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { IconCircle } from "./IconCircle";

@@ -1,6 +1,5 @@
 // A field-shaped button that shows a value and opens its picker.
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
 import { Icon, type IconName } from "../Icon";
 import { FIELD_LAYOUT } from "../Input";
@@ -20,15 +19,10 @@ interface PickerButtonProps {
 export function PickerButton({ label, valueText, icon, isInvalid, onPress }: PickerButtonProps) {
   const { t } = useTranslation();
 
-  function openPicker() {
-    Keyboard.dismiss();
-    onPress();
-  }
-
   return (
     <Touchable
       aria-label={joinDetails(label, valueText)}
-      onPress={openPicker}
+      onPress={onPress}
       flexDirection="row"
       borderColor={isInvalid ? "$loss" : "transparent"}
       paddingVertical={6}
