@@ -36,13 +36,13 @@ export function Notice({
   return (
     <XStack gap={10} padding={12} borderRadius="$control" backgroundColor={TONE_COLORS[tone]}>
       <Icon name={icon} />
-      <YStack flex={1} gap={4} alignItems="flex-start">
+      <YStack flex={1} gap={4}>
         {title ? <Text bold>{title}</Text> : null}
         <Text fontSize={14} lineHeight={20} role={isError ? "alert" : undefined}>
           {message}
         </Text>
         {action && (
-          <XStack flexWrap="wrap" maxWidth="100%" columnGap={26} rowGap={12}>
+          <XStack flexWrap="wrap" columnGap={26} rowGap={12}>
             <TextLink {...action} />
             {secondaryAction && <TextLink {...secondaryAction} />}
           </XStack>
