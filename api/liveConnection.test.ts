@@ -1,21 +1,11 @@
 import { openLiveConnection } from "./liveConnection";
 
+import { installFakeSocket, type FakeSocket } from "@/test/fakeSocket";
+
 const MAX_RETRY_DELAY_MS = 30_000;
 const IDLE_TIMEOUT_MS = 60_000;
 
 let sockets: FakeSocket[];
-
-class FakeSocket {
-  onopen = () => {};
-  onmessage = (_: { data: string }) => {};
-  onclose = (_: { code: number }) => {};
-  send = jest.fn();
-  close = jest.fn(() => this.onclose?.({ code: 1000 }));
-
-  constructor(readonly url: string) {
-    sockets.push(this);
-  }
-}
 
 function openConnection() {
   let accessToken = "first-token";
@@ -35,8 +25,7 @@ async function dropLastSocket(code = 1006, elapsedMs = MAX_RETRY_DELAY_MS) {
 }
 
 beforeEach(() => {
-  sockets = [];
-  globalThis.WebSocket = FakeSocket as unknown as typeof WebSocket;
+  sockets = installFakeSocket();
   jest.useFakeTimers();
 });
 

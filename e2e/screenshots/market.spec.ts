@@ -1,5 +1,5 @@
 import { createUser, readData, type TestUser } from "../support";
-import { addCopy, findPalGame } from "../support/copies";
+import { addCopy, dismissCelebrations, findPalGame } from "../support/copies";
 import { addCopyWithPhoto, createSeller, publishListing } from "../support/listings";
 import { sendMessage } from "../support/messages";
 import { createListingAndBuyer, reserveListing } from "../support/orders";
@@ -43,6 +43,12 @@ async function publishWithdrawnListing(seller: TestUser) {
   const params = { path: { listing_id: listing.id } };
   await seller.api.DELETE("/listings/{listing_id}", { params });
   return listing;
+}
+
+async function buildPhotolessFormPath(user: TestUser) {
+  const copy = await addCopy(user);
+  await dismissCelebrations(user);
+  return `copies/${copy.id}/sell`;
 }
 
 async function buildHiddenGameFormPath(seller: TestUser) {
@@ -135,14 +141,14 @@ defineScreenshots("market", [
   {
     name: "listing-form-blocked",
     ...NEW_USER,
-    path: async (user) => `copies/${(await addCopy(user)).id}/sell`,
+    path: buildPhotolessFormPath,
     states: ["data"],
   },
   { name: "listing-form-hidden", ...SELLER, path: buildHiddenGameFormPath, states: ["data"] },
   {
     name: "listing-form-errors",
     ...SELLER,
-    path: async (user) => `copies/${(await addCopy(user)).id}/sell`,
+    path: buildPhotolessFormPath,
     states: ["data"],
     async act({ page, text }) {
       await page.getByRole("textbox", { name: text.market.form.price }).fill("0");

@@ -1,5 +1,5 @@
 // Prepares sellers and listings through the API.
-import { addCopy, findAcceptanceGame } from "./copies";
+import { addCopy, dismissCelebrations, findAcceptanceGame } from "./copies";
 import { API_URL } from "./environment";
 import { waitForMailLink } from "./mail";
 import { createUser, type TestUser } from "./users";
@@ -27,7 +27,10 @@ export async function createSeller(displayName = "Sacha") {
 export async function addCopyWithPhoto(user: TestUser) {
   const game = await findAcceptanceGame(user);
   const cover = await (await fetch(API_URL + game.coverUrl)).blob();
-  return addCopy(user, { gameId: game.id, photoUrls: [await uploadPhoto(user.api, cover)] });
+  const photoUrls = [await uploadPhoto(user.api, cover)];
+  const copy = await addCopy(user, { gameId: game.id, photoUrls });
+  await dismissCelebrations(user);
+  return copy;
 }
 
 /** Publishes a new copy at 30 € + 5 € shipping. */

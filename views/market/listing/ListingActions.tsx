@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/api/types";
 import { Button, XStack } from "@/components/ui";
+import { useOwnedCopy } from "@/hooks/collection/useOwnedCopies";
 import { useWithdrawListing } from "@/hooks/market/useSelling";
 import { requestConfirmation } from "@/stores/confirmation";
 import { showErrorToast, showToast } from "@/stores/toast";
@@ -49,6 +50,20 @@ function BuyerActions({ listing: { id: listingId, gameId, status, orderId } }: A
   );
 }
 
+/** A copy that was deleted or sold since cannot be listed again. */
+function RelistButton({ copyId }: { copyId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return useOwnedCopy(copyId) ? (
+    <Button
+      label={t("market.listing.relist")}
+      onPress={() => navigation.navigate("ListingForm", { copyId })}
+    />
+  ) : (
+    <Button label={t("market.picker.title")} onPress={() => navigation.navigate("SellPicker")} />
+  );
+}
+
 function SellerActions({ listing: { id: listingId, copyId, status, orderId } }: ActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -75,13 +90,7 @@ function SellerActions({ listing: { id: listingId, copyId, status, orderId } }: 
         onPress={() => navigation.navigate("OrderDetail", { orderId })}
       />
     );
-  if (status === "withdrawn")
-    return (
-      <Button
-        label={t("market.listing.relist")}
-        onPress={() => navigation.navigate("ListingForm", { copyId })}
-      />
-    );
+  if (status === "withdrawn") return <RelistButton copyId={copyId} />;
   const isOpen = status === "active" || status === "hidden";
   return (
     <XStack gap={8}>

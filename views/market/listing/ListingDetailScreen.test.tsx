@@ -3,6 +3,8 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { ListingDetailScreen } from "./ListingDetailScreen";
 
 import { invalidateRoutes } from "@/stores/queryClient";
+import { storeCollection } from "@/test/builders/collection";
+import { buildCopy } from "@/test/builders/copy";
 import { buildListing } from "@/test/builders/listing";
 import { fakeApi, replyWithError } from "@/test/fakeApi";
 import { renderScreen } from "@/test/render";
@@ -85,6 +87,22 @@ test("the seller withdraws the listing after confirming", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Retirer l’annonce" }));
 
   await waitFor(() => expect(fakeApi.getRequests("DELETE /listings/listing-1")).toHaveLength(1));
+});
+
+test("the seller lists a withdrawn copy again", async () => {
+  const { id: sellerId } = storeCollection([buildCopy({ id: "copy-1" })]);
+  const listing = buildListing({ sellerId, status: "withdrawn" });
+  const { navigations } = await renderListing(listing, sellerId);
+
+  fireEvent.press(screen.getByRole("button", { name: "Remettre en vente" }));
+
+  expect(navigations).toEqual([{ name: "ListingForm", params: { copyId: "copy-1" } }]);
+});
+
+test("does not offer to list a deleted copy again", async () => {
+  await renderListing(buildListing({ status: "withdrawn" }), "seller-1");
+
+  expect(screen.queryByRole("button", { name: "Remettre en vente" })).not.toBeOnTheScreen();
 });
 
 test("says when the listing is no longer available", async () => {
