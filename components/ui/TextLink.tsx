@@ -10,7 +10,7 @@ interface TextLinkProps {
 
 export function TextLink({ label, onPress, variant = "secondary" }: TextLinkProps) {
   return (
-    <Touchable role="link" onPress={onPress} hitSlop={13}>
+    <Touchable role="link" onPress={onPress} hitSlop={13} maxWidth="100%">
       <Text variant={variant} color="$link">
         {label}
       </Text>

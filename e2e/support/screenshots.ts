@@ -110,6 +110,8 @@ async function captureScene(
     const { width, height, insets } = PHONES[size];
     await page.setViewportSize({ width, height });
     await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    // react-native-web misses a change of colour scheme that arrives while the app re-renders.
+    await waitUntilSettled();
     for (const colorScheme of filterByEnvironment("SCREENSHOT_THEMES", THEMES_BY_SIZE[size])) {
       await page.emulateMedia({ colorScheme });
       await waitUntilSettled();
