@@ -2,7 +2,7 @@
 import { NavigationContainer, type NavigationAction } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { notifyManager, onlineManager } from "@tanstack/react-query";
-import { act, cleanup, configure, render } from "@testing-library/react-native";
+import { act, cleanupAsync, configure, render } from "@testing-library/react-native";
 import type { ComponentType, ReactElement, ReactNode } from "react";
 
 import { buildProfile, TOKENS } from "./builders/profile";
@@ -42,7 +42,7 @@ queryClient.setDefaultOptions({
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   hideToast();
   useConfirmationStore.setState({ confirmation: null, resolve: null });
   await endSession();
