@@ -82,7 +82,7 @@ defineScreenshots("orders", [
     user: createUser,
     path: findCheckoutPath,
     states: ["data"],
-    act: ({ page }) => page.getByRole("button", { name: /^Pay/ }).click(),
+    act: ({ page }) => page.getByRole("button", { name: /^Pay(er)? / }).click(),
   },
   buildReturnSpec("checkout-refused", { paymentStatus: "refused" }),
   buildReturnSpec("checkout-unfinished", {}),
@@ -131,7 +131,9 @@ defineScreenshots("orders", [
     path: buildOrderPath("buyer", "refunded"),
     states: ["data"],
     act: ({ page, text }) =>
-      page.getByRole("link", { name: text.accounts.suspension.contest }).scrollIntoViewIfNeeded(),
+      page
+        .getByRole("link", { name: text.accounts.suspension.contest })
+        .evaluate((link) => link.scrollIntoView({ block: "center" })),
   },
   {
     name: "receipt-confirmation",

@@ -1,5 +1,6 @@
 // The address, the total and the button that opens the provider's page.
 import { zodResolver } from "@hookform/resolvers/zod";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -31,6 +32,7 @@ interface CheckoutFormProps {
 
 export function CheckoutForm({ listing, checkout, terms }: CheckoutFormProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatMoney } = useFormat();
   const { country } = useProfile();
   const [isEditingAddress, setIsEditingAddress] = useState(checkout.lastAddress === null);
@@ -59,29 +61,40 @@ export function CheckoutForm({ listing, checkout, terms }: CheckoutFormProps) {
     () => setIsEditingAddress(true),
   );
 
+  const unavailableFooter = (
+    <>
+      <Notice tone="red" message={t("orders.checkout.unavailable")} />
+      <Button
+        label={t("market.listing.otherListings")}
+        onPress={() =>
+          navigation.dispatch(StackActions.replace("GameListings", { gameId: listing.gameId }))
+        }
+      />
+    </>
+  );
+  const paymentFooter = (
+    <>
+      {isReserved && (
+        <ReservationTimer
+          remainingSeconds={order?.remainingSeconds ?? 0}
+          receivedAt={orderQuery.dataUpdatedAt}
+        />
+      )}
+      <ErrorNotice error={payListing.error} />
+      <Button
+        icon="lock-closed"
+        label={t("orders.checkout.pay", { total: formatMoney(total) })}
+        isLoading={payListing.isPending}
+        onPress={submitForm}
+      />
+      {order && isReserved && <ReleaseButton orderId={order.id} />}
+    </>
+  );
+
   return (
     <Screen
       title={t("orders.checkout.title")}
-      footer={
-        <>
-          {isReserved && (
-            <ReservationTimer
-              remainingSeconds={order?.remainingSeconds ?? 0}
-              receivedAt={orderQuery.dataUpdatedAt}
-            />
-          )}
-          {!isUnavailable && <ErrorNotice error={payListing.error} />}
-          {isUnavailable && <Notice tone="red" message={t("orders.checkout.unavailable")} />}
-          <Button
-            icon="lock-closed"
-            label={t("orders.checkout.pay", { total: formatMoney(total) })}
-            disabled={isUnavailable}
-            isLoading={payListing.isPending}
-            onPress={submitForm}
-          />
-          {order && isReserved && <ReleaseButton orderId={order.id} />}
-        </>
-      }
+      footer={isUnavailable ? unavailableFooter : paymentFooter}
     >
       {order && !payListing.isPending && !payListing.error && <PaymentOutcome order={order} />}
       <ItemSummary
@@ -111,7 +124,7 @@ export function CheckoutForm({ listing, checkout, terms }: CheckoutFormProps) {
           days: terms.shippingDays,
         })}
       />
-      {!isReserved && (
+      {!isReserved && !isUnavailable && (
         <Text variant="secondary" textAlign="center">
           {t("orders.checkout.reservationHint", { minutes: terms.reservationMinutes })}
         </Text>

@@ -4,6 +4,7 @@ import { OrdersRuntime } from "../OrdersRuntime";
 import { CheckoutScreen } from "./CheckoutScreen";
 
 import type { Order } from "@/hooks/orders/useOrders";
+import { fr } from "@/locales/fr";
 import { buildListing } from "@/test/builders/listing";
 import { ADDRESS, buildOrder, buildUnpaidOrder, TERMS } from "@/test/builders/order";
 import { API_URL, fakeApi, replyWithError, type Replies } from "@/test/fakeApi";
@@ -166,7 +167,17 @@ test("a changed price is shown before anything is charged", async () => {
 test("a listing that another buyer holds cannot be paid", async () => {
   await renderCheckout({ "GET /listings/{id}": buildListing({ status: "reserved" }) });
 
-  expect(await screen.findByRole("button", { name: /^Payer/ })).toBeDisabled();
+  await screen.findByText(/Ce jeu vient d’être réservé/);
+  expect(screen.queryByRole("button", { name: /^Payer/ })).toBeNull();
+});
+
+test("a listing that was just sold leads to the game's other listings", async () => {
+  const listing = buildListing({ status: "sold" });
+  const { navigations } = await renderCheckout({ "GET /listings/{id}": listing });
+
+  fireEvent.press(await screen.findByRole("button", { name: fr.market.listing.otherListings }));
+
+  expect(navigations).toEqual([{ name: "GameListings", params: { gameId: listing.gameId } }]);
 });
 
 test("a server without a payment gateway says that the market is not open", async () => {

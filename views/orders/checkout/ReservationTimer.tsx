@@ -27,7 +27,7 @@ export function ReservationTimer({ remainingSeconds, receivedAt }: ReservationTi
   return (
     <XStack role="timer" alignItems="center" justifyContent="center" gap={6} paddingBottom={6}>
       <Icon name="timer-outline" size={16} color="link" />
-      <Text variant="secondary" color="$link" bold numeric flexShrink={1}>
+      <Text variant="secondary" color="$link" bold numeric textAlign="center" flexShrink={1}>
         {t("orders.checkout.timeLeft", { time })}
       </Text>
     </XStack>
