@@ -165,6 +165,7 @@ export const imports: Translation<typeof french> = {
       "{{count, number}} game says “United States”, GAMEYE’s default country.",
     replacesRegionsHint_other:
       "{{count, number}} games say “United States”, GAMEYE’s default country.",
+    replaceThem: "Treat them as {{region}}",
     keepsUnmatched: "Keep games missing from the catalog",
     keepsUnmatchedHint: "Each gets a private entry.",
     skipsOwned: "Skip games you already own",

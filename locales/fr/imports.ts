@@ -11,7 +11,7 @@ export const imports = {
     sources: {
       apps: {
         title: "GAMEYE, PriceCharting, CLZ",
-        hint: "Exportez d’abord votre collection en CSV depuis cette application.",
+        hint: "Exportez d’abord votre collection en CSV.",
       },
       spreadsheet: {
         title: "Votre tableur",
@@ -163,6 +163,7 @@ export const imports = {
       "{{count, number}} jeu porte « États-Unis », le pays par défaut de GAMEYE.",
     replacesRegionsHint_other:
       "{{count, number}} jeux portent « États-Unis », le pays par défaut de GAMEYE.",
+    replaceThem: "Les passer en {{region}}",
     keepsUnmatched: "Garder les jeux absents du catalogue",
     keepsUnmatchedHint: "Chacun reçoit une fiche privée.",
     skipsOwned: "Ignorer les jeux déjà possédés",

@@ -61,7 +61,7 @@ test("confirming with doubtful rows asks first", async () => {
 test("GAMEYE’s American rows can be moved to PAL from the summary", async () => {
   await renderImport({ doubtfulRegionCount: 3 }, { "PUT /imports/{id}/options": buildImport() });
 
-  fireEvent.press((await screen.findAllByText("Passer les jeux américains en PAL"))[0]!);
+  fireEvent.press(await screen.findByText("Les passer en PAL"));
 
   await waitFor(() =>
     expect(fakeApi.getRequests("PUT /imports/{id}/options")[0]?.body).toMatchObject({

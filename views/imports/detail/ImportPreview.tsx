@@ -133,7 +133,7 @@ export function ImportPreview({ preview, file, isStale }: ImportPreviewProps) {
           icon="globe-outline"
           message={t("imports.options.replacesRegionsHint", { count: preview.doubtfulRegionCount })}
           action={{
-            label: t("imports.options.replacesRegions", { region: options.defaultRegion }),
+            label: t("imports.options.replaceThem", { region: options.defaultRegion }),
             onPress: () => changeOptions({ replacesDoubtfulRegions: true }),
           }}
         />
