@@ -46,6 +46,13 @@ test("a reference price names its publisher and has low confidence", async () =>
   expect(screen.getByText("Cote indicative")).toBeOnTheScreen();
 });
 
+test("a price with too few sales is not dated by another condition's median", async () => {
+  const cibDetails = { ...MEDIAN, sampleCount: 0, isLowConfidence: true };
+  await renderCard({ cibDetails, updatedAt: "2027-01-04T12:00:00Z" });
+
+  expect(screen.getByText("Dernière cote connue")).toBeOnTheScreen();
+});
+
 test("the sales link opens the selected condition", async () => {
   const onShowSales = await renderCard({ looseDetails: MEDIAN });
 

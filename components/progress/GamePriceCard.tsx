@@ -52,12 +52,11 @@ function PriceOrigin({ details, updatedAt, history, onShowSales }: PriceOriginPr
   const { source, sampleCount: count, isLowConfidence } = details;
 
   function describeSource(): string {
-    const time = updatedAt ? formatRelativeTime(updatedAt) : "";
     if (source === "marketplace") {
-      return t(isLowConfidence ? "progress.prices.previous" : "progress.prices.median", {
-        count,
-        time,
-      });
+      // `updatedAt` dates the game's latest median, which can be that of another condition.
+      if (isLowConfidence) return t("progress.prices.previous");
+      const time = updatedAt ? formatRelativeTime(updatedAt) : "";
+      return t("progress.prices.median", { count, time });
     }
     if (!history?.referenceDate || !history.referenceName)
       return t("progress.prices.anonymousReference");

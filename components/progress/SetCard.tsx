@@ -16,7 +16,9 @@ const SHELF_GAP = 6;
 
 type GameSet = Schemas["SetResponse"] & Partial<Schemas["SetCardResponse"]>;
 
+/** Missing games are faded, except in a set that the user has not started. */
 function Shelf({ games }: { games: Schemas["SetGameResponse"][] }) {
+  const isStarted = games.some(({ isOwned }) => isOwned);
   const shelfWidth = useWindowDimensions().width - 2 * (PAGE_MARGIN + CARD_PADDING);
   const coverWidth = (shelfWidth - SHELF_GAP * (SHELF_SIZE - 1)) / SHELF_SIZE;
   return (
@@ -27,7 +29,7 @@ function Shelf({ games }: { games: Schemas["SetGameResponse"][] }) {
           url={game.thumbnailUrl}
           width={coverWidth}
           align="bottom"
-          isDimmed={!isOwned}
+          isDimmed={isStarted && !isOwned}
         />
       ))}
     </XStack>
@@ -80,7 +82,7 @@ export function SetCard({ gameSet, onPress }: { gameSet: GameSet; onPress: () =>
       backgroundColor="$surface"
     >
       <XStack justifyContent="space-between" gap={12}>
-        <Text bold flexShrink={1} numberOfLines={2}>
+        <Text bold flexShrink={1} numberOfLines={3}>
           {name}
         </Text>
         <Text bold numeric flexShrink={0}>

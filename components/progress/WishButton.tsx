@@ -1,5 +1,5 @@
 // The heart of a game. A first press adds the wish; the next ones open its criteria.
-import { useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "../ui";
@@ -7,7 +7,7 @@ import { WishSheet, type WishActions } from "./WishSheet";
 
 import type { Schemas } from "@/api/types";
 import { useDevice } from "@/device/context";
-import { showErrorToast, showToast } from "@/stores/toast";
+import { hideToast, showErrorToast, showToast, useToastStore } from "@/stores/toast";
 
 interface WishButtonProps extends WishActions {
   wish: Schemas["WishlistItemResponse"] | undefined;
@@ -22,7 +22,15 @@ export function WishButton({ wish, ...actions }: WishButtonProps) {
   const [lastWish, setLastWish] = useState(wish);
   if (wish && wish !== lastWish) setLastWish(wish);
 
-  const openSheet = () => setIsSheetOpen(true);
+  const openSheet = useCallback(() => setIsSheetOpen(true), []);
+
+  // The toast's action opens this button's sheet, so it must not outlive the button.
+  useEffect(
+    () => () => {
+      if (useToastStore.getState().toast?.action?.onPress === openSheet) hideToast();
+    },
+    [openSheet],
+  );
 
   async function addWish() {
     setIsAdding(true);

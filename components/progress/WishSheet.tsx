@@ -1,7 +1,7 @@
 // Edits the maximum price and the condition of a wish, or removes it.
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
@@ -9,7 +9,9 @@ import { Button, ErrorNotice, MoneyField, SegmentedField, Sheet, Text, YStack } 
 
 import type { Schemas } from "@/api/types";
 import { CONDITIONS } from "@/constants/conditions";
+import { useFormat } from "@/locales/useFormat";
 import { buildMoneySchema } from "@/locales/validation";
+import { joinDetails } from "@/utils/text";
 
 const MIN_PRICE_CENTS = 100;
 const MAX_PRICE_CENTS = 1_000_000;
@@ -31,15 +33,29 @@ interface WishFormProps extends WishActions {
 
 function WishForm({ wish, onSave, onRemove, onClose }: WishFormProps) {
   const { t } = useTranslation();
+  const { formatPrice } = useFormat();
   const [error, setError] = useState<unknown>(null);
+  const [isRemoving, setIsRemoving] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(criteriaSchema),
     defaultValues: { maxPrice: wish.maxPrice, condition: wish.condition },
   });
+  const condition = useWatch({ control, name: "condition" });
+  const price = condition && wish.game.prices[condition];
+  const priceHint = joinDetails(
+    t("progress.wishlist.maxPriceHint"),
+    price && t("progress.wishlist.estimate", { price: formatPrice(price) }),
+  );
   const conditionOptions = [
     { value: null, label: t("progress.wishlist.anyCondition") },
     ...CONDITIONS.map((value) => ({ value, label: t(`common.conditions.${value}`) })),
   ];
+
+  async function removeWish() {
+    setIsRemoving(true);
+    await onRemove(wish).then(onClose, setError);
+    setIsRemoving(false);
+  }
 
   return (
     <>
@@ -54,7 +70,7 @@ function WishForm({ wish, onSave, onRemove, onClose }: WishFormProps) {
         control={control}
         name="maxPrice"
         label={t("progress.wishlist.maxPrice")}
-        hint={t("progress.wishlist.maxPriceHint")}
+        hint={priceHint}
         isOptional
       />
       <ErrorNotice error={error} />
@@ -67,7 +83,8 @@ function WishForm({ wish, onSave, onRemove, onClose }: WishFormProps) {
         <Button
           variant="plainDanger"
           label={t("progress.wishlist.remove")}
-          onPress={() => onRemove(wish).then(onClose, setError)}
+          isLoading={isRemoving}
+          onPress={removeWish}
         />
       </YStack>
     </>

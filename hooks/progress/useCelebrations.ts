@@ -1,30 +1,44 @@
-// The achievements to celebrate now. Each is reported as seen as soon as it is returned.
-import { useEffect, useState } from "react";
+// The queue of achievements to celebrate. Each is reported as seen once it has been shown in full.
+import { useEffect, useMemo, useState } from "react";
 
 import type { Schemas } from "@/api/types";
 import { api } from "@/stores/api";
 
-const CELEBRATION_DURATION_MS = 4000;
+const CELEBRATION_DURATION_MS = 3000;
+// A longer queue, as after an import, is shown as one group.
+const MAX_SEQUENCE_LENGTH = 3;
+const KIND_RANKS = { set: 0, level: 1, badge: 2 };
 
-export function useCelebrations(): Schemas["CelebrationResponse"][] {
-  const { data } = api.useQuery("get", "/progress/celebrations");
+type Celebration = Schemas["CelebrationResponse"];
+
+function chooseNextGroup(queue: Celebration[]): Celebration[] {
+  const ranked = [...queue].sort(
+    (first, second) => KIND_RANKS[first.kind] - KIND_RANKS[second.kind],
+  );
+  return ranked.length > MAX_SEQUENCE_LENGTH ? ranked : ranked.slice(0, 1);
+}
+
+/** Returns the achievements to show now, the most important first; none while `isPaused`. */
+export function useCelebrations(isPaused: boolean): Celebration[] {
+  const queue = api.useQuery("get", "/progress/celebrations").data?.items;
   const { mutate: markSeen } = api.useMutation("post", "/progress/celebrations/seen");
-  const [batch, setBatch] = useState<Schemas["CelebrationResponse"][]>([]);
-  // Ids only grow, so this keeps a cached or unacknowledged item from being shown again.
-  const [lastShownId, setLastShownId] = useState(0);
-
-  const newItems = data?.items.filter(({ id }) => id > lastShownId) ?? [];
-  if (batch.length === 0 && newItems.length > 0) {
-    setBatch(newItems);
-    setLastShownId(Math.max(...newItems.map(({ id }) => id)));
-  }
+  // Keeps a cached or unacknowledged item from being shown again.
+  const [shownIds, setShownIds] = useState<number[]>([]);
+  const group = useMemo(
+    () =>
+      queue && !isPaused ? chooseNextGroup(queue.filter(({ id }) => !shownIds.includes(id))) : [],
+    [queue, isPaused, shownIds],
+  );
 
   useEffect(() => {
-    if (batch.length === 0) return;
-    markSeen({ body: { ids: batch.map(({ id }) => id) } });
-    const timer = setTimeout(() => setBatch([]), CELEBRATION_DURATION_MS);
+    if (group.length === 0) return;
+    const timer = setTimeout(() => {
+      const ids = group.map(({ id }) => id);
+      setShownIds((previousIds) => [...previousIds, ...ids]);
+      markSeen({ body: { ids } });
+    }, CELEBRATION_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [batch, markSeen]);
+  }, [group, markSeen]);
 
-  return batch;
+  return group;
 }

@@ -3,8 +3,8 @@ import type { Schemas } from "@/api/types";
 import { api } from "@/stores/api";
 import { cursorPagingOptions } from "@/stores/queryClient";
 
-// A multiple of the grid's three columns.
-const GAME_PAGE_SIZE = 45;
+// Fills the last row of a grid of two or three columns.
+const GAME_PAGE_SIZE = 48;
 const SET_PAGE_SIZE = 15;
 
 interface SetSearch {

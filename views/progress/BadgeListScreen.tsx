@@ -1,7 +1,7 @@
 // Every badge: when it was earned, or how far the user is from it.
 import { useTranslation } from "react-i18next";
 
-import { CountSentence } from "./CountSentence";
+import { BadgeCase } from "./BadgeCase";
 import { BadgeSticker } from "./Stickers";
 
 import type { Schemas } from "@/api/types";
@@ -12,12 +12,21 @@ import {
   RowGroup,
   Screen,
   SectionHeader,
+  Skeleton,
+  SkeletonRows,
   Text,
   XStack,
   YStack,
 } from "@/components/ui";
 import { useProgress } from "@/hooks/progress/useProgress";
 import { useFormat } from "@/locales/useFormat";
+
+const SKELETON = (
+  <>
+    <Skeleton height={213} borderRadius="$card" />
+    <SkeletonRows />
+  </>
+);
 
 type Badge = Schemas["BadgeResponse"];
 
@@ -70,12 +79,11 @@ function BadgeSections({ badges }: { badges: Badge[] }) {
   const { t } = useTranslation();
   const earnedBadges = badges.filter(({ earnedAt }) => earnedAt !== null);
   const lockedBadges = badges.filter(({ earnedAt }) => earnedAt === null);
-  const counts = { count: earnedBadges.length, total: badges.length };
   return (
     <>
-      <CountSentence text={t("progress.badges.sentence", counts)} />
-      <BadgeSection title={t("progress.badges.earned")} badges={earnedBadges} />
+      <BadgeCase badges={badges} />
       <BadgeSection title={t("progress.badges.locked")} badges={lockedBadges} />
+      <BadgeSection title={t("progress.badges.earned")} badges={earnedBadges} />
     </>
   );
 }
@@ -85,7 +93,9 @@ export function BadgeListScreen() {
   const progress = useProgress();
   return (
     <Screen title={t("progress.badges.title")} onRefresh={progress.refetch}>
-      <QueryView query={progress}>{({ badges }) => <BadgeSections badges={badges} />}</QueryView>
+      <QueryView query={progress} skeleton={SKELETON}>
+        {({ badges }) => <BadgeSections badges={badges} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { BadgeSticker } from "./Stickers";
 
 import type { Schemas } from "@/api/types";
-import { SectionHeader, Text, Touchable, YStack } from "@/components/ui";
+import { SectionHeader, Text, Touchable, useIsTextLarge, YStack } from "@/components/ui";
+import { joinDetails } from "@/utils/text";
 
 const SHELF_SIZE = 4;
 
@@ -15,6 +16,7 @@ interface BadgeShelfProps {
 
 export function BadgeShelf({ badges, onPress }: BadgeShelfProps) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const earnedBadges = badges.filter(({ earnedAt }) => earnedAt !== null);
   const lockedBadges = badges.filter(({ earnedAt }) => earnedAt === null);
   const earnedLimit = lockedBadges.length > 0 ? SHELF_SIZE - 1 : SHELF_SIZE;
@@ -25,15 +27,24 @@ export function BadgeShelf({ badges, onPress }: BadgeShelfProps) {
     <>
       <SectionHeader title={t("progress.badges.title")} action={{ label, onPress }} />
       <Touchable
+        aria-label={joinDetails(t("progress.badges.title"), label)}
         onPress={onPress}
         flexDirection="row"
+        flexWrap="wrap"
+        rowGap={14}
         paddingHorizontal={4}
         paddingVertical={14}
         borderRadius="$card"
         backgroundColor="$surface"
       >
         {shownBadges.map(({ code, earnedAt }) => (
-          <YStack key={code} flex={1} alignItems="center" gap={6} paddingHorizontal={2}>
+          <YStack
+            key={code}
+            width={isTextLarge ? "50%" : "25%"}
+            alignItems="center"
+            gap={6}
+            paddingHorizontal={2}
+          >
             <BadgeSticker code={code} isEarned={earnedAt !== null} />
             <Text variant="caption" color="$textSecondary" textAlign="center" numberOfLines={2}>
               {t(`progress.badges.names.${code}`)}

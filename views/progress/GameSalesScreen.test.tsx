@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { GameSalesScreen } from "./GameSalesScreen";
 
@@ -31,4 +31,20 @@ test("the sales are headed by their game", async () => {
   });
 
   expect(await screen.findByText("Super Metroid")).toBeOnTheScreen();
+});
+
+test("a price tile shows the sales of its condition", async () => {
+  await renderScreen(GameSalesScreen, {
+    params: { gameId: "game-1" },
+    api: {
+      "GET /games/{id}": buildGame(),
+      "GET /games/{id}/sales": { items: [], nextCursor: null },
+    },
+  });
+
+  fireEvent.press(await screen.findByRole("radio", { name: /Neuf/ }));
+
+  await waitFor(() =>
+    expect(fakeApi.getRequests("GET /games/{id}/sales").at(-1)?.query.condition).toBe("new"),
+  );
 });

@@ -3,17 +3,18 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { GameRow } from "@/components/GameRow";
+import { PriceTiles } from "@/components/PriceTiles";
 import {
   EmptyState,
   PagedList,
   Row,
   RowGroup,
   Screen,
-  SegmentedControl,
+  Skeleton,
   Text,
+  YStack,
 } from "@/components/ui";
 import { ValueLabel } from "@/components/ValueLabel";
-import { CONDITIONS } from "@/constants/conditions";
 import type { ScreenProps } from "@/constants/routes";
 import { useGame } from "@/hooks/catalog/useGame";
 import { useGameSales } from "@/hooks/progress/usePrices";
@@ -24,31 +25,31 @@ export function GameSalesScreen({ route }: ScreenProps<"GameSales">) {
   const { formatDate } = useFormat();
   const [condition, setCondition] = useState(route.params.condition ?? "cib");
   const sales = useGameSales(route.params.gameId, condition);
-  const game = useGame(route.params.gameId).data;
+  const gameQuery = useGame(route.params.gameId);
+  const game = gameQuery.data;
+  const refetch = () => Promise.all([gameQuery.refetch(), sales.refetch()]);
 
   const header = (
     <>
+      {gameQuery.isLoading && <Skeleton height={165} borderRadius="$card" />}
       {game && (
         <RowGroup>
           <GameRow game={game} />
+          <YStack padding={14}>
+            <PriceTiles prices={game.prices} selected={condition} onSelect={setCondition} />
+          </YStack>
         </RowGroup>
       )}
-      <SegmentedControl
-        size="large"
-        label={t("progress.wishlist.condition")}
-        options={CONDITIONS.map((value) => ({ value, label: t(`common.conditions.${value}`) }))}
-        value={condition}
-        onChange={setCondition}
-      />
-      <Text variant="secondary">{t("progress.sales.explanation")}</Text>
+      {sales.data && <Text variant="secondary">{t("progress.sales.explanation")}</Text>}
     </>
   );
 
   return (
     <Screen title={t("progress.sales.title")} isScrollable={false}>
       <PagedList
-        query={sales}
+        query={{ ...sales, refetch }}
         header={header}
+        skeleton={<Skeleton height={320} borderRadius="$card" />}
         getKey={(sale) => sale.id}
         renderItem={(sale) => (
           <Row title={formatDate(sale.date)} trailing={<ValueLabel cents={sale.price} />} />
@@ -58,7 +59,7 @@ export function GameSalesScreen({ route }: ScreenProps<"GameSales">) {
             tone="plain"
             icon="receipt-outline"
             title={t("progress.sales.emptyTitle")}
-            message={t("progress.prices.unpriced")}
+            message={t("progress.sales.emptyMessage")}
           />
         }
       />

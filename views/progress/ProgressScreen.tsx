@@ -14,6 +14,7 @@ import {
   SectionHeader,
   Skeleton,
   Touchable,
+  useIsTextLarge,
   XStack,
 } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
@@ -23,11 +24,12 @@ const SKELETON = [140, 180, 100].map((height) => (
   <Skeleton key={height} height={height} borderRadius="$card" />
 ));
 
-const SHORTCUT_STYLE = { flex: 1, paddingHorizontal: 8, backgroundColor: "$surface" } as const;
+const SHORTCUT_STYLE = { flexGrow: 1, paddingHorizontal: 8, backgroundColor: "$surface" } as const;
 
 export function ProgressScreen({ navigation }: ScreenProps<"ProgressTab">) {
   const { t } = useTranslation();
   const progress = useProgress();
+  const shortcutWidth = useIsTextLarge() ? "100%" : 0;
   const openSetList = () => navigation.navigate("SetList");
 
   return (
@@ -38,17 +40,19 @@ export function ProgressScreen({ navigation }: ScreenProps<"ProgressTab">) {
           <LevelCard progress={progress.data} hasChevron />
         </Touchable>
       )}
-      <XStack gap="$card">
+      <XStack flexWrap="wrap" gap="$card">
         <Button
           icon="trending-up"
           label={t("progress.portfolio.title")}
           onPress={() => navigation.navigate("Portfolio")}
+          flexBasis={shortcutWidth}
           {...SHORTCUT_STYLE}
         />
         <Button
           icon="heart-outline"
           label={t("progress.wishlist.title")}
           onPress={() => navigation.navigate("Wishlist")}
+          flexBasis={shortcutWidth}
           {...SHORTCUT_STYLE}
         />
       </XStack>

@@ -2,7 +2,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SET_COLUMN_COUNT, SetGameTile } from "./SetGameTile";
+import { SetGameTile } from "./SetGameTile";
 import { SetSummary } from "./SetSummary";
 
 import type { Schemas } from "@/api/types";
@@ -15,6 +15,7 @@ import {
   QueryView,
   Screen,
   Skeleton,
+  useIsTextLarge,
   XStack,
 } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
@@ -33,6 +34,7 @@ const GRID_SKELETON = [0, 1, 2].map((rowIndex) => (
 export function SetDetailScreen({ route, navigation }: ScreenProps<"SetDetail">) {
   const { t } = useTranslation();
   const getSetName = useSetName();
+  const columnCount = useIsTextLarge() ? 2 : 3;
   const [filter, setFilter] = useState<Schemas["SetGameFilter"]>("all");
   const setQuery = useSet(route.params.setId);
   const games = useSetGames(route.params.setId, filter);
@@ -47,7 +49,7 @@ export function SetDetailScreen({ route, navigation }: ScreenProps<"SetDetail">)
   if (!gameSet) {
     const skeleton = [<Skeleton key="summary" height={200} borderRadius="$card" />, GRID_SKELETON];
     return (
-      <Screen>
+      <Screen title={t("progress.setDetail.title")}>
         <QueryView query={{ ...setQuery, refetch }} skeleton={skeleton}>
           {() => null}
         </QueryView>
@@ -84,7 +86,7 @@ export function SetDetailScreen({ route, navigation }: ScreenProps<"SetDetail">)
       <PagedList
         query={{ ...games, refetch }}
         layout="cards"
-        columnCount={SET_COLUMN_COUNT}
+        columnCount={columnCount}
         header={header}
         skeleton={GRID_SKELETON}
         empty={empty}
@@ -92,6 +94,7 @@ export function SetDetailScreen({ route, navigation }: ScreenProps<"SetDetail">)
         renderItem={(item) => (
           <SetGameTile
             item={item}
+            columnCount={columnCount}
             showsConsole={gameSet.kind === "series"}
             onPress={() => openGame(item)}
           />

@@ -9,22 +9,22 @@ import { useFormat } from "@/locales/useFormat";
 import { CARD_GAP, PAGE_MARGIN } from "@/tamagui.config";
 import { joinDetails } from "@/utils/text";
 
-export const SET_COLUMN_COUNT = 3;
 const TILE_PADDING = 8;
 
 interface SetGameTileProps {
   item: Schemas["SetGameResponse"];
   /** A series spans consoles, and can hold one title several times. */
   showsConsole: boolean;
+  columnCount: number;
   onPress: () => void;
 }
 
-export function SetGameTile({ item, showsConsole, onPress }: SetGameTileProps) {
+export function SetGameTile({ item, showsConsole, columnCount, onPress }: SetGameTileProps) {
   const { game, isOwned, offer } = item;
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const gridWidth = useWindowDimensions().width - 2 * PAGE_MARGIN;
-  const tileWidth = (gridWidth - CARD_GAP * (SET_COLUMN_COUNT - 1)) / SET_COLUMN_COUNT;
+  const tileWidth = (gridWidth - CARD_GAP * (columnCount - 1)) / columnCount;
   const price = offer && t("progress.setDetail.from", { price: formatPrice(offer.lowestPrice) });
   const status = t(isOwned ? "progress.setDetail.owned" : "progress.setDetail.missing");
 
@@ -38,14 +38,14 @@ export function SetGameTile({ item, showsConsole, onPress }: SetGameTileProps) {
       backgroundColor="$surface"
     >
       <GameCover url={game.thumbnailUrl} width={tileWidth - 2 * TILE_PADDING} isDimmed={!isOwned} />
-      <Text variant="caption" bold numberOfLines={2} marginTop={6}>
+      <Text variant="caption" bold numberOfLines={3} marginTop={6}>
         {game.title}
       </Text>
-      <Text variant="caption" color="$textSecondary" numberOfLines={1}>
+      <Text variant="caption" color="$textSecondary">
         {joinDetails(showsConsole && game.consoleShortName, game.releaseYear)}
       </Text>
       {price && (
-        <Text variant="caption" bold color="$link" numberOfLines={1}>
+        <Text variant="caption" bold color="$link">
           {price}
         </Text>
       )}

@@ -38,16 +38,16 @@ export function BadgeSticker({ code, isEarned, size = 52 }: BadgeStickerProps) {
   );
 }
 
-export function LevelSticker({ level }: { level: number }) {
+export function LevelSticker({ level, size = 54 }: { level: number; size?: number }) {
   return (
     <YStack
       aria-hidden
-      width={54}
-      height={54}
+      width={size}
+      height={size}
       alignItems="center"
       justifyContent="center"
       rotate="-6deg"
-      borderRadius={17}
+      borderRadius={size * 0.31}
       backgroundColor="$white"
     >
       <Text variant="subtitle" color="$black" maxFontSizeMultiplier={1}>

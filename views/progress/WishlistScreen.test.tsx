@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { WishlistScreen } from "./WishlistScreen";
 
+import { buildGame } from "@/test/builders/game";
 import { buildWish } from "@/test/builders/progress";
 import { failWithNetworkError, fakeApi, type Replies } from "@/test/fakeApi";
 import { renderScreen } from "@/test/render";
@@ -13,7 +14,7 @@ async function openCriteria(api: Replies = {}) {
   await renderScreen(WishlistScreen, {
     api: { "GET /wishlist": { items }, [SAVE_ROUTE]: null, "DELETE /wishlist/{id}": null, ...api },
   });
-  fireEvent.press(await screen.findByLabelText("Modifier l’envie Super Metroid"));
+  fireEvent.press(await screen.findByLabelText("Critères pour Super Metroid"));
 }
 
 function submitMaxPrice(text: string) {
@@ -34,6 +35,27 @@ test("a wish with a matching listing opens the game's listings", async () => {
   fireEvent.press(await screen.findByText("2 annonces dès 30 €"));
 
   expect(navigations).toEqual([{ name: "GameListings", params: { gameId: "game-1" } }]);
+});
+
+test("the wishes that are for sale come first", async () => {
+  const offer = { gameId: "game-2", lowestPrice: 3000, listingCount: 1 };
+  const items = [
+    buildWish(),
+    buildWish({ game: buildGame({ id: "game-2", title: "Ico" }), offer }),
+  ];
+  await renderScreen(WishlistScreen, { api: { "GET /wishlist": { items } } });
+
+  const [firstTitle] = await screen.findAllByText(/^(Ico|Super Metroid)$/);
+
+  expect(firstTitle).toHaveTextContent("Ico");
+});
+
+test("the maximum price is shown with the price of the chosen condition", async () => {
+  await openCriteria();
+
+  fireEvent.press(screen.getByRole("radio", { name: "Loose" }));
+
+  expect(screen.getByText("Hors livraison · cote 20 €")).toBeOnTheScreen();
 });
 
 test("an empty wishlist leads to the catalog", async () => {

@@ -1,6 +1,8 @@
-// The games that the user wishes for, with the listings that match. Readable offline.
+// The games that the user wishes for, those for sale first. Readable offline.
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+
+import { CountSentence } from "./CountSentence";
 
 import type { Schemas } from "@/api/types";
 import { ConditionTag } from "@/components/ConditionTag";
@@ -59,6 +61,8 @@ export function WishlistScreen({ navigation }: ScreenProps<"Wishlist">) {
   const [editedWish, setEditedWish] = useState<Wish>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const wishes = wishlist.data?.items ?? [];
+  const offeredWishes = wishes.filter(({ offer }) => offer !== null);
+  const otherWishes = wishes.filter(({ offer }) => offer === null);
   const searchAction = {
     label: t("progress.wishlist.search"),
     icon: "search",
@@ -88,8 +92,7 @@ export function WishlistScreen({ navigation }: ScreenProps<"Wishlist">) {
           />
         </YStack>
         <IconButton
-          icon="heart"
-          iconColor="accent"
+          icon="options-outline"
           backgroundColor="$tile"
           label={t("progress.wishlist.editGame", { title: game.title })}
           onPress={() => editWish(wish)}
@@ -98,8 +101,18 @@ export function WishlistScreen({ navigation }: ScreenProps<"Wishlist">) {
     );
   }
 
-  const offlineNotice = !isOnline && wishes.length > 0 && (
-    <Notice icon="cloud-offline-outline" message={t("progress.wishlist.offline")} />
+  const header = wishes.length > 0 && (
+    <>
+      {!isOnline && (
+        <Notice icon="cloud-offline-outline" message={t("progress.wishlist.offline")} />
+      )}
+      <CountSentence
+        text={t("progress.wishlist.sentence", {
+          count: offeredWishes.length,
+          games: t("progress.gameCount", { count: wishes.length }),
+        })}
+      />
+    </>
   );
   return (
     <Screen
@@ -108,8 +121,8 @@ export function WishlistScreen({ navigation }: ScreenProps<"Wishlist">) {
       isScrollable={false}
     >
       <ItemList
-        items={wishes}
-        header={offlineNotice}
+        items={[...offeredWishes, ...otherWishes]}
+        header={header}
         getKey={({ game }) => game.id}
         renderItem={renderWish}
         onRefresh={wishlist.refetch}

@@ -20,14 +20,14 @@ const CAUSE_ART = {
 
 function XpEntryRow({ entry }: { entry: Schemas["XpEntryResponse"] }) {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
+  const { formatShortDay } = useFormat();
   const getSetName = useSetName();
   const cause = t(`progress.xp.causes.${entry.cause}`);
   const subject = entry.gameSet ? getSetName(entry.gameSet) : entry.gameTitle;
   return (
     <Row
       title={subject ?? cause}
-      subtitle={joinDetails(subject && cause, formatDay(entry.createdAt))}
+      subtitle={joinDetails(subject && cause, formatShortDay(entry.createdAt))}
       leading={<IconCircle {...CAUSE_ART[entry.cause]} />}
       trailing={
         <Text bold color="$gain">

@@ -2,8 +2,10 @@
 import { useTranslation } from "react-i18next";
 
 import { ConsoleValues } from "./ConsoleValues";
-import { CopyRanking, SpareCopies, TopMovers } from "./CopyRankings";
-import { GainCard } from "./GainCard";
+import { CopyRanking } from "./CopyRanking";
+import { PortfolioSummary } from "./PortfolioSummary";
+import { SpareCopies } from "./SpareCopies";
+import { TopMovers } from "./TopMovers";
 
 import type { Schemas } from "@/api/types";
 import { ShelfIllustration } from "@/components/ShelfIllustration";
@@ -15,12 +17,13 @@ import {
   Skeleton,
   SkeletonRows,
 } from "@/components/ui";
+import { ValueLabel } from "@/components/ValueLabel";
 import { usePortfolio } from "@/hooks/progress/usePrices";
 import { useOpenTab } from "@/hooks/useOpenTab";
 
 const SKELETON = (
   <>
-    <Skeleton height={186} borderRadius="$card" />
+    <Skeleton height={270} borderRadius="$card" />
     <Skeleton height={260} borderRadius="$card" />
     <SkeletonRows count={3} />
   </>
@@ -46,13 +49,18 @@ function PortfolioSections({ portfolio }: { portfolio: Schemas["PortfolioRespons
   }
   return (
     <>
-      <GainCard portfolio={portfolio} />
+      <PortfolioSummary portfolio={portfolio} />
       <ConsoleValues consoles={portfolio.consoles} />
       <TopMovers portfolio={portfolio} />
       {portfolio.mostValuable.length > 0 && (
         <>
           <SectionHeader title={t("progress.portfolio.mostValuable")} />
-          <CopyRanking copies={portfolio.mostValuable} />
+          <CopyRanking
+            copies={portfolio.mostValuable}
+            renderScore={(copy) => (
+              <ValueLabel cents={copy.value} changeRatio={copy.marketChangeRatio} />
+            )}
+          />
         </>
       )}
       <SpareCopies spares={portfolio.spares} />
