@@ -16,7 +16,18 @@ const api = {
 test("a user with no purchase is sent to the market", async () => {
   await renderScreen(OrderListScreen, { api });
 
-  expect(await screen.findByRole("button", { name: "Parcourir le marché" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Parcourir le Marché" })).toBeOnTheScreen();
+});
+
+test("a user with no sale is sent to pick a game to sell", async () => {
+  const { navigations } = await renderScreen(OrderListScreen, {
+    api: { "GET /orders": buildPage([]) },
+    params: { role: "seller" },
+  });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Choisir un jeu à vendre" }));
+
+  expect(navigations).toEqual([{ name: "SellPicker" }]);
 });
 
 test("the Sold tab says what the seller must do", async () => {

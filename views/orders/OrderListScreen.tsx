@@ -12,17 +12,20 @@ import { useOrders } from "@/hooks/orders/useOrders";
 import { useOpenTab } from "@/hooks/useOpenTab";
 
 const ROLES: PartyRole[] = ["buyer", "seller"];
-const EMPTY_STATES = {
-  buyer: { icon: "bag-handle-outline", tab: "MarketTab" },
-  seller: { icon: "pricetag-outline", tab: "CollectionTab" },
-} as const;
+const EMPTY_ICONS = { buyer: "bag-handle-outline", seller: "pricetag-outline" } as const;
 
 export function OrderListScreen({ route, navigation }: ScreenProps<"OrderList">) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const [role, setRole] = useState<PartyRole>(route.params?.role === "seller" ? "seller" : "buyer");
   const orders = useOnlineOnly(useOrders(role));
-  const { icon, tab } = EMPTY_STATES[role];
+  const emptyActions = {
+    buyer: { label: t("market.browse"), onPress: () => openTab({ screen: "MarketTab" }) },
+    seller: {
+      label: t("market.ownListings.sell"),
+      onPress: () => navigation.navigate("SellPicker"),
+    },
+  };
 
   return (
     <Screen title={t("market.orders")} isScrollable={false}>
@@ -40,13 +43,10 @@ export function OrderListScreen({ route, navigation }: ScreenProps<"OrderList">)
         }
         empty={
           <EmptyState
-            icon={icon}
+            icon={EMPTY_ICONS[role]}
             title={t(`orders.list.${role}.emptyTitle`)}
             message={t(`orders.list.${role}.emptyMessage`)}
-            action={{
-              label: t(role === "buyer" ? "market.browse" : "market.ownListings.sell"),
-              onPress: () => openTab({ screen: tab }),
-            }}
+            action={emptyActions[role]}
           />
         }
         renderItem={(order) => (
