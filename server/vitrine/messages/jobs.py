@@ -17,7 +17,7 @@ from vitrine.notifications.service import Notice, notify_users
 BATCH_SIZE = 100
 REMINDER_TITLE = LocalizedText(fr="{name} vous a écrit", en="{name} wrote to you")
 REMINDER_BODY = LocalizedText(
-    fr="Son message à propos de « {title} » vous attend.",
+    fr="Son message à propos de « {title} » vous attend.",
     en="You have an unread message about “{title}”.",
 )
 

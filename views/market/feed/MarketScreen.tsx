@@ -16,7 +16,6 @@ import {
   PagedList,
   Screen,
   SearchField,
-  useIsTextLarge,
   XStack,
   YStack,
 } from "@/components/ui";
@@ -36,7 +35,6 @@ export function MarketScreen({ navigation }: ScreenProps<"MarketTab">) {
   const feedQuery = { q, sort, ...buildFeedQuery(filters) };
   const feed = useOnlineOnly(useListingFeed(feedQuery));
   const { orderCount, messageCount } = useUnreadCounts();
-  const isTextLarge = useIsTextLarge();
   const isClosed = useMarketplaceTerms().data?.isOpen === false;
 
   function clearFilters() {
@@ -107,7 +105,7 @@ export function MarketScreen({ navigation }: ScreenProps<"MarketTab">) {
           {!isClosed && (
             <Button
               size="small"
-              icon={isTextLarge ? undefined : "add"}
+              icon="add"
               label={t("market.feed.sell")}
               onPress={() => navigation.navigate("SellPicker")}
             />
