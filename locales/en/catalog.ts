@@ -18,7 +18,7 @@ export const catalog: Translation<typeof french> = {
     popular: "The classics",
     approximate: "No exact match. These come closest.",
     barcodeTitle: "Barcode {{barcode}}",
-    barcodeMessage: "This barcode is new to us. Find the game to link it.",
+    barcodeMessage: "We don’t know this barcode yet. Search for its game to link the two.",
     emptyTitle: "No games found",
     emptyMessage:
       "Try a single word from the title. If the game isn’t in the catalog, add it yourself.",

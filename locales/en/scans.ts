@@ -10,7 +10,7 @@ export const scans: Translation<typeof french> = {
     modes: { photo: "Box", barcode: "Barcode" },
     hints: {
       photo: "Frame the front of the box",
-      barcode: "Aim at the barcode on the back of the box",
+      barcode: "Aim at the barcode on the back",
     },
     torchOn: "Turn on the flashlight",
     torchOff: "Turn off the flashlight",

@@ -76,7 +76,7 @@ export const scans = {
     value: "Cote du lot",
     unvalued_one: "{{count}} jeu sans cote",
     unvalued_other: "{{count}} jeux sans cote",
-    ownedNotice_one: "Vous possédez déjà l’un de ces jeux. Cochez-le si c’est un doublon.",
+    ownedNotice_one: "Vous possédez déjà l’un de ces jeux. Si c’est un doublon, cochez-le.",
     ownedNotice_other:
       "Vous possédez déjà {{count}} de ces jeux. Cochez ceux qui sont des doublons.",
     addNone: "Aucun jeu coché",

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { BatchEntryRow } from "./BatchEntryRow";
 
-import { Button, Icon, Text, TextLink, Touchable, XStack } from "@/components/ui";
+import { Button, Icon, Text, TextLink, Touchable, useIsTextLarge, YStack } from "@/components/ui";
 import type { Condition } from "@/constants/conditions";
 import { useFormat } from "@/locales/useFormat";
 import type { BatchEntry, IdentifiedEntry } from "@/stores/scanBatch";
@@ -24,19 +24,22 @@ export function IdentifiedEntryRow({
 }: IdentifiedEntryRowProps) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
+  // With large text, a price under the checkbox would push both below the title.
+  const isTextLarge = useIsTextLarge();
   const price = entry.game.prices[condition];
+  const priceLabel = price !== null && (
+    <Text variant="secondary" bold numeric color={isChecked ? "$text" : "$textSecondary"}>
+      {formatPrice(price)}
+    </Text>
+  );
   const trailing = (
-    <XStack alignItems="center" marginRight={-8}>
-      {price !== null && (
-        <Text bold numeric color={isChecked ? "$text" : "$textSecondary"}>
-          {formatPrice(price)}
-        </Text>
-      )}
+    <YStack alignItems="center">
       <Touchable
         role="checkbox"
         aria-label={t("scans.batch.include", { title: entry.game.title })}
         aria-checked={isChecked}
-        padding={8}
+        paddingHorizontal={8}
+        hitSlop={{ top: 10, bottom: 10 }}
         onPress={props.onToggle}
       >
         <Icon
@@ -45,10 +48,12 @@ export function IdentifiedEntryRow({
           color={isChecked ? "gain" : "textSecondary"}
         />
       </Touchable>
-    </XStack>
+      {!isTextLarge && priceLabel}
+    </YStack>
   );
   return (
     <BatchEntryRow entry={entry} trailing={trailing}>
+      {isTextLarge && priceLabel}
       <TextLink label={t("scans.change")} onPress={props.onChange} />
     </BatchEntryRow>
   );

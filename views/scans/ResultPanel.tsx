@@ -7,7 +7,7 @@ import { Animated, BackHandler, ScrollView, StyleSheet, View } from "react-nativ
 import Reanimated, { SlideInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SheetHandle, useDragToDismiss, YStack } from "@/components/ui";
+import { getFooterPadding, SheetHandle, useDragToDismiss, YStack } from "@/components/ui";
 import type { TabRoutes } from "@/constants/routes";
 import { CARD_GAP, PAGE_MARGIN, TRANSITION_DURATION_MS } from "@/tamagui.config";
 
@@ -52,7 +52,7 @@ export function ResultPanel({ onDismiss, onHeightChange, children }: ResultPanel
           aria-label={t("scans.result.label")}
           onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
           flexShrink={1}
-          paddingBottom={Math.max(insets.bottom - 6, CARD_GAP)}
+          paddingBottom={getFooterPadding(insets.bottom)}
           borderTopLeftRadius="$sheet"
           borderTopRightRadius="$sheet"
           backgroundColor="$surface"
