@@ -1,6 +1,5 @@
 // Renders one screen inside the real providers, with a fake device and the fake API.
 import { NavigationContainer, type NavigationAction } from "@react-navigation/native";
-import { createStackNavigator } from "@react-navigation/stack";
 import { notifyManager, onlineManager } from "@tanstack/react-query";
 import { act, cleanupAsync, configure, render } from "@testing-library/react-native";
 import type { ComponentType, ReactElement, ReactNode } from "react";
@@ -8,6 +7,7 @@ import type { ComponentType, ReactElement, ReactNode } from "react";
 import { buildProfile, TOKENS } from "./builders/profile";
 import { fakeApi, type Replies } from "./fakeApi";
 import { createFakeDevice } from "./fakeDevice";
+import { InstantStack as Stack } from "./InstantStack";
 
 import type { Profile } from "@/api/types";
 import { Providers } from "@/app/Providers";
@@ -28,8 +28,6 @@ interface RenderOptions {
   device?: ReturnType<typeof createFakeDevice>;
   isOnline?: boolean;
 }
-
-const Stack = createStackNavigator();
 
 // No retry delay, and no garbage collection timer to keep Jest running.
 const { queries, mutations } = queryClient.getDefaultOptions();
@@ -74,7 +72,7 @@ export async function renderScreen<Props>(
     <Providers device={device}>
       <NavigationContainer onUnhandledAction={recordNavigation}>
         <SessionProfile>
-          <Stack.Navigator screenOptions={{ headerShown: false, animation: "none" }}>
+          <Stack.Navigator>
             <Stack.Screen
               name="Subject"
               component={component as ComponentType}
