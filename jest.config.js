@@ -8,8 +8,14 @@ function defineProject(platform, testPattern) {
     preset: `jest-expo/${platform}`,
     testMatch: [`<rootDir>/**/${testPattern}`],
     modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/dev/dist/"],
-    // victory-native imports the ES builds of packages that also ship CommonJS.
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1", "^(victory[^/]*)/es$": "$1" },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/$1",
+      // victory-native imports the ES builds of packages that also ship CommonJS.
+      "^(victory[^/]*)/es$": "$1",
+      // Metro bundles this source. Babel finds no gesture worklet in the CommonJS build.
+      "^(react-native-gesture-handler)$": "$1/src",
+      "^(react-native-gesture-handler)/(ReanimatedSwipeable)$": "$1/src/components/$2",
+    },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES}))`],
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/nativeMocks.ts"],
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
