@@ -43,6 +43,7 @@ async function recordRequest(request: Request): Promise<RecordedRequest> {
 class FakeApi {
   private replies: Replies = {};
   private requests: RecordedRequest[] = [];
+  private readonly rejecters: ((error: Error) => void)[] = [];
 
   reset() {
     this.replies = {};
@@ -52,6 +53,11 @@ class FakeApi {
   /** Adds or replaces replies. A route without one answers 404. */
   reply(replies: Replies) {
     Object.assign(this.replies, replies);
+  }
+
+  /** Ends the requests that got no reply, whose timeout timers would keep Jest running. */
+  rejectPendingRequests() {
+    for (const reject of this.rejecters.splice(0)) reject(new Error("The test file has ended"));
   }
 
   getRequests(pattern: string) {
@@ -73,6 +79,7 @@ class FakeApi {
 
   fetch = (request: Request, init?: RequestInit) =>
     new Promise<Response>((resolve, reject) => {
+      this.rejecters.push(reject);
       init?.signal?.addEventListener("abort", () => reject(new Error("The request was aborted")));
       this.buildResponse(request).then(resolve, reject);
     });

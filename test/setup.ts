@@ -16,3 +16,5 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   await i18n.changeLanguage("fr");
 });
+
+afterAll(() => fakeApi.rejectPendingRequests());
