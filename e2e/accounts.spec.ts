@@ -24,9 +24,10 @@ test("a forgotten password is replaced through the mailed link", async ({ app, p
   await page.getByLabel("Adresse e-mail").fill(email);
   await page.getByRole("link", { name: /Mot de passe oublié/ }).click();
   await page.getByRole("button", { name: "Envoyer le lien" }).click();
-  await expect(page.getByText("Regardez vos e-mails")).toBeVisible();
+  await expect(page.getByText("Consultez vos e-mails")).toBeVisible();
 
   await page.goto((await waitForMailLink(email, "/reset-password")).href);
+  await app.expectAccessible();
   await page.getByLabel("Nouveau mot de passe").fill("majora's mask");
   await page.getByRole("button", { name: "Enregistrer" }).click();
   await expect(page.getByRole("heading", { name: "Mot de passe modifié" })).toBeVisible();

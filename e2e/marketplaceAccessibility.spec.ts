@@ -11,11 +11,20 @@ const SCREENS: { path: string; userName: DemoUserName; loadedText: string }[] = 
   { path: "notifications", userName: "camille", loadedText: "Paiement confirmé" },
   { path: "orders", userName: "camille", loadedText: "Expédiée" },
   { path: "settings/account", userName: "camille", loadedText: "Membres bloqués" },
+  { path: "settings/profile", userName: "camille", loadedText: "Pseudo" },
+  { path: "settings/password", userName: "camille", loadedText: "Mot de passe actuel" },
+  { path: "about", userName: "camille", loadedText: "Sources du catalogue" },
   { path: "settings/email", userName: "camille", loadedText: "Adresse actuelle" },
   { path: "settings/mail", userName: "camille", loadedText: "Envies" },
   { path: "settings/deletion", userName: "camille", loadedText: "Vos données sont effacées" },
   { path: "moderation", userName: "ines", loadedText: "Journal des décisions" },
   { path: "moderation/disputes", userName: "ines", loadedText: "La commande" },
+  { path: "moderation/payouts", userName: "ines", loadedText: "Total payé" },
+  { path: "moderation/games", userName: "ines", loadedText: "Déjà au catalogue" },
+  { path: "moderation/barcodes", userName: "ines", loadedText: "Code-barres proposé" },
+  { path: "moderation/photos", userName: "ines", loadedText: "Secret of Mana" },
+  { path: "moderation/sales", userName: "ines", loadedText: "Terranigma" },
+  { path: "moderation/log", userName: "ines", loadedText: "Compte suspendu" },
 ];
 
 async function openScreen(app: AppDriver, user: TestUser, path: string, loadedText: string) {

@@ -36,8 +36,26 @@ const formSpecs: ScreenshotSpec[] = [
     act: ({ page }) =>
       page.getByText("camille@example.com").evaluate((text) => text.scrollIntoView()),
   },
+  {
+    name: "profile-language",
+    path: "profile",
+    act: ({ page, text }) => page.getByText(text.accounts.settings.language).click(),
+  },
+  {
+    name: "profile-sign-out",
+    path: "profile",
+    act: ({ page, text }) => page.getByText(text.accounts.signOut.label).click(),
+  },
   { name: "profile-form", path: "settings/profile" },
+  {
+    name: "deletion-confirmation",
+    path: "settings/deletion",
+    user: "alex",
+    act: ({ page, text }) =>
+      page.getByRole("button", { name: text.accounts.deletion.submit }).click(),
+  },
   { name: "security", path: "settings/account" },
+  { name: "security-unverified", path: "settings/account", user: createUser },
   { name: "email", path: "settings/email" },
   { name: "password", path: "settings/password" },
   { name: "mail", path: "settings/mail" },

@@ -15,6 +15,14 @@ defineScreenshots("authentication", [
   },
   { name: "sign-up", user: null, path: "sign-up", states: ["data"] },
   {
+    name: "sign-up-invalid",
+    user: null,
+    path: "sign-up",
+    states: ["data"],
+    act: ({ page, text }) =>
+      page.getByRole("button", { name: text.accounts.signUp.submit }).click(),
+  },
+  {
     name: "sign-up-country",
     user: null,
     path: "sign-up",

@@ -1,7 +1,15 @@
-import { API_URL } from "../support";
+import { API_URL, getDemoUser, readData } from "../support";
 import { defineScreenshots, type ScreenshotSpec } from "../support/screenshots";
+import type { TestUser } from "../support/users";
 
-const REPORT_PATH = "report/listing/00000000-0000-0000-0000-000000000000";
+async function findListingReportPath({ api }: TestUser) {
+  const { items } = await readData(api.GET("/listings"));
+  return `report/listing/${items[0]!.id}`;
+}
+
+async function findUserReportPath() {
+  return `report/user/${(await getDemoUser("malik")).profile.id}`;
+}
 
 const moderatorSpecs: ScreenshotSpec[] = [
   { name: "queues", path: "moderation" },
@@ -39,18 +47,49 @@ const moderatorSpecs: ScreenshotSpec[] = [
   },
   { name: "payouts", path: "moderation/payouts", states: ["data"] },
   { name: "games", path: "moderation/games", states: ["data"] },
+  {
+    name: "games-merge",
+    path: "moderation/games",
+    states: ["data"],
+    async act({ page, text }) {
+      await page.getByPlaceholder(text.moderation.findGame).fill("Metroid");
+      await page
+        .getByRole("button", { name: /Super Metroid/ })
+        .first()
+        .click();
+      await page.getByText(text.moderation.games.mergeTitle).waitFor();
+    },
+  },
   { name: "barcodes", path: "moderation/barcodes", states: ["data"] },
   { name: "photos", path: "moderation/photos", states: ["data"] },
   { name: "sales", path: "moderation/sales" },
+  {
+    name: "sales-by-game",
+    path: "moderation/sales",
+    states: ["data"],
+    act: ({ page, text }) => page.getByText(text.moderation.sales.byGame).click(),
+  },
   { name: "log", path: "moderation/log" },
 ];
 
 defineScreenshots("moderation", [
   {
     name: "report-form",
-    path: REPORT_PATH,
+    path: findListingReportPath,
     states: ["data"],
     act: ({ page }) => page.getByRole("radio").first().click(),
+  },
+  { name: "report-form-user", path: findUserReportPath, states: ["data", "loading"] },
+  {
+    name: "report-sent",
+    path: findUserReportPath,
+    states: ["data"],
+    async act({ page, text }) {
+      // A real report would join the queue that the other screenshots show.
+      await page.route(`${API_URL}/reports`, (route) => route.fulfill({ status: 201, json: {} }));
+      await page.getByRole("radio").first().click();
+      await page.getByRole("button", { name: text.moderation.report.submit }).click();
+    },
   },
   ...moderatorSpecs.map((spec): ScreenshotSpec => ({ ...spec, user: "ines" })),
 ]);

@@ -31,6 +31,9 @@ export const moderation: Translation<typeof french> = {
   },
   report: {
     titles: { listing: "Report listing", user: "Report member" },
+    listedBy: "Listed by {{name}}",
+    block: "Block {{name}}",
+    blockHint: "They won’t be able to message you.",
     question: "What’s the problem?",
     reason: "Details",
     reasonPlaceholder: "Anything that helps moderators decide",
@@ -46,7 +49,7 @@ export const moderation: Translation<typeof french> = {
     position: "{{position}} of {{total}}",
     previous: "Previous",
     next: "Next",
-    approve: "Accept",
+    approve: "Approve",
     confirm: "Confirm",
     explanation: "Reason",
     yes: "Yes",
@@ -72,7 +75,7 @@ export const moderation: Translation<typeof french> = {
   conversation: {
     title: "Conversation",
     showOlder: "Earlier messages",
-    empty: "They exchanged no messages.",
+    empty: "No messages were exchanged.",
   },
   order: {
     title: "The order",
@@ -106,20 +109,20 @@ export const moderation: Translation<typeof french> = {
     alreadyUsed: "This code already leads to {{game}}.",
   },
   photos: {
-    offered: "Offered photo",
+    offered: "Submitted photo",
     notice:
-      "Once accepted, it is used by the scanner and becomes the cover if the game has none. Check that it shows nothing personal.",
+      "Once approved, it is used by the scanner and becomes the cover if the game has none. Check that it shows nothing personal.",
   },
   sales: {
     title: "Suspicious sales",
     unusual: "Unusual",
     byGame: "By game",
     unusualHint:
-      "Sales of the last 90 days that are far from the estimate, or repeated between two members. Tap one to leave it out.",
-    gameHint: "This game’s sales over 90 days. Tap one to leave it out of the estimate.",
+      "Sales of the last 90 days that are far from the market price, or repeated between two members. Tap one to leave it out.",
+    gameHint: "This game’s sales over 90 days. Tap one to leave it out of the market price.",
     outlier: "Unusual price",
     repeated: "Repeated",
-    estimate: "est. {{price}}",
+    estimate: "worth {{price}}",
     emptyTitle: "No sales to review",
     emptyMessage: "Sales that were left out are in the decision log.",
   },
@@ -142,14 +145,14 @@ export const moderation: Translation<typeof french> = {
       refund_order: "Dispute: buyer refunded",
       release_payout: "Payout released",
       refund_payout: "Payout refunded to the buyer",
-      exclude_sale: "Sale left out of the estimate",
+      exclude_sale: "Sale left out of the market price",
       include_sale: "Sale counted again",
-      approve_game: "Game accepted",
+      approve_game: "Game approved",
       reject_game: "Game rejected",
       merge_game: "Game merged",
-      approve_barcode: "Barcode accepted",
+      approve_barcode: "Barcode approved",
       reject_barcode: "Barcode rejected",
-      approve_photo: "Photo accepted",
+      approve_photo: "Photo approved",
       reject_photo: "Photo rejected",
     },
   },
@@ -160,7 +163,7 @@ export const moderation: Translation<typeof french> = {
       consequence: "Nobody will be able to see or buy it. The seller will read your reason.",
       suggestions: {
         reproduction: "The photos show a reproduction, not an original.",
-        description: "The description does not match what the photos show.",
+        description: "The description doesn’t match what the photos show.",
       },
     },
     dismiss_reports: {
@@ -170,7 +173,7 @@ export const moderation: Translation<typeof french> = {
         "The reporters will read your reason. A listing that was hidden automatically is restored.",
       suggestions: {
         compliant: "After review, nothing breaks Vitrine’s rules.",
-        evidence: "There isn’t enough evidence to conclude.",
+        evidence: "There isn’t enough evidence to act.",
       },
     },
     suspend_user: {
@@ -200,7 +203,7 @@ export const moderation: Translation<typeof french> = {
       consequence:
         "The buyer gets the price and shipping back. Both members will read your reason.",
       suggestions: {
-        notAsDescribed: "The game received does not match the listing.",
+        notAsDescribed: "The game received doesn’t match the listing.",
         notDelivered: "Tracking shows no delivery.",
       },
     },
@@ -213,7 +216,7 @@ export const moderation: Translation<typeof french> = {
     refund_payout: {
       button: "Refund",
       label: "Refund the buyer",
-      consequence: "The seller will not be paid. Both members will read your reason.",
+      consequence: "The seller won’t be paid. Both members will read your reason.",
       suggestions: { fraud: "This sale is part of what led to the suspension." },
     },
     reject_game: {
@@ -228,7 +231,7 @@ export const moderation: Translation<typeof french> = {
     reject_barcode: {
       button: "Reject",
       label: "Reject this barcode",
-      consequence: "It will no longer lead to this game. Its author will read your reason.",
+      consequence: "It will no longer lead to this game. The contributor will read your reason.",
       suggestions: {
         otherRelease: "This code belongs to another release.",
         storeLabel: "This code is a store label.",
@@ -237,7 +240,7 @@ export const moderation: Translation<typeof french> = {
     reject_photo: {
       button: "Reject",
       label: "Reject this photo",
-      consequence: "It will not be used. Its author will read your reason.",
+      consequence: "It won’t be used. The contributor will read your reason.",
       suggestions: {
         quality: "The box is blurred or badly framed.",
         otherGame: "The photo shows another game or release.",
@@ -245,18 +248,19 @@ export const moderation: Translation<typeof french> = {
     },
     exclude_sale: {
       button: "Leave out",
-      label: "Leave out of the estimate",
+      label: "Leave out of the market price",
       consequence:
-        "The estimate is recomputed without this sale. The order does not change. The seller will read your reason.",
+        "The market price is recomputed without this sale. The order doesn’t change. The seller will read your reason.",
       suggestions: {
-        price: "This price does not reflect the market.",
+        price: "This price doesn’t reflect the market.",
         arranged: "This sale looks arranged between two accounts.",
       },
     },
     unhide_listing: {
       button: "Restore",
       label: "Restore listing",
-      consequence: "It returns to the Market. The seller will read your reason.",
+      consequence:
+        "It returns to the Market, unless it has been withdrawn since. The seller will read your reason.",
       suggestions: { reviewed: "After a second review, the listing is fine." },
     },
     reopen_reports: {
@@ -274,7 +278,8 @@ export const moderation: Translation<typeof french> = {
     include_sale: {
       button: "Count again",
       label: "Count the sale again",
-      consequence: "The estimate is recomputed with this sale. The seller will read your reason.",
+      consequence:
+        "The market price is recomputed with this sale. The seller will read your reason.",
       suggestions: { reviewed: "After a second review, this price is justified." },
     },
   },

@@ -1,10 +1,12 @@
 // French text of the accounts screens. `errors` is keyed by the API's error codes.
 export const accounts = {
-  tagline: "Votre collection de jeux, sa cote, et des collectionneurs à qui vendre vos doublons.",
+  tagline: "Cataloguez vos jeux, suivez leur cote et vendez vos doublons.",
   fields: {
     email: "Adresse e-mail",
     password: "Mot de passe",
     displayName: "Pseudo",
+    displayNameHint: "Visible par les autres collectionneurs.",
+    invalidDisplayName: "Ajoutez au moins une lettre ou un chiffre.",
     country: "Pays",
   },
   signIn: {
@@ -17,7 +19,6 @@ export const accounts = {
     title: "Créer un compte",
     heading: "Ouvrez votre vitrine",
     pitch: "C’est gratuit, et votre collection reste privée.",
-    displayNameHint: "Visible des autres collectionneurs.",
     submit: "Créer mon compte",
     legal: "Conditions d’utilisation et confidentialité",
   },
@@ -31,7 +32,7 @@ export const accounts = {
     heading: "Ça arrive aux meilleurs",
     message: "Indiquez votre adresse : vous recevrez un lien pour choisir un nouveau mot de passe.",
     submit: "Envoyer le lien",
-    sentTitle: "Regardez vos e-mails",
+    sentTitle: "Consultez vos e-mails",
     sentMessage:
       "Si un compte existe pour {{email}}, un lien valable une heure vient d’y être envoyé. Pensez aux indésirables.",
     done: "Compris",
@@ -52,7 +53,7 @@ export const accounts = {
   suspension: {
     title: "Compte suspendu depuis le {{date}}",
     message:
-      "Motif : {{reason}}\n\nVous ne pouvez plus acheter ni vendre. Votre collection, vos commandes et vos exports restent accessibles.",
+      "Motif : {{reason}}\n\nVous ne pouvez plus acheter, vendre ni envoyer de messages. Votre collection, vos commandes et vos exports restent accessibles.",
     contest: "Contester cette décision",
   },
   profile: {
@@ -76,7 +77,7 @@ export const accounts = {
     listings: "Mes annonces",
     wishlist: "Mes envies",
     payouts: "Versements",
-    payoutStatuses: { none: "À configurer", pending: "En validation", active: "Activés" },
+    payoutStatuses: { none: "À configurer", pending: "En validation", active: "Actifs" },
     collectionSection: "Ma collection",
     offlineCatalog: "Catalogue hors ligne",
     importCollection: "Importer un fichier",
@@ -90,28 +91,29 @@ export const accounts = {
   },
   mail: {
     title: "Alertes par e-mail",
-    message:
-      "Toutes vos alertes arrivent dans Vitrine. Choisissez celles à envoyer aussi à {{email}}.",
+    heading: "Vos alertes arrivent dans Vitrine",
+    message: "Choisissez celles à envoyer aussi à {{email}}.",
     categories: {
       orders: { label: "Commandes", hint: "Paiements, envois, rappels et litiges" },
       messages: { label: "Messages", hint: "Quand un message reste non lu" },
-      wishlist: { label: "Envies", hint: "Quand une envie est mise en vente" },
+      wishlist: { label: "Envies", hint: "Quand un jeu de vos envies est mis en vente" },
     },
     required: "Les e-mails de sécurité et les décisions de la modération sont toujours envoyés.",
   },
   security: {
-    title: "Compte et confidentialité",
+    title: "Compte et sécurité",
     signInSection: "Connexion",
     privacySection: "Confidentialité",
     export: "Télécharger mes données",
     exportHint: "Une copie complète, en un fichier",
   },
   email: {
+    heading: "Changer d’adresse e-mail",
     current: "Adresse actuelle",
     new: "Nouvelle adresse",
     hint: "Elle servira aussi à vous connecter.",
     unchanged: "C’est déjà l’adresse de votre compte.",
-    notice: "Vous y recevrez un lien. Ouvrez-le pour pouvoir publier de nouvelles annonces.",
+    notice: "Vous recevrez un lien de confirmation, à ouvrir avant de publier une annonce.",
     submit: "Changer d’adresse",
   },
   password: {
@@ -119,11 +121,13 @@ export const accounts = {
     create: "Créer un mot de passe",
     current: "Mot de passe actuel",
     new: "Nouveau mot de passe",
-    notice: "Vos autres appareils seront déconnectés.",
+    notice: "Ce téléphone restera connecté. Vos autres appareils seront déconnectés.",
     saved: "Mot de passe enregistré",
   },
   blocks: {
     title: "Membres bloqués",
+    heading: "Le blocage vaut dans les deux sens",
+    message: "Ni messages, ni achats, ni annonces entre vous. Vos commandes en cours continuent.",
     block: "Bloquer",
     unblock: "Débloquer",
     confirmTitle: "Bloquer {{name}} ?",
@@ -148,7 +152,7 @@ export const accounts = {
       message: "Elles disparaissent aussitôt du Marché.",
     },
     kept: {
-      title: "Vos commandes passées restent, sans votre nom",
+      title: "Vos anciennes commandes restent, sans votre nom",
       message: "Pour la comptabilité et pour l’autre membre, tout comme les étoiles données.",
     },
     exportFirst: "Exporter d’abord ma collection",

@@ -17,14 +17,17 @@ export const moderation = {
     photos: "Photos de boîtes",
   },
   categories: {
-    reproduction: { label: "Reproduction", hint: "Une copie vendue pour un original" },
-    wrong_description: { label: "Description trompeuse", hint: "Mauvais état, région ou contenu" },
+    reproduction: { label: "Reproduction", hint: "Une contrefaçon vendue comme un original" },
+    wrong_description: { label: "Description trompeuse", hint: "État, région ou contenu inexacts" },
     scam: { label: "Arnaque", hint: "Paiement hors Vitrine, photos volées" },
     abuse: { label: "Propos déplacés", hint: "Insultes, harcèlement, menaces" },
     other: { label: "Autre chose", hint: "À décrire ci-dessous" },
   },
   report: {
     titles: { listing: "Signaler l’annonce", user: "Signaler ce membre" },
+    listedBy: "Mis en vente par {{name}}",
+    block: "Bloquer {{name}}",
+    blockHint: "Ce membre ne pourra plus vous écrire.",
     question: "Quel est le problème ?",
     reason: "Précisions",
     reasonPlaceholder: "Ce qui aidera la modération à trancher",
@@ -40,7 +43,7 @@ export const moderation = {
     position: "{{position}} sur {{total}}",
     previous: "Précédent",
     next: "Suivant",
-    approve: "Accepter",
+    approve: "Valider",
     confirm: "Confirmer",
     explanation: "Motif",
     yes: "Oui",
@@ -66,7 +69,7 @@ export const moderation = {
   conversation: {
     title: "Conversation",
     showOlder: "Messages précédents",
-    empty: "Ils n’ont échangé aucun message.",
+    empty: "Aucun message échangé.",
   },
   order: {
     title: "La commande",
@@ -102,7 +105,7 @@ export const moderation = {
   photos: {
     offered: "Photo proposée",
     notice:
-      "Une fois acceptée, elle sert au scanner et devient la jaquette si le jeu n’en a pas. Vérifiez qu’on n’y voit rien de personnel.",
+      "Une fois validée, elle sert au scanner et devient la jaquette si le jeu n’en a pas. Vérifiez qu’on n’y voit rien de personnel.",
   },
   sales: {
     title: "Ventes suspectes",
@@ -132,18 +135,18 @@ export const moderation = {
       reopen_reports: "Signalement rouvert",
       suspend_user: "Compte suspendu",
       lift_suspension: "Suspension levée",
-      complete_order: "Litige : vente validée",
+      complete_order: "Litige : vente confirmée",
       refund_order: "Litige : acheteur remboursé",
       release_payout: "Versement débloqué",
       refund_payout: "Versement rendu à l’acheteur",
       exclude_sale: "Vente écartée de la cote",
       include_sale: "Vente réintégrée",
-      approve_game: "Jeu accepté",
+      approve_game: "Jeu validé",
       reject_game: "Jeu refusé",
       merge_game: "Jeu fusionné",
-      approve_barcode: "Code-barres accepté",
+      approve_barcode: "Code-barres validé",
       reject_barcode: "Code-barres refusé",
-      approve_photo: "Photo acceptée",
+      approve_photo: "Photo validée",
       reject_photo: "Photo refusée",
     },
   },
@@ -161,7 +164,7 @@ export const moderation = {
       button: "Classer",
       label: "Classer sans suite",
       consequence:
-        "Ceux qui ont signalé liront votre motif. Une annonce masquée automatiquement est rétablie.",
+        "Les auteurs des signalements liront votre motif. Une annonce masquée automatiquement est rétablie.",
       suggestions: {
         compliant: "Après vérification, rien n’enfreint les règles de Vitrine.",
         evidence: "Les éléments fournis ne suffisent pas pour conclure.",
@@ -171,7 +174,7 @@ export const moderation = {
       button: "Suspendre",
       label: "Suspendre ce membre",
       consequence:
-        "Ses annonces sont retirées, ses commandes non expédiées remboursées et ses versements bloqués. Il lira votre motif.",
+        "Ses annonces sont retirées, ses commandes non expédiées remboursées et ses versements bloqués. Ce membre lira votre motif.",
       suggestions: {
         payment: "Vous avez demandé un paiement en dehors de Vitrine.",
         reproductions: "Vous avez vendu des reproductions comme des originaux.",
@@ -179,8 +182,8 @@ export const moderation = {
       },
     },
     complete_order: {
-      button: "Valider la vente",
-      label: "Valider la vente",
+      button: "Confirmer la vente",
+      label: "Confirmer la vente",
       consequence:
         "La commande se termine et le vendeur est payé. Les deux membres liront votre motif.",
       suggestions: {
@@ -215,7 +218,7 @@ export const moderation = {
       label: "Refuser ce jeu",
       consequence: "Il reste privé, dans la collection de son auteur, qui lira votre motif.",
       suggestions: {
-        unknown: "Nous n’avons trouvé aucune trace de cette édition.",
+        unknown: "Nous n’avons trouvé aucune trace de cette version.",
         notAGame: "Le catalogue ne recense que des jeux commercialisés.",
       },
     },
@@ -224,7 +227,7 @@ export const moderation = {
       label: "Refuser ce code-barres",
       consequence: "Il ne mènera plus à ce jeu. Son auteur lira votre motif.",
       suggestions: {
-        otherRelease: "Ce code est celui d’une autre édition.",
+        otherRelease: "Ce code est celui d’une autre version.",
         storeLabel: "Ce code est une étiquette de magasin.",
       },
     },
@@ -234,7 +237,7 @@ export const moderation = {
       consequence: "Elle ne sera pas utilisée. Son auteur lira votre motif.",
       suggestions: {
         quality: "La boîte est floue ou mal cadrée.",
-        otherGame: "La photo montre un autre jeu ou une autre édition.",
+        otherGame: "La photo montre un autre jeu ou une autre version.",
       },
     },
     exclude_sale: {
@@ -250,7 +253,8 @@ export const moderation = {
     unhide_listing: {
       button: "Rétablir",
       label: "Rétablir l’annonce",
-      consequence: "Elle revient sur le Marché. Le vendeur lira votre motif.",
+      consequence:
+        "Elle revient sur le Marché, sauf si elle a été retirée depuis. Le vendeur lira votre motif.",
       suggestions: { reviewed: "Après un nouvel examen, l’annonce est conforme." },
     },
     reopen_reports: {

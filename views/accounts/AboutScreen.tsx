@@ -2,10 +2,10 @@
 import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
 
+import { BrandCard } from "./BrandCard";
+
 import type { Schemas } from "@/api/types";
-import { ShelfIllustration } from "@/components/ShelfIllustration";
 import {
-  Card,
   Icon,
   QueryView,
   Row,
@@ -25,15 +25,10 @@ export function AboutScreen() {
   const about = useAbout();
   return (
     <Screen title={t("accounts.about.title")}>
-      <Card alignItems="center" gap={2} paddingVertical={20} backgroundColor="$peach">
-        <ShelfIllustration maxWidth={200} />
-        <Text variant="subtitle" marginTop={10}>
-          Vitrine
-        </Text>
-        <Text variant="secondary" color="$text">
-          {t("accounts.about.version", { version: Constants.expoConfig?.version ?? "" })}
-        </Text>
-      </Card>
+      <BrandCard
+        title="Vitrine"
+        caption={t("accounts.about.version", { version: Constants.expoConfig?.version ?? "" })}
+      />
       <QueryView query={about} skeleton={<SkeletonRows count={3} />}>
         {(data) => <AboutLinks about={data} />}
       </QueryView>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/api/types";
 import {
+  Avatar,
   Button,
   Card,
   IconCircle,
@@ -11,7 +12,8 @@ import {
   Row,
   RowGroup,
   Screen,
-  SkeletonRows,
+  Skeleton,
+  Separator,
   Text,
   XStack,
   YStack,
@@ -19,6 +21,7 @@ import {
 import type { ScreenProps } from "@/constants/routes";
 import { useDeleteAccount, useDeletionBlockers } from "@/hooks/accounts/useAccountSettings";
 import { requestConfirmation } from "@/stores/confirmation";
+import { useProfile } from "@/stores/profile";
 import { showErrorToast, showToast } from "@/stores/toast";
 import { joinDetails } from "@/utils/text";
 
@@ -27,6 +30,13 @@ const CONSEQUENCES = [
   { key: "withdrawn", icon: "pricetag-outline", tone: "orange" },
   { key: "kept", icon: "receipt-outline", tone: "blue" },
 ] as const;
+
+const SKELETON = (
+  <>
+    <Skeleton height={320} borderRadius="$card" />
+    <Skeleton height={52} borderRadius="$card" />
+  </>
+);
 
 export function AccountDeletionScreen({ navigation }: ScreenProps<"AccountDeletion">) {
   const { t } = useTranslation();
@@ -61,7 +71,7 @@ export function AccountDeletionScreen({ navigation }: ScreenProps<"AccountDeleti
         />
       }
     >
-      <QueryView query={blockers} skeleton={<SkeletonRows count={3} />}>
+      <QueryView query={blockers} skeleton={SKELETON}>
         {({ items }) => (
           <>
             {items.length > 0 && (
@@ -119,8 +129,21 @@ function BlockingOrders({ orders, onOpenOrder }: BlockingOrdersProps) {
 
 function Consequences() {
   const { t } = useTranslation();
+  const { displayName, email } = useProfile();
   return (
     <Card gap={16}>
+      <XStack alignItems="center" gap={12}>
+        <Avatar name={displayName} size={56} />
+        <YStack flex={1}>
+          <Text variant="heading" numberOfLines={2}>
+            {displayName}
+          </Text>
+          <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </Text>
+        </YStack>
+      </XStack>
+      <Separator />
       {CONSEQUENCES.map(({ key, icon, tone }) => (
         <XStack key={key} gap={12}>
           <IconCircle icon={icon} tone={tone} />

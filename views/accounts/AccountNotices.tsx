@@ -1,4 +1,4 @@
-// What needs the user's attention: a suspension, or an address that is not verified.
+// The notices of a suspended account and of an unverified address.
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/ui";

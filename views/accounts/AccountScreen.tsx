@@ -1,4 +1,4 @@
-// The Profil tab: the user's card, their way into orders and tools, and the settings.
+// The Profil tab: the user's card, links to orders and collection tools, and the settings.
 import { useTranslation } from "react-i18next";
 
 import { SuspensionNotice, VerificationNotice } from "./AccountNotices";

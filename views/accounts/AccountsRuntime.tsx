@@ -1,4 +1,4 @@
-// What accounts do for as long as a user is signed in.
+// Mounted while a user is signed in: language sync and the re-authentication sheet.
 import { useEffect } from "react";
 
 import { ReauthenticationSheet } from "./ReauthenticationSheet";
@@ -15,7 +15,7 @@ function useLanguageSync(): void {
   const isOnline = useIsOnline();
   const { mutate: updateProfile } = useUpdateProfile();
   useEffect(() => {
-    // The profile is not a dependency: two phones in two languages would take turns changing it.
+    // The profile is not a dependency: two phones in two languages would update it in a loop.
     if (!isOnline || useSessionStore.getState().profile?.language === language) return;
     updateProfile({ language }, { onSuccess: () => void invalidateRoutes("/notifications") });
   }, [language, isOnline, updateProfile]);

@@ -1,5 +1,7 @@
-// The users whom the user has blocked, and the way to unblock them.
+// The users whom the user has blocked, each with an unblock button.
 import { useTranslation } from "react-i18next";
+
+import { IntroCard } from "./IntroCard";
 
 import { Avatar, Button, EmptyState, PagedList, Row, Screen } from "@/components/ui";
 import { useBlockActions, useBlockedUsers } from "@/hooks/accounts/useBlocks";
@@ -10,10 +12,20 @@ export function BlockedUsersScreen() {
   const { formatDay } = useFormat();
   const blockedUsers = useBlockedUsers();
   const { unblockUser } = useBlockActions();
+  const hasBlockedUsers = Boolean(blockedUsers.data?.pages[0]?.items.length);
   return (
     <Screen title={t("accounts.blocks.title")} isScrollable={false}>
       <PagedList
         query={blockedUsers}
+        header={
+          hasBlockedUsers && (
+            <IntroCard
+              icon="hand-left-outline"
+              title={t("accounts.blocks.heading")}
+              message={t("accounts.blocks.message")}
+            />
+          )
+        }
         getKey={(user) => user.id}
         renderItem={(user) => (
           <Row

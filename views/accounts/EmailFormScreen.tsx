@@ -4,10 +4,12 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { EMAIL_INPUT_PROPS, emailSchema } from "./credentials";
+import { EmailField } from "./AccountFields";
+import { IntroCard } from "./IntroCard";
+import { emailSchema } from "./schemas";
 
 import { hasErrorCode } from "@/api/errors";
-import { Button, Card, Notice, Screen, Separator, Text, TextField, YStack } from "@/components/ui";
+import { Button, Card, Screen, Separator, Text, YStack } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useChangeEmail } from "@/hooks/accounts/useAccountSettings";
 import { getErrorMessage } from "@/locales/errorMessages";
@@ -52,23 +54,25 @@ export function EmailFormScreen({ navigation }: ScreenProps<"EmailForm">) {
         />
       }
     >
+      <IntroCard
+        icon="at-outline"
+        title={t("accounts.email.heading")}
+        message={t("accounts.email.notice")}
+      />
       <Card gap={14}>
         <YStack>
           <Text variant="secondary">{t("accounts.email.current")}</Text>
           <Text bold>{currentEmail}</Text>
         </YStack>
         <Separator />
-        <TextField
+        <EmailField
           control={control}
           name="email"
           label={t("accounts.email.new")}
           hint={t("accounts.email.hint")}
-          {...EMAIL_INPUT_PROPS}
-          returnKeyType="go"
-          onSubmitEditing={() => submitForm()}
+          onSubmit={submitForm}
         />
       </Card>
-      <Notice tone="blue" icon="mail-outline" message={t("accounts.email.notice")} />
     </Screen>
   );
 }

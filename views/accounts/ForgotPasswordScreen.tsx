@@ -4,9 +4,11 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { EMAIL_INPUT_PROPS, emailSchema } from "./credentials";
+import { EmailField } from "./AccountFields";
+import { IntroCard } from "./IntroCard";
+import { emailSchema } from "./schemas";
 
-import { Button, Card, EmptyState, ErrorNotice, Screen, TextField } from "@/components/ui";
+import { Button, Card, EmptyState, ErrorNotice, Screen } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useRequestPasswordReset } from "@/hooks/accounts/useAuthentication";
 
@@ -45,20 +47,13 @@ export function ForgotPasswordScreen({ route, navigation }: ScreenProps<"ForgotP
         />
       }
     >
-      <EmptyState
+      <IntroCard
         icon="key-outline"
         title={t("accounts.reset.heading")}
         message={t("accounts.reset.message")}
       />
       <Card>
-        <TextField
-          control={control}
-          name="email"
-          label={t("accounts.fields.email")}
-          {...EMAIL_INPUT_PROPS}
-          returnKeyType="send"
-          onSubmitEditing={() => submitForm()}
-        />
+        <EmailField control={control} name="email" onSubmit={submitForm} />
       </Card>
       <ErrorNotice error={requestReset.error} />
     </Screen>

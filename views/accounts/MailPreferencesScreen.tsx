@@ -1,8 +1,10 @@
 // Which notifications also arrive by e-mail. Each switch is saved at once.
 import { useTranslation } from "react-i18next";
 
+import { IntroCard } from "./IntroCard";
+
 import type { Profile } from "@/api/types";
-import { Notice, RowGroup, Screen, Text, ToggleRow } from "@/components/ui";
+import { RowGroup, Screen, Text, ToggleRow } from "@/components/ui";
 import { useUpdateProfile } from "@/hooks/accounts/useAccountSettings";
 import { useProfile } from "@/stores/profile";
 import { showErrorToast } from "@/stores/toast";
@@ -28,7 +30,11 @@ export function MailPreferencesScreen() {
 
   return (
     <Screen title={t("accounts.mail.title")}>
-      <Text color="$textSecondary">{t("accounts.mail.message", { email: profile.email })}</Text>
+      <IntroCard
+        icon="mail-outline"
+        title={t("accounts.mail.heading")}
+        message={t("accounts.mail.message", { email: profile.email })}
+      />
       <RowGroup>
         {CATEGORIES.map((category) => (
           <ToggleRow
@@ -40,7 +46,7 @@ export function MailPreferencesScreen() {
           />
         ))}
       </RowGroup>
-      <Notice tone="blue" icon="shield-checkmark-outline" message={t("accounts.mail.required")} />
+      <Text variant="secondary">{t("accounts.mail.required")}</Text>
     </Screen>
   );
 }

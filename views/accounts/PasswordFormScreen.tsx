@@ -4,10 +4,12 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { MIN_PASSWORD_LENGTH, newPasswordSchema, PASSWORD_INPUT_PROPS } from "./credentials";
+import { PasswordField } from "./AccountFields";
+import { IntroCard } from "./IntroCard";
+import { newPasswordSchema, passwordSchema } from "./schemas";
 
 import { hasErrorCode } from "@/api/errors";
-import { Button, Card, Notice, Screen, TextField, TextLink, XStack } from "@/components/ui";
+import { Button, Card, Screen, Separator, TextLink, XStack } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useChangePassword } from "@/hooks/accounts/useAccountSettings";
 import { getErrorMessage } from "@/locales/errorMessages";
@@ -15,8 +17,8 @@ import { useProfile } from "@/stores/profile";
 import { showErrorToast, showToast } from "@/stores/toast";
 
 // `currentPassword` is absent when the account has none.
-const passwordSchema = z.object({
-  currentPassword: z.string().min(1).optional(),
+const passwordFormSchema = z.object({
+  currentPassword: passwordSchema.optional(),
   newPassword: newPasswordSchema,
 });
 
@@ -25,7 +27,7 @@ export function PasswordFormScreen({ navigation }: ScreenProps<"PasswordForm">) 
   const { email, hasPassword } = useProfile();
   const changePassword = useChangePassword();
   const { control, handleSubmit, setError, setFocus } = useForm({
-    resolver: zodResolver(passwordSchema),
+    resolver: zodResolver(passwordFormSchema),
     defaultValues: { currentPassword: hasPassword ? "" : undefined, newPassword: "" },
   });
 
@@ -54,39 +56,37 @@ export function PasswordFormScreen({ navigation }: ScreenProps<"PasswordForm">) 
         />
       }
     >
-      {hasPassword && (
-        <Card gap={10}>
-          <TextField
-            control={control}
-            name="currentPassword"
-            label={t("accounts.password.current")}
-            {...PASSWORD_INPUT_PROPS}
-            autoComplete="current-password"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus("newPassword")}
-          />
-          <XStack>
-            <TextLink
-              label={t("accounts.signIn.forgotPassword")}
-              onPress={() => navigation.navigate("ForgotPassword", { email })}
+      <IntroCard
+        icon="key-outline"
+        title={t(hasPassword ? "accounts.password.change" : "accounts.password.create")}
+        message={t("accounts.password.notice")}
+      />
+      <Card gap={14}>
+        {hasPassword && (
+          <>
+            <PasswordField
+              control={control}
+              name="currentPassword"
+              label={t("accounts.password.current")}
+              onNext={() => setFocus("newPassword")}
             />
-          </XStack>
-        </Card>
-      )}
-      <Card>
-        <TextField
+            <XStack marginTop={-4}>
+              <TextLink
+                label={t("accounts.signIn.forgotPassword")}
+                onPress={() => navigation.navigate("ForgotPassword", { email })}
+              />
+            </XStack>
+            <Separator />
+          </>
+        )}
+        <PasswordField
           control={control}
           name="newPassword"
           label={t("accounts.password.new")}
-          hint={t("common.validation.minLength", { limit: MIN_PASSWORD_LENGTH })}
-          {...PASSWORD_INPUT_PROPS}
-          autoComplete="new-password"
-          returnKeyType="go"
-          onSubmitEditing={() => submitForm()}
+          isNew
+          onSubmit={submitForm}
         />
       </Card>
-      <Notice tone="blue" icon="phone-portrait-outline" message={t("accounts.password.notice")} />
     </Screen>
   );
 }

@@ -1,27 +1,16 @@
 // Edits what other collectors see: the display name and the country.
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useMemo } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { displayNameSchema } from "./credentials";
+import { CountryField, DisplayNameField } from "./AccountFields";
+import { displayNameSchema } from "./schemas";
 
-import {
-  Avatar,
-  Button,
-  Card,
-  ErrorNotice,
-  Screen,
-  SelectField,
-  TextField,
-  YStack,
-} from "@/components/ui";
+import { Avatar, Button, Card, ErrorNotice, Screen, YStack } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useUpdateProfile } from "@/hooks/accounts/useAccountSettings";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import { listCountryOptions } from "@/locales/countries";
-import { useLanguage } from "@/locales/useFormat";
 import { useProfile } from "@/stores/profile";
 import { showToast } from "@/stores/toast";
 
@@ -29,8 +18,6 @@ const profileSchema = z.object({ displayName: displayNameSchema, country: z.stri
 
 export function ProfileFormScreen({ navigation }: ScreenProps<"ProfileForm">) {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const countryOptions = useMemo(() => listCountryOptions(language), [language]);
   const { displayName, country } = useProfile();
   const updateProfile = useUpdateProfile();
   const { control, handleSubmit, formState } = useForm({
@@ -59,20 +46,11 @@ export function ProfileFormScreen({ navigation }: ScreenProps<"ProfileForm">) {
         <YStack alignItems="center" paddingVertical={8}>
           <Avatar name={typedName.trim() || displayName} size={96} />
         </YStack>
-        <TextField
-          control={control}
-          name="displayName"
-          label={t("accounts.fields.displayName")}
-          hint={t("accounts.signUp.displayNameHint")}
-          autoComplete="nickname"
-          autoCorrect={false}
-        />
-        <SelectField
+        <DisplayNameField control={control} name="displayName" />
+        <CountryField
           control={control}
           name="country"
-          label={t("accounts.fields.country")}
           hint={t("accounts.profileForm.countryHint")}
-          options={countryOptions}
         />
       </Card>
       <ErrorNotice error={updateProfile.error} />

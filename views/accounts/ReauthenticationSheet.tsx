@@ -5,8 +5,9 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { PASSWORD_INPUT_PROPS } from "./credentials";
+import { PasswordField } from "./AccountFields";
 import { ProviderButtons } from "./ProviderButtons";
+import { passwordSchema } from "./schemas";
 
 import {
   Button,
@@ -16,7 +17,6 @@ import {
   Sheet,
   Skeleton,
   Text,
-  TextField,
   YStack,
 } from "@/components/ui";
 import { usePasswordReauthentication } from "@/hooks/accounts/useAuthentication";
@@ -25,7 +25,7 @@ import { getErrorCodeMessage, getErrorMessage } from "@/locales/errorMessages";
 import { useProfile } from "@/stores/profile";
 import { finishReauthentication, useReauthenticationStore } from "@/stores/reauthentication";
 
-const passwordSchema = z.object({ password: z.string().min(1) });
+const passwordFormSchema = z.object({ password: passwordSchema });
 
 export function ReauthenticationSheet() {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export function ReauthenticationSheet() {
   const isRequested = useReauthenticationStore(({ resolve }) => resolve !== null);
   // The action resumes once the sheet has closed, because it may present a modal of its own.
   const [outcome, setOutcome] = useState<"confirmed" | "declined" | null>(null);
-  const Proof = hasPassword ? PasswordProof : ProviderProof;
+  const Challenge = hasPassword ? PasswordChallenge : ProviderChallenge;
 
   // An action that is still waiting at sign-out must not resume in the next account.
   useEffect(() => () => finishReauthentication(false), []);
@@ -52,17 +52,17 @@ export function ReauthenticationSheet() {
     >
       <YStack gap={14}>
         <Text color="$textSecondary">{t("accounts.reauthentication.message")}</Text>
-        <Proof onConfirmed={() => setOutcome("confirmed")} />
+        <Challenge onConfirmed={() => setOutcome("confirmed")} />
       </YStack>
     </Sheet>
   );
 }
 
-function PasswordProof({ onConfirmed }: { onConfirmed: () => void }) {
+function PasswordChallenge({ onConfirmed }: { onConfirmed: () => void }) {
   const { t } = useTranslation();
   const reauthenticate = usePasswordReauthentication();
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(passwordSchema),
+    resolver: zodResolver(passwordFormSchema),
     defaultValues: { password: "" },
   });
   const submitForm = handleSubmit((body) =>
@@ -76,16 +76,7 @@ function PasswordProof({ onConfirmed }: { onConfirmed: () => void }) {
   );
   return (
     <>
-      <TextField
-        control={control}
-        name="password"
-        label={t("accounts.fields.password")}
-        {...PASSWORD_INPUT_PROPS}
-        autoComplete="current-password"
-        autoFocus
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
-      />
+      <PasswordField control={control} name="password" autoFocus onSubmit={submitForm} />
       <Button
         label={t("common.continue")}
         isLoading={reauthenticate.isPending}
@@ -95,7 +86,7 @@ function PasswordProof({ onConfirmed }: { onConfirmed: () => void }) {
   );
 }
 
-function ProviderProof({ onConfirmed }: { onConfirmed: () => void }) {
+function ProviderChallenge({ onConfirmed }: { onConfirmed: () => void }) {
   const providers = useIdentityProviders();
   const reauthenticate = useFederatedReauthentication();
   return (

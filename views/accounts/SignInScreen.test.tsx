@@ -45,6 +45,14 @@ test("a malformed address is refused before any request", async () => {
   expect(fakeApi.getRequests("POST /auth/sign-in")).toEqual([]);
 });
 
+test("the return key of the password submits the form", async () => {
+  await renderScreen(SignInScreen, { profile: null });
+
+  fireEvent(screen.getByLabelText("Mot de passe"), "submitEditing");
+
+  expect(await screen.findAllByText("Ce champ est requis.")).toHaveLength(2);
+});
+
 test("the second button leads to sign-up", async () => {
   const { navigations } = await renderScreen(SignInScreen, { profile: null });
 

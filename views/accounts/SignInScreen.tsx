@@ -4,15 +4,16 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { EMAIL_INPUT_PROPS, emailSchema, PASSWORD_INPUT_PROPS } from "./credentials";
+import { EmailField, PasswordField } from "./AccountFields";
 import { FederatedSignIn } from "./FederatedSignIn";
+import { emailSchema, passwordSchema } from "./schemas";
 import { WelcomeLayout } from "./WelcomeLayout";
 
-import { Button, ErrorNotice, TextField, TextLink, XStack, YStack } from "@/components/ui";
+import { Button, ErrorNotice, TextLink, XStack, YStack } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
 import { useSignIn } from "@/hooks/accounts/useAuthentication";
 
-const signInSchema = z.object({ email: emailSchema, password: z.string().min(1) });
+const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
   const { t } = useTranslation();
@@ -25,24 +26,8 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
 
   return (
     <WelcomeLayout>
-      <TextField
-        control={control}
-        name="email"
-        label={t("accounts.fields.email")}
-        {...EMAIL_INPUT_PROPS}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("password")}
-      />
-      <TextField
-        control={control}
-        name="password"
-        label={t("accounts.fields.password")}
-        {...PASSWORD_INPUT_PROPS}
-        autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
-      />
+      <EmailField control={control} name="email" onNext={() => setFocus("password")} />
+      <PasswordField control={control} name="password" onSubmit={submitForm} />
       <XStack justifyContent="flex-end" marginTop={-4}>
         <TextLink
           label={t("accounts.signIn.forgotPassword")}

@@ -41,3 +41,12 @@ test("an empty form marks each required field", async () => {
 
   expect(await screen.findAllByText("Ce champ est requis.")).toHaveLength(3);
 });
+
+test("a display name of punctuation alone is refused beside its field", async () => {
+  await renderScreen(SignUpScreen, { profile: null });
+
+  fireEvent.changeText(screen.getByLabelText("Pseudo"), "...");
+  fireEvent.press(screen.getByRole("button", { name: "Créer mon compte" }));
+
+  expect(await screen.findByText("Ajoutez au moins une lettre ou un chiffre.")).toBeOnTheScreen();
+});

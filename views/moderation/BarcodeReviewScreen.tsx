@@ -19,12 +19,13 @@ export function BarcodeReviewScreen() {
       query={useBarcodeQueue()}
       getId={({ game, gtin }) => `${game.id}-${gtin}`}
       renderItem={(claim) => <BarcodeClaimView {...claim} />}
-      approve={({ game, gtin }) => decideBarcode(game.id, gtin, { isApproved: true })}
+      approveItem={({ game, gtin }) => decideBarcode(game.id, gtin, { isApproved: true })}
       getPrompts={({ game, gtin }) => [
         {
           key: "reject_barcode",
           variant: "secondary",
-          send: (explanation) => decideBarcode(game.id, gtin, { isApproved: false, explanation }),
+          sendRequest: (explanation) =>
+            decideBarcode(game.id, gtin, { isApproved: false, explanation }),
         },
       ]}
     />

@@ -59,8 +59,8 @@ export function DecisionLogScreen() {
   const { openPrompt, promptSheet } = useDecisionPrompt();
 
   function promptReversal(decisionId: string, key: ReversalAction) {
-    const send = (explanation: string) => reverseDecision(decisionId, explanation);
-    openPrompt(decisionId, { key, variant: "primary", send });
+    const sendRequest = (explanation: string) => reverseDecision(decisionId, explanation);
+    openPrompt(decisionId, { key, variant: "primary", sendRequest });
   }
 
   return (

@@ -28,7 +28,7 @@ export interface DecisionPrompt {
   variant: ButtonProps["variant"];
   /** A yes-or-no question that must be answered too. */
   question?: string;
-  send: (explanation: string, answer: boolean | undefined) => Promise<unknown>;
+  sendRequest: (explanation: string, answer: boolean | undefined) => Promise<unknown>;
 }
 
 interface DecisionSheetProps {
@@ -59,7 +59,9 @@ export function DecisionSheet({ prompt, isOpen, onClose }: DecisionSheetProps) {
   }
 
   const submitForm = handleSubmit(({ explanation, answer }) =>
-    sendDecision.mutate(() => prompt.send(explanation, answer), { onSuccess: closeAfterDecision }),
+    sendDecision.mutate(() => prompt.sendRequest(explanation, answer), {
+      onSuccess: closeAfterDecision,
+    }),
   );
 
   return (
@@ -68,12 +70,15 @@ export function DecisionSheet({ prompt, isOpen, onClose }: DecisionSheetProps) {
       onClose={onClose}
       title={text.label}
       footer={
-        <Button
-          label={t("moderation.review.confirm")}
-          variant={prompt.variant === "danger" ? "danger" : "primary"}
-          isLoading={sendDecision.isPending}
-          onPress={submitForm}
-        />
+        <YStack gap={8}>
+          <ErrorNotice error={sendDecision.error} />
+          <Button
+            label={t("moderation.review.confirm")}
+            variant={prompt.variant === "danger" ? "danger" : "primary"}
+            isLoading={sendDecision.isPending}
+            onPress={submitForm}
+          />
+        </YStack>
       }
     >
       <YStack gap={14}>
@@ -104,7 +109,6 @@ export function DecisionSheet({ prompt, isOpen, onClose }: DecisionSheetProps) {
             />
           ))}
         </YStack>
-        <ErrorNotice error={sendDecision.error} />
       </YStack>
     </Sheet>
   );

@@ -26,7 +26,7 @@ export function DisputeReviewScreen() {
         key: isRefund ? "refund_order" : "complete_order",
         variant: isRefund ? "primary" : "secondary",
         question: isRefund && asksGameReturn ? t("moderation.disputes.gameReturned") : undefined,
-        send: (explanation, isGameReturned) =>
+        sendRequest: (explanation, isGameReturned) =>
           decideDispute(order.id, { outcome, explanation, isGameReturned }),
       };
     });

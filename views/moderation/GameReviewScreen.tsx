@@ -22,12 +22,12 @@ export function GameReviewScreen() {
       query={useGameQueue()}
       getId={({ id }) => id}
       renderItem={(pendingGame) => <PendingGameView {...pendingGame} />}
-      approve={({ id }) => decideGame(id, { isApproved: true })}
+      approveItem={({ id }) => decideGame(id, { isApproved: true })}
       getPrompts={({ id }) => [
         {
           key: "reject_game",
           variant: "secondary",
-          send: (explanation) => decideGame(id, { isApproved: false, explanation }),
+          sendRequest: (explanation) => decideGame(id, { isApproved: false, explanation }),
         },
       ]}
     />

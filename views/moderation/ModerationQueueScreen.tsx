@@ -1,4 +1,4 @@
-// The moderators' home: what waits in each queue, and the way to the sales and the log.
+// The moderators' home: each queue's item count, and links to the sales and the log.
 import { useTranslation } from "react-i18next";
 
 import { CountRow } from "@/components/CountRow";

@@ -1,4 +1,4 @@
-// An order as a moderator weighs it: the item as it was sold, its parties, and its shipment.
+// An order under review: the item as it was sold, its parties, and its shipment.
 import { useTranslation } from "react-i18next";
 
 import { ItemEvidence } from "./ItemEvidence";

@@ -16,12 +16,12 @@ function getPrompts({ order }: Schemas["HeldPayoutResponse"]): DecisionPrompt[] 
     {
       key: "refund_payout",
       variant: "danger",
-      send: (explanation) => decidePayout(order.id, { isReleased: false, explanation }),
+      sendRequest: (explanation) => decidePayout(order.id, { isReleased: false, explanation }),
     },
     {
       key: "release_payout",
       variant: "success",
-      send: (explanation) => decidePayout(order.id, { isReleased: true, explanation }),
+      sendRequest: (explanation) => decidePayout(order.id, { isReleased: true, explanation }),
     },
   ];
 }

@@ -19,12 +19,12 @@ export function PhotoReviewScreen() {
       query={usePhotoQueue()}
       getId={({ id }) => id}
       renderItem={(offer) => <PhotoOfferView {...offer} />}
-      approve={({ id }) => decidePhoto(id, { isApproved: true })}
+      approveItem={({ id }) => decidePhoto(id, { isApproved: true })}
       getPrompts={({ id }) => [
         {
           key: "reject_photo",
           variant: "secondary",
-          send: (explanation) => decidePhoto(id, { isApproved: false, explanation }),
+          sendRequest: (explanation) => decidePhoto(id, { isApproved: false, explanation }),
         },
       ]}
     />

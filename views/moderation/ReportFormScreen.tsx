@@ -1,10 +1,12 @@
-// Reports a listing or a user, in a category that fits the hobby.
+// Reports a listing or a user, with a category and optional details.
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { BlockUserRow } from "./BlockUserRow";
 import { MAX_TEXT_LENGTH } from "./limits";
+import { ListingTarget, UserTarget } from "./ReportTarget";
 
 import { hasErrorCode } from "@/api/errors";
 import type { Schemas } from "@/api/types";
@@ -82,6 +84,7 @@ export function ReportFormScreen({ route, navigation }: ScreenProps<"ReportForm"
           message={t("moderation.report.sentMessage")}
           action={{ label: t("common.close"), onPress: navigation.goBack }}
         />
+        {targetType === "user" && <BlockUserRow userId={targetId} />}
       </Screen>
     );
   }
@@ -97,6 +100,11 @@ export function ReportFormScreen({ route, navigation }: ScreenProps<"ReportForm"
         />
       }
     >
+      {targetType === "user" ? (
+        <UserTarget userId={targetId} />
+      ) : (
+        <ListingTarget listingId={targetId} />
+      )}
       <SectionHeader title={t("moderation.report.question")} />
       <YStack role="radiogroup" aria-label={t("moderation.report.question")}>
         <RowGroup>

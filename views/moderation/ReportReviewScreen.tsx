@@ -28,7 +28,7 @@ function getPrompts({ id, allowedActions }: ReportCase): DecisionPrompt[] {
     ({ action, variant }) => ({
       key: action,
       variant,
-      send: (explanation) => decideReport(id, { action, explanation }),
+      sendRequest: (explanation) => decideReport(id, { action, explanation }),
     }),
   );
 }

@@ -1,7 +1,7 @@
 // A moderation queue, shown one item at a time with a counter and the decisions in the footer.
 import { useNavigation } from "@react-navigation/native";
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
-import { Fragment, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { DecisionPrompt } from "./DecisionSheet";
@@ -34,10 +34,10 @@ interface ReviewQueueProps<Item> {
   /** The decisions that need an explanation. */
   getPrompts: (item: Item) => DecisionPrompt[];
   /** Accepts a contribution, which needs none. */
-  approve?: (item: Item) => Promise<unknown>;
+  approveItem?: (item: Item) => Promise<unknown>;
 }
 
-export function ReviewQueue<Item>({ queue, getId, approve, ...props }: ReviewQueueProps<Item>) {
+export function ReviewQueue<Item>({ queue, getId, approveItem, ...props }: ReviewQueueProps<Item>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useOnlineOnly(props.query);
@@ -67,7 +67,7 @@ export function ReviewQueue<Item>({ queue, getId, approve, ...props }: ReviewQue
           onPress={() => openPrompt(getId(item), prompt)}
         />
       ))}
-      {approve && (
+      {approveItem && (
         <Button
           {...FOOTER_BUTTON_LAYOUT}
           label={t("moderation.review.approve")}
@@ -75,7 +75,7 @@ export function ReviewQueue<Item>({ queue, getId, approve, ...props }: ReviewQue
           icon="checkmark"
           isLoading={sendApproval.isPending}
           onPress={() =>
-            sendApproval.mutate(() => approve(item), {
+            sendApproval.mutate(() => approveItem(item), {
               onSuccess: () => showToast(t("moderation.review.decided")),
               onError: showErrorToast,
             })
@@ -86,30 +86,38 @@ export function ReviewQueue<Item>({ queue, getId, approve, ...props }: ReviewQue
   );
 
   return (
-    <Screen title={t(`moderation.queues.${queue}`)} onRefresh={query.refetch} footer={footer}>
-      <QueryView query={query} skeleton={SKELETON}>
-        {() =>
-          item ? (
-            <>
-              <Counter
-                index={index}
-                total={query.hasNextPage ? Math.max(queueCount, items.length + 1) : items.length}
-                onIndexChange={showIndex}
+    <>
+      {/* The key resets the scroll position, so that each item is read from its top. */}
+      <Screen
+        key={item && getId(item)}
+        title={t(`moderation.queues.${queue}`)}
+        onRefresh={query.refetch}
+        footer={footer}
+      >
+        <QueryView query={query} skeleton={SKELETON}>
+          {() =>
+            item ? (
+              <>
+                <Counter
+                  index={index}
+                  total={query.hasNextPage ? Math.max(queueCount, items.length + 1) : items.length}
+                  onIndexChange={showIndex}
+                />
+                {props.renderItem(item)}
+              </>
+            ) : (
+              <EmptyState
+                icon="checkmark-done"
+                title={t("moderation.review.emptyTitle")}
+                message={t("moderation.review.emptyMessage")}
+                action={{ label: t("common.back"), onPress: navigation.goBack }}
               />
-              <Fragment key={getId(item)}>{props.renderItem(item)}</Fragment>
-            </>
-          ) : (
-            <EmptyState
-              icon="checkmark-done"
-              title={t("moderation.review.emptyTitle")}
-              message={t("moderation.review.emptyMessage")}
-              action={{ label: t("common.back"), onPress: navigation.goBack }}
-            />
-          )
-        }
-      </QueryView>
+            )
+          }
+        </QueryView>
+      </Screen>
       {promptSheet}
-    </Screen>
+    </>
   );
 }
 

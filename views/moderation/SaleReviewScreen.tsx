@@ -22,8 +22,8 @@ export function SaleReviewScreen() {
   const { openPrompt, promptSheet } = useDecisionPrompt();
 
   function promptExclusion(orderId: string) {
-    const send = (explanation: string) => excludeSale(orderId, explanation);
-    openPrompt(orderId, { key: "exclude_sale", variant: "primary", send });
+    const sendRequest = (explanation: string) => excludeSale(orderId, explanation);
+    openPrompt(orderId, { key: "exclude_sale", variant: "primary", sendRequest });
   }
 
   function selectGame(selectedGame: Schemas["GameResponse"]) {

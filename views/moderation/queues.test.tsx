@@ -113,12 +113,12 @@ test("a proposed barcode warns of the game that already has it", async () => {
   expect(await screen.findByText(/Ce code mène déjà à Ico/)).toBeOnTheScreen();
 });
 
-test("an offered photo is accepted in one press", async () => {
+test("an offered photo is approved in one press", async () => {
   const offer = { id: "offer-1", game, photoUrl: "/media/box.jpg", createdAt };
   await renderScreen(PhotoReviewScreen, { api: { "GET /moderation/photos": buildPage([offer]) } });
   const getSentBody = expectDecision("POST /moderation/photos/offer-1/decision");
 
-  await pressButton("Accepter");
+  await pressButton("Valider");
 
   expect(await getSentBody()).toEqual({ isApproved: true });
 });
