@@ -23,8 +23,8 @@ const SCREENS: { path: string; userName: DemoUserName; loadedText: string }[] = 
   { path: "moderation/games", userName: "ines", loadedText: "Déjà au catalogue" },
   { path: "moderation/barcodes", userName: "ines", loadedText: "Code-barres proposé" },
   { path: "moderation/photos", userName: "ines", loadedText: "Secret of Mana" },
-  { path: "moderation/sales", userName: "ines", loadedText: "Terranigma" },
-  { path: "moderation/log", userName: "ines", loadedText: "Compte suspendu" },
+  { path: "moderation/sales", userName: "ines", loadedText: "→" },
+  { path: "moderation/log", userName: "ines", loadedText: "Inès" },
 ];
 
 async function openScreen(app: AppDriver, user: TestUser, path: string, loadedText: string) {

@@ -11,18 +11,18 @@ async function findUserReportPath() {
   return `report/user/${(await getDemoUser("malik")).profile.id}`;
 }
 
+function buildEmptyScene(name: string): ScreenshotSpec["empty"] {
+  const json = { items: [], nextCursor: null };
+  return {
+    async arrange({ page }) {
+      await page.route(`${API_URL}/moderation/${name}*`, (route) => route.fulfill({ json }));
+    },
+  };
+}
+
 const moderatorSpecs: ScreenshotSpec[] = [
   { name: "queues", path: "moderation" },
-  {
-    name: "reports",
-    path: "moderation/reports",
-    empty: {
-      async arrange({ page }) {
-        const json = { items: [], nextCursor: null };
-        await page.route(`${API_URL}/moderation/reports*`, (route) => route.fulfill({ json }));
-      },
-    },
-  },
+  { name: "reports", path: "moderation/reports", empty: buildEmptyScene("reports") },
   {
     name: "reports-conversation",
     path: "moderation/reports",
@@ -62,14 +62,20 @@ const moderatorSpecs: ScreenshotSpec[] = [
   },
   { name: "barcodes", path: "moderation/barcodes", states: ["data"] },
   { name: "photos", path: "moderation/photos", states: ["data"] },
-  { name: "sales", path: "moderation/sales" },
+  { name: "sales", path: "moderation/sales", empty: buildEmptyScene("sales") },
   {
     name: "sales-by-game",
     path: "moderation/sales",
     states: ["data"],
     act: ({ page, text }) => page.getByText(text.moderation.sales.byGame).click(),
   },
-  { name: "log", path: "moderation/log" },
+  {
+    name: "sales-exclusion",
+    path: "moderation/sales",
+    states: ["data"],
+    act: ({ page }) => page.getByText("→").first().click(),
+  },
+  { name: "log", path: "moderation/log", empty: buildEmptyScene("decisions") },
 ];
 
 defineScreenshots("moderation", [

@@ -52,6 +52,7 @@ export const moderation: Translation<typeof french> = {
     approve: "Approve",
     confirm: "Confirm",
     explanation: "Reason",
+    explanationPlaceholder: "Write your own, or pick one below",
     yes: "Yes",
     no: "No",
     decided: "Decision saved",
@@ -109,7 +110,7 @@ export const moderation: Translation<typeof french> = {
     alreadyUsed: "This code already leads to {{game}}.",
   },
   photos: {
-    offered: "Submitted photo",
+    enlarge: "Enlarge the submitted photo",
     notice:
       "Once approved, it is used by the scanner and becomes the cover if the game has none. Check that it shows nothing personal.",
   },
@@ -118,7 +119,7 @@ export const moderation: Translation<typeof french> = {
     unusual: "Unusual",
     byGame: "By game",
     unusualHint:
-      "Sales of the last 90 days that are far from the market price, or repeated between two members. Tap one to leave it out.",
+      "Sales over 90 days that are far from the market price, or repeated by two members. Tap one to leave it out.",
     gameHint: "This game’s sales over 90 days. Tap one to leave it out of the market price.",
     outlier: "Unusual price",
     repeated: "Repeated",
@@ -178,7 +179,7 @@ export const moderation: Translation<typeof french> = {
     },
     suspend_user: {
       button: "Suspend",
-      label: "Suspend user",
+      label: "Suspend this member",
       consequence:
         "Their listings are withdrawn, unshipped orders refunded and payouts held. They will read your reason.",
       suggestions: {

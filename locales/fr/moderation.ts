@@ -46,6 +46,7 @@ export const moderation = {
     approve: "Valider",
     confirm: "Confirmer",
     explanation: "Motif",
+    explanationPlaceholder: "Écrivez-le, ou choisissez ci-dessous",
     yes: "Oui",
     no: "Non",
     decided: "Décision enregistrée",
@@ -103,7 +104,7 @@ export const moderation = {
     alreadyUsed: "Ce code mène déjà à {{game}}.",
   },
   photos: {
-    offered: "Photo proposée",
+    enlarge: "Agrandir la photo proposée",
     notice:
       "Une fois validée, elle sert au scanner et devient la jaquette si le jeu n’en a pas. Vérifiez qu’on n’y voit rien de personnel.",
   },

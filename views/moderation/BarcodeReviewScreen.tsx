@@ -18,6 +18,7 @@ export function BarcodeReviewScreen() {
       queue="barcodes"
       query={useBarcodeQueue()}
       getId={({ game, gtin }) => `${game.id}-${gtin}`}
+      describeItem={({ game, gtin }) => joinDetails(game.title, formatBarcode(gtin))}
       renderItem={(claim) => <BarcodeClaimView {...claim} />}
       approveItem={({ game, gtin }) => decideBarcode(game.id, gtin, { isApproved: true })}
       getPrompts={({ game, gtin }) => [

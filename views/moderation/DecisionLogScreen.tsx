@@ -1,4 +1,5 @@
 // Every moderation decision, newest first. One whose effect lasts can be reversed.
+import type { TFunction } from "i18next";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -52,15 +53,26 @@ const ACTION_ICONS: Record<Decision["action"], { icon: IconName; tone: Tone }> =
   reject_photo: { icon: "camera-outline", tone: "neutral" },
 };
 
+function describeSubject({ subjectName, gameTitle, gtin }: Decision, t: TFunction): string {
+  return joinDetails(
+    subjectName ?? t("moderation.deletedAccount"),
+    gameTitle,
+    gtin && formatBarcode(gtin),
+  );
+}
+
 export function DecisionLogScreen() {
   const { t } = useTranslation();
   const [reversibleOnly, setReversibleOnly] = useState(false);
   const decisions = useDecisionLog(reversibleOnly);
   const { openPrompt, promptSheet } = useDecisionPrompt();
 
-  function promptReversal(decisionId: string, key: ReversalAction) {
-    const sendRequest = (explanation: string) => reverseDecision(decisionId, explanation);
-    openPrompt(decisionId, { key, variant: "primary", sendRequest });
+  function promptReversal(decision: Decision, key: ReversalAction) {
+    const sendRequest = (explanation: string) => reverseDecision(decision.id, explanation);
+    openPrompt(
+      { id: decision.id, description: describeSubject(decision, t) },
+      { key, variant: "primary", sendRequest },
+    );
   }
 
   return (
@@ -95,25 +107,19 @@ export function DecisionLogScreen() {
 
 interface DecisionRowProps {
   decision: Decision;
-  onReverse: (decisionId: string, action: ReversalAction) => void;
+  onReverse: (decision: Decision, action: ReversalAction) => void;
 }
 
 function DecisionRow({ decision, onReverse }: DecisionRowProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
-  const { id, action, subjectName, gameTitle, gtin, explanation, reversalAction } = decision;
+  const { action, explanation, reversalAction } = decision;
   return (
     <XStack gap={12} padding={ROW_PADDING}>
       <IconCircle {...ACTION_ICONS[action]} />
       <YStack flex={1} gap={2}>
         <Text bold>{t(`moderation.log.actions.${action}`)}</Text>
-        <Text fontSize={14}>
-          {joinDetails(
-            subjectName ?? t("moderation.deletedAccount"),
-            gameTitle,
-            gtin && formatBarcode(gtin),
-          )}
-        </Text>
+        <Text fontSize={14}>{describeSubject(decision, t)}</Text>
         {explanation ? <Text variant="secondary">{explanation}</Text> : null}
         <Text variant="caption" color="$textSecondary">
           {joinDetails(decision.moderatorName, formatDateTime(decision.createdAt))}
@@ -129,7 +135,7 @@ function DecisionRow({ decision, onReverse }: DecisionRowProps) {
             alignSelf="flex-start"
             marginTop={6}
             label={t(`moderation.prompts.${reversalAction}.button`)}
-            onPress={() => onReverse(id, reversalAction)}
+            onPress={() => onReverse(decision, reversalAction)}
           />
         )}
       </YStack>

@@ -32,6 +32,7 @@ export interface DecisionPrompt {
 }
 
 interface DecisionSheetProps {
+  itemDescription: string;
   prompt: DecisionPrompt;
   isOpen: boolean;
   onClose: () => void;
@@ -44,7 +45,7 @@ function buildSchema(hasQuestion: boolean) {
   });
 }
 
-export function DecisionSheet({ prompt, isOpen, onClose }: DecisionSheetProps) {
+export function DecisionSheet({ itemDescription, prompt, isOpen, onClose }: DecisionSheetProps) {
   const { t } = useTranslation();
   const text = t(`moderation.prompts.${prompt.key}`, { returnObjects: true });
   const sendDecision = useSendDecision();
@@ -82,7 +83,10 @@ export function DecisionSheet({ prompt, isOpen, onClose }: DecisionSheetProps) {
       }
     >
       <YStack gap={14}>
-        <Text color="$textSecondary">{text.consequence}</Text>
+        <YStack gap={2} padding={12} borderRadius="$control" backgroundColor="$tile">
+          <Text bold>{itemDescription}</Text>
+          <Text variant="secondary">{text.consequence}</Text>
+        </YStack>
         {prompt.question && (
           <SegmentedField
             control={control}
@@ -98,6 +102,7 @@ export function DecisionSheet({ prompt, isOpen, onClose }: DecisionSheetProps) {
           control={control}
           name="explanation"
           label={t("moderation.review.explanation")}
+          placeholder={t("moderation.review.explanationPlaceholder")}
           multiline
         />
         <YStack gap={6}>
@@ -128,7 +133,7 @@ function Suggestion({ text, onPress }: { text: string; onPress: () => void }) {
       borderColor="$field"
       borderRadius="$control"
     >
-      <Icon name="return-up-back-outline" size={16} color="link" />
+      <Icon name="add" size={16} color="link" />
       <Text variant="secondary" color="$text" flex={1}>
         {text}
       </Text>

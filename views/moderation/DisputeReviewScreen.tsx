@@ -16,15 +16,19 @@ import { joinDetails } from "@/utils/text";
 
 type DisputeCase = Schemas["DisputeCaseResponse"];
 
+// In the order of their buttons, which matches the payout queue.
+const OUTCOMES = ["refunded", "completed"] as const;
+
 export function DisputeReviewScreen() {
   const { t } = useTranslation();
+  const { formatMoney } = useFormat();
 
   function getPrompts({ order, allowedOutcomes, asksGameReturn }: DisputeCase): DecisionPrompt[] {
-    return allowedOutcomes.map((outcome) => {
+    return OUTCOMES.filter((outcome) => allowedOutcomes.includes(outcome)).map((outcome) => {
       const isRefund = outcome === "refunded";
       return {
         key: isRefund ? "refund_order" : "complete_order",
-        variant: isRefund ? "primary" : "secondary",
+        variant: isRefund ? "danger" : "success",
         question: isRefund && asksGameReturn ? t("moderation.disputes.gameReturned") : undefined,
         sendRequest: (explanation, isGameReturned) =>
           decideDispute(order.id, { outcome, explanation, isGameReturned }),
@@ -37,6 +41,7 @@ export function DisputeReviewScreen() {
       queue="disputes"
       query={useDisputeQueue()}
       getId={({ dispute }) => dispute.id}
+      describeItem={({ order }) => joinDetails(order.game.title, formatMoney(order.total))}
       renderItem={(disputeCase) => <DisputeCaseView {...disputeCase} />}
       getPrompts={getPrompts}
     />

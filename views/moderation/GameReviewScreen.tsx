@@ -21,6 +21,7 @@ export function GameReviewScreen() {
       queue="games"
       query={useGameQueue()}
       getId={({ id }) => id}
+      describeItem={({ game, creatorName }) => joinDetails(game.title, creatorName)}
       renderItem={(pendingGame) => <PendingGameView {...pendingGame} />}
       approveItem={({ id }) => decideGame(id, { isApproved: true })}
       getPrompts={({ id }) => [

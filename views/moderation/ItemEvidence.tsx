@@ -1,11 +1,12 @@
-// A listed or sold item as its seller described it: game, price, photos and text.
+// A listed or sold item as its seller described it: game, condition, price, photos and text.
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/api/types";
 import { ConditionTag } from "@/components/ConditionTag";
 import { GameRow } from "@/components/GameRow";
 import { PhotoStrip } from "@/components/PhotoStrip";
-import { RowGroup, Text, YStack } from "@/components/ui";
+import { RowGroup, Tag, Text, YStack } from "@/components/ui";
 import { ROW_PADDING } from "@/components/ui/Row";
 import { useFormat } from "@/locales/useFormat";
 
@@ -16,15 +17,18 @@ interface ItemEvidenceProps {
 }
 
 export function ItemEvidence({ item, price, tag }: ItemEvidenceProps) {
+  const { t } = useTranslation();
   const { formatPrice } = useFormat();
-  const { game, description, photoUrls, condition, hasBox, hasManual, hasMedia } = item;
+  const { game, description, photoUrls, wearGrade, edition } = item;
   return (
     <RowGroup>
       <GameRow
         game={{ ...game, region: item.region }}
         tags={
           <>
-            <ConditionTag {...{ condition, hasBox, hasManual, hasMedia }} />
+            <ConditionTag {...item} />
+            {wearGrade && <Tag label={t(`collection.wearGrades.${wearGrade}`)} />}
+            {edition ? <Tag tone="purple" label={edition} /> : null}
             {tag}
           </>
         }

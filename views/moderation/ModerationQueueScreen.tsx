@@ -10,6 +10,8 @@ import {
   RowGroup,
   Screen,
   SectionHeader,
+  Skeleton,
+  SkeletonRows,
   Text,
 } from "@/components/ui";
 import type { ScreenProps } from "@/constants/routes";
@@ -34,12 +36,20 @@ const QUEUE_SECTIONS = [
   },
 ] as const;
 
+const SKELETON = (
+  <>
+    <Skeleton height={76} borderRadius="$card" />
+    <SkeletonRows count={3} />
+    <SkeletonRows count={3} />
+  </>
+);
+
 export function ModerationQueueScreen({ navigation }: ScreenProps<"ModerationQueue">) {
   const { t } = useTranslation();
   const counts = useQueueCounts();
   return (
     <Screen title={t("moderation.title")} onRefresh={counts.refetch}>
-      <QueryView query={counts}>
+      <QueryView query={counts} skeleton={SKELETON}>
         {(data) => (
           <>
             <WaitingCard count={countWaitingItems(data)} />

@@ -10,6 +10,7 @@ import { Card, Text } from "@/components/ui";
 import { decidePayout } from "@/hooks/moderation/decisions";
 import { usePayoutQueue } from "@/hooks/moderation/useQueues";
 import { useFormat } from "@/locales/useFormat";
+import { joinDetails } from "@/utils/text";
 
 function getPrompts({ order }: Schemas["HeldPayoutResponse"]): DecisionPrompt[] {
   return [
@@ -34,6 +35,7 @@ export function PayoutReviewScreen() {
       queue="payouts"
       query={usePayoutQueue()}
       getId={({ order }) => order.id}
+      describeItem={({ order }) => joinDetails(order.game.title, order.seller?.displayName)}
       getPrompts={getPrompts}
       renderItem={({ order, amount }) => (
         <>

@@ -1,4 +1,5 @@
 // The queue of box photos that users offered after a scan failed to recognize them.
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
@@ -7,7 +8,8 @@ import { ReviewQueue } from "./ReviewQueue";
 import type { Schemas } from "@/api/types";
 import { GameCover } from "@/components/GameCover";
 import { GameRow } from "@/components/GameRow";
-import { Card, Notice, RowGroup } from "@/components/ui";
+import { PhotoViewer } from "@/components/market/PhotoViewer";
+import { Card, Notice, RowGroup, Touchable } from "@/components/ui";
 import { decidePhoto } from "@/hooks/moderation/decisions";
 import { usePhotoQueue } from "@/hooks/moderation/useQueues";
 import { PAGE_MARGIN } from "@/tamagui.config";
@@ -18,6 +20,7 @@ export function PhotoReviewScreen() {
       queue="photos"
       query={usePhotoQueue()}
       getId={({ id }) => id}
+      describeItem={({ game }) => game.title}
       renderItem={(offer) => <PhotoOfferView {...offer} />}
       approveItem={({ id }) => decidePhoto(id, { isApproved: true })}
       getPrompts={({ id }) => [
@@ -33,12 +36,23 @@ export function PhotoReviewScreen() {
 
 function PhotoOfferView({ game, photoUrl }: Schemas["BoxPhotoOfferResponse"]) {
   const { t } = useTranslation();
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
   const width = useWindowDimensions().width - 4 * PAGE_MARGIN;
   return (
     <>
       <Card>
-        <GameCover url={photoUrl} width={width} label={t("moderation.photos.offered")} />
+        <Touchable aria-label={t("moderation.photos.enlarge")} onPress={() => setOpenIndex(0)}>
+          <GameCover url={photoUrl} width={width} />
+        </Touchable>
       </Card>
+      {openIndex !== null && (
+        <PhotoViewer
+          photoUrls={[photoUrl]}
+          index={openIndex}
+          onIndexChange={setOpenIndex}
+          onClose={() => setOpenIndex(null)}
+        />
+      )}
       <RowGroup>
         <GameRow game={game} />
       </RowGroup>

@@ -59,6 +59,24 @@ test("only the decisions that the server allows are offered", async () => {
   expect(screen.queryByRole("button", { name: "Masquer" })).toBeNull();
 });
 
+test("the sheet of a decision names the member and the listing", async () => {
+  await renderQueue();
+
+  pressButton("Suspendre");
+
+  expect(
+    await screen.findByText(`${LISTING_CASE.user.displayName} · Super Metroid`),
+  ).toBeOnTheScreen();
+});
+
+test("a listing's evidence gives the edition that its seller declared", async () => {
+  await renderQueue([
+    buildReportCase({ listing: { ...LISTING_CASE.listing!, edition: "Collector" } }),
+  ]);
+
+  expect(screen.getByText("Collector")).toBeOnTheScreen();
+});
+
 test("a decision needs an explanation", async () => {
   await renderQueue();
 

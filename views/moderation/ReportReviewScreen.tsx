@@ -39,6 +39,7 @@ export function ReportReviewScreen() {
       queue="reports"
       query={useReportQueue()}
       getId={(reportCase) => reportCase.id}
+      describeItem={({ user, listing }) => joinDetails(user.displayName, listing?.game.title)}
       renderItem={(reportCase) => <ReportCaseView {...reportCase} />}
       getPrompts={getPrompts}
     />

@@ -30,6 +30,7 @@ interface ReviewQueueProps<Item> {
   queue: keyof Schemas["QueueCounts"];
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, unknown>;
   getId: (item: Item) => string;
+  describeItem: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;
   /** The decisions that need an explanation. */
   getPrompts: (item: Item) => DecisionPrompt[];
@@ -64,7 +65,9 @@ export function ReviewQueue<Item>({ queue, getId, approveItem, ...props }: Revie
           label={t(`moderation.prompts.${prompt.key}.button`)}
           variant={prompt.variant}
           disabled={sendApproval.isPending}
-          onPress={() => openPrompt(getId(item), prompt)}
+          onPress={() =>
+            openPrompt({ id: getId(item), description: props.describeItem(item) }, prompt)
+          }
         />
       ))}
       {approveItem && (

@@ -8,7 +8,17 @@ import { useDecisionPrompt } from "./useDecisionPrompt";
 import type { Schemas } from "@/api/types";
 import { ConditionTag } from "@/components/ConditionTag";
 import { GameRow } from "@/components/GameRow";
-import { EmptyState, PagedList, Pill, PillBar, Screen, Sheet, Tag, Text } from "@/components/ui";
+import {
+  EmptyState,
+  PagedList,
+  Pill,
+  PillBar,
+  Screen,
+  Sheet,
+  Tag,
+  Text,
+  YStack,
+} from "@/components/ui";
 import { excludeSale } from "@/hooks/moderation/decisions";
 import { useCountedSales } from "@/hooks/moderation/useQueues";
 import { useFormat } from "@/locales/useFormat";
@@ -16,14 +26,19 @@ import { joinDetails } from "@/utils/text";
 
 export function SaleReviewScreen() {
   const { t } = useTranslation();
+  const { formatPrice } = useFormat();
   const [game, setGame] = useState<Schemas["GameResponse"] | null>(null);
   const [isFinderOpen, setIsFinderOpen] = useState(false);
   const sales = useCountedSales(game?.id);
   const { openPrompt, promptSheet } = useDecisionPrompt();
 
-  function promptExclusion(orderId: string) {
-    const sendRequest = (explanation: string) => excludeSale(orderId, explanation);
-    openPrompt(orderId, { key: "exclude_sale", variant: "primary", sendRequest });
+  function promptExclusion(sale: Schemas["CountedSale"]) {
+    const sendRequest = (explanation: string) => excludeSale(sale.id, explanation);
+    const description = joinDetails(sale.game.title, formatPrice(sale.amount));
+    openPrompt(
+      { id: sale.id, description },
+      { key: "exclude_sale", variant: "primary", sendRequest },
+    );
   }
 
   function selectGame(selectedGame: Schemas["GameResponse"]) {
@@ -57,7 +72,7 @@ export function SaleReviewScreen() {
         query={sales}
         header={header}
         getKey={(sale) => sale.id}
-        renderItem={(sale) => <SaleRow sale={sale} onPress={() => promptExclusion(sale.id)} />}
+        renderItem={(sale) => <SaleRow sale={sale} onPress={() => promptExclusion(sale)} />}
         empty={
           <EmptyState
             icon="trending-up-outline"
@@ -81,29 +96,33 @@ export function SaleReviewScreen() {
 
 function SaleRow({ sale, onPress }: { sale: Schemas["CountedSale"]; onPress: () => void }) {
   const { t } = useTranslation();
-  const { formatPrice, formatShortDay } = useFormat();
+  const { formatPrice, formatDay } = useFormat();
   const parties = [sale.sellerName, sale.buyerName].map(
     (name) => name ?? t("moderation.deletedAccount"),
   );
   return (
     <GameRow
       game={sale.game}
-      subtitle={joinDetails(parties.join(" → "), formatShortDay(sale.completedAt))}
+      subtitle={`${parties.join(" → ")}\n${formatDay(sale.completedAt)}`}
       tags={
         <>
           <ConditionTag condition={sale.condition} />
-          {sale.estimate !== null && (
-            <Tag label={t("moderation.sales.estimate", { price: formatPrice(sale.estimate) })} />
-          )}
           {sale.isOutlier && <Tag tone="red" label={t("moderation.sales.outlier")} />}
           {sale.isRepeated && <Tag tone="orange" label={t("moderation.sales.repeated")} />}
         </>
       }
       onPress={onPress}
       trailing={
-        <Text bold numeric>
-          {formatPrice(sale.amount)}
-        </Text>
+        <YStack alignItems="flex-end">
+          <Text bold numeric>
+            {formatPrice(sale.amount)}
+          </Text>
+          {sale.estimate !== null && (
+            <Text variant="caption" color="$textSecondary">
+              {t("moderation.sales.estimate", { price: formatPrice(sale.estimate) })}
+            </Text>
+          )}
+        </YStack>
       }
     />
   );

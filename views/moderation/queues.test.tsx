@@ -123,6 +123,15 @@ test("an offered photo is approved in one press", async () => {
   expect(await getSentBody()).toEqual({ isApproved: true });
 });
 
+test("an offered photo opens full screen", async () => {
+  const offer = { id: "offer-1", game, photoUrl: "/media/box.jpg", createdAt };
+  await renderScreen(PhotoReviewScreen, { api: { "GET /moderation/photos": buildPage([offer]) } });
+
+  await pressButton("Agrandir la photo proposée");
+
+  expect(await screen.findByRole("button", { name: "Fermer" })).toBeOnTheScreen();
+});
+
 test("an unusual sale can be excluded", async () => {
   const sale = { ...order, estimate: 4500, isOutlier: true, completedAt: createdAt };
   await renderScreen(SaleReviewScreen, { api: { "GET /moderation/sales": buildPage([sale]) } });
