@@ -52,11 +52,7 @@ const moderatorSpecs: ScreenshotSpec[] = [
     path: "moderation/games",
     states: ["data"],
     async act({ page, text }) {
-      await page.getByPlaceholder(text.moderation.findGame).fill("Metroid");
-      await page
-        .getByRole("button", { name: /Super Metroid/ })
-        .first()
-        .click();
+      await page.getByText("Super Metroid").first().click();
       await page.getByText(text.moderation.games.mergeTitle).waitFor();
     },
   },

@@ -17,7 +17,7 @@ export const moderation = {
     photos: "Photos de boîtes",
   },
   categories: {
-    reproduction: { label: "Reproduction", hint: "Une contrefaçon vendue comme un original" },
+    reproduction: { label: "Reproduction", hint: "Un faux vendu comme un original" },
     wrong_description: { label: "Description trompeuse", hint: "État, région ou contenu inexacts" },
     scam: { label: "Arnaque", hint: "Paiement hors Vitrine, photos volées" },
     abuse: { label: "Propos déplacés", hint: "Insultes, harcèlement, menaces" },

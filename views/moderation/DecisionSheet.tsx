@@ -49,10 +49,16 @@ export function DecisionSheet({ itemDescription, prompt, isOpen, onClose }: Deci
   const { t } = useTranslation();
   const text = t(`moderation.prompts.${prompt.key}`, { returnObjects: true });
   const sendDecision = useSendDecision();
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, getValues, handleSubmit, setValue } = useForm({
     resolver: zodResolver(buildSchema(prompt.question !== undefined)),
     defaultValues: { explanation: "" },
   });
+
+  function appendSuggestion(suggestion: string) {
+    const explanation = getValues("explanation").trim();
+    if (explanation.includes(suggestion)) return;
+    setValue("explanation", `${explanation} ${suggestion}`.trim(), { shouldValidate: true });
+  }
 
   function closeAfterDecision() {
     showToast(t("moderation.review.decided"));
@@ -110,7 +116,7 @@ export function DecisionSheet({ itemDescription, prompt, isOpen, onClose }: Deci
             <Suggestion
               key={suggestion}
               text={suggestion}
-              onPress={() => setValue("explanation", suggestion, { shouldValidate: true })}
+              onPress={() => appendSuggestion(suggestion)}
             />
           ))}
         </YStack>

@@ -105,6 +105,11 @@ export function ReportFormScreen({ route, navigation }: ScreenProps<"ReportForm"
       ) : (
         <ListingTarget listingId={targetId} />
       )}
+      <Notice
+        tone="blue"
+        icon="eye-off-outline"
+        message={t(threadId ? "moderation.report.threadPrivacy" : "moderation.report.privacy")}
+      />
       <SectionHeader title={t("moderation.report.question")} />
       <YStack role="radiogroup" aria-label={t("moderation.report.question")}>
         <RowGroup>
@@ -128,11 +133,6 @@ export function ReportFormScreen({ route, navigation }: ScreenProps<"ReportForm"
           multiline
         />
       </Card>
-      <Notice
-        tone="blue"
-        icon="eye-off-outline"
-        message={t(threadId ? "moderation.report.threadPrivacy" : "moderation.report.privacy")}
-      />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ReportReviewScreen } from "./ReportReviewScreen";
 
@@ -84,6 +84,19 @@ test("a decision needs an explanation", async () => {
   pressButton("Confirmer");
 
   expect(await screen.findByText("Ce champ est requis.")).toBeOnTheScreen();
+});
+
+test("a suggested reason is added after the typed one", async () => {
+  await renderQueue();
+  await explainHiding();
+
+  fireEvent.press(screen.getByText(/Les photos montrent/));
+
+  await waitFor(() =>
+    expect(screen.getByLabelText("Motif")).toHaveDisplayValue(
+      /^Reproduction\. Les photos montrent/,
+    ),
+  );
 });
 
 test("deciding the last case empties the queue", async () => {

@@ -17,6 +17,7 @@ import {
   Sheet,
   Tag,
   Text,
+  useIsTextLarge,
   YStack,
 } from "@/components/ui";
 import { excludeSale } from "@/hooks/moderation/decisions";
@@ -97,6 +98,7 @@ export function SaleReviewScreen() {
 function SaleRow({ sale, onPress }: { sale: Schemas["CountedSale"]; onPress: () => void }) {
   const { t } = useTranslation();
   const { formatPrice, formatDay } = useFormat();
+  const isTextLarge = useIsTextLarge();
   const parties = [sale.sellerName, sale.buyerName].map(
     (name) => name ?? t("moderation.deletedAccount"),
   );
@@ -113,7 +115,7 @@ function SaleRow({ sale, onPress }: { sale: Schemas["CountedSale"]; onPress: () 
       }
       onPress={onPress}
       trailing={
-        <YStack alignItems="flex-end">
+        <YStack alignItems={isTextLarge ? "flex-start" : "flex-end"}>
           <Text bold numeric>
             {formatPrice(sale.amount)}
           </Text>

@@ -140,8 +140,9 @@ async def _report_conversation(
 
 
 async def _add_contributions(session: AsyncSession, now: datetime) -> None:
-    for name, new_game in PRIVATE_GAMES.items():
-        await create_private_games(session, get_demo_user_id(name), [new_game], now)
+    for index, (name, new_game) in enumerate(PRIVATE_GAMES.items()):
+        created_at = now - timedelta(hours=index)
+        await create_private_games(session, get_demo_user_id(name), [new_game], created_at)
     for title, gtin in BARCODE_CLAIMS.items():
         game_id = await session.scalar(select(Game.id).filter_by(title=title, region=Region.PAL))
         user_id = get_demo_user_id("manon")

@@ -58,8 +58,6 @@ def build_message(settings: ServerSettings, mail: QueuedMail, now: datetime) -> 
     message.set_content(
         f"{mail.body}\n\n{mail.action_label}\n{action_url}" if action_url else mail.body
     )
-    html = render_template(
-        "mail.html", mail=mail, action_url=action_url, public_url=settings.public_url
-    )
+    html = render_template("mail.html", mail=mail, action_url=action_url)
     message.add_alternative(html, subtype="html")
     return message

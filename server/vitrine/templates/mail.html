@@ -1,4 +1,4 @@
-{# Mail clients can drop <style> and ignore `white-space`: the light theme is inline, and each paragraph is an element. -#}
+{# Mail clients can block images, drop <style> and ignore `white-space`, so the light theme relies on none of them. -#}
 <!doctype html>
 <html lang="{{ mail.language }}">
   <head>
@@ -9,6 +9,7 @@
     <style>
       @media (prefers-color-scheme: dark) {
         body { background: #010101 !important; color: #ffffff !important; }
+        .brand { color: #ff8b3e !important; }
         .card { background: #151515 !important; }
         .button { background: #5f2a06 !important; color: #ffffff !important; }
         .footer { color: #a0a0a0 !important; }
@@ -17,10 +18,7 @@
   </head>
   <body style="margin: 0; padding: 24px 16px; background: #f2f2f2; color: #171717; font: 16px/1.45 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif">
     <div style="max-width: 440px; margin: 0 auto; overflow-wrap: anywhere">
-      <p style="margin: 0 0 20px; font-size: 21px; font-weight: 700; text-align: center">
-        <img src="{{ public_url }}/icon.png" alt="" width="40" height="40" style="margin-right: 6px; border-radius: 10px; vertical-align: middle" />
-        <span style="vertical-align: middle">Vitrine</span>
-      </p>
+      <p class="brand" style="margin: 0 0 16px; color: #9c3f00; font-size: 24px; font-weight: 700; text-align: center">Vitrine</p>
       <div class="card" style="padding: 24px 20px; border-radius: 16px; background: #ffffff">
         <h1 style="margin: 0; font-size: 22px; line-height: 1.25">{{ mail.subject }}</h1>
         {% for paragraph in mail.body.splitlines() if paragraph %}

@@ -27,7 +27,7 @@
       .secondary { color: var(--secondary); }
       .hint { margin-top: -6px; font-size: 13px; }
       .error { color: var(--loss); }
-      .button { display: grid; place-items: center; min-height: 48px; border: 0; border-radius: 14px; background: var(--primary); color: var(--text); font: inherit; font-size: 16px; font-weight: 700; text-decoration: none; cursor: pointer; }
+      .button { display: grid; place-items: center; min-height: 48px; padding: 6px 16px; border: 0; border-radius: 14px; background: var(--primary); color: var(--text); font: inherit; font-size: 16px; font-weight: 700; text-align: center; text-decoration: none; cursor: pointer; }
       .button:active { opacity: 0.7; }
       .message { display: grid; justify-items: center; gap: 8px; padding: 12px 0 8px; text-align: center; text-wrap: balance; }
       .sticker { width: 70px; height: 70px; margin-bottom: 12px; padding: 18px; border-radius: 22px; background: var(--orange-tint); fill: none; stroke: var(--link); stroke-width: 1.6; stroke-linecap: round; stroke-linejoin: round; rotate: -5deg; }

@@ -1,4 +1,4 @@
-"""The app's icon, which pages and mail display."""
+"""The app's icon, which the server's pages display."""
 
 from pathlib import Path
 
