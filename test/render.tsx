@@ -46,8 +46,10 @@ afterEach(async () => {
   await endSession();
 });
 
-function SessionProfile({ children }: { children: ReactNode }) {
+/** Like `RootNavigator`, it unmounts a signed-in screen at sign-out. */
+function SessionProfile({ needsUser, children }: { needsUser: boolean; children: ReactNode }) {
   const profile = useSessionStore((session) => session.profile);
+  if (needsUser && !profile) return null;
   return <ProfileContext value={profile}>{children}</ProfileContext>;
 }
 
@@ -71,7 +73,7 @@ export async function renderScreen<Props>(
   render(
     <Providers device={device}>
       <NavigationContainer onUnhandledAction={recordNavigation}>
-        <SessionProfile>
+        <SessionProfile needsUser={profile !== null}>
           <Stack.Navigator>
             <Stack.Screen
               name="Subject"
