@@ -9,12 +9,10 @@ import { Button, ErrorNotice, MoneyField, SegmentedField, Sheet, Text, YStack } 
 
 import type { Schemas } from "@/api/types";
 import { CONDITIONS } from "@/constants/conditions";
+import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from "@/constants/limits";
 import { useFormat } from "@/locales/useFormat";
 import { buildMoneySchema } from "@/locales/validation";
 import { joinDetails } from "@/utils/text";
-
-const MIN_PRICE_CENTS = 100;
-const MAX_PRICE_CENTS = 1_000_000;
 
 const criteriaSchema = z.object({
   maxPrice: buildMoneySchema(MIN_PRICE_CENTS, MAX_PRICE_CENTS).nullable(),

@@ -1,6 +1,4 @@
 // The server's limits on listings and messages, checked in the forms before a request is sent.
-export const MIN_PRICE = 100;
-export const MAX_PRICE = 1_000_000;
 export const MAX_SHIPPING_COST = 10_000;
 export const MAX_DESCRIPTION_LENGTH = 1000;
 export const MAX_PHOTO_COUNT = 6;

@@ -5,18 +5,18 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { MAX_PRICE } from "../limits";
 import type { PriceRange } from "./filters";
 
 import { Button, MoneyField, Pill, Sheet, XStack, YStack } from "@/components/ui";
+import { MAX_PRICE_CENTS } from "@/constants/limits";
 import { i18n } from "@/locales/i18n";
 import { useFormat } from "@/locales/useFormat";
 import { buildMoneySchema } from "@/locales/validation";
 
-const boundSchema = buildMoneySchema(0, MAX_PRICE).nullable();
+const boundSchema = buildMoneySchema(0, MAX_PRICE_CENTS).nullable();
 const rangeSchema = z
   .object({ minPrice: boundSchema, maxPrice: boundSchema })
-  .refine(({ minPrice, maxPrice }) => (minPrice ?? 0) <= (maxPrice ?? MAX_PRICE), {
+  .refine(({ minPrice, maxPrice }) => (minPrice ?? 0) <= (maxPrice ?? MAX_PRICE_CENTS), {
     path: ["maxPrice"],
     error: () => i18n.t("market.feed.invertedRange"),
   });
